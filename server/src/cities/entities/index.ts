@@ -1,0 +1,3 @@
+import { City } from './city.entity';
+
+export const cityEntities = [City];

@@ -1,0 +1,4 @@
+import { LeaderboardEntry } from './leaderboard-entry.entity';
+import { Leaderboard } from './leaderboard.entity';
+
+export const leaderboardEntities = [LeaderboardEntry, Leaderboard];

@@ -1,0 +1,4 @@
+import { serveUntilSignal } from './app';
+import { connectProductionApp } from './production-app';
+
+await serveUntilSignal(await connectProductionApp());

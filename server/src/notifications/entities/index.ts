@@ -1,0 +1,3 @@
+import { Notification } from './notification.entity';
+
+export const notificationEntities = [Notification];

@@ -1,0 +1,3 @@
+exports.recordingPermissions = [];
+
+exports.recordingPlugins = [];

@@ -1,0 +1,5 @@
+import type { FakeOptions } from './FakeOptions';
+
+export function createClipFakes(_options: FakeOptions) {
+  return {};
+}

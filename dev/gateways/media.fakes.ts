@@ -1,0 +1,5 @@
+import type { FakeOptions } from './FakeOptions';
+
+export function createMediaFakes(_options: FakeOptions) {
+  return {};
+}

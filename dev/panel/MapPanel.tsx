@@ -1,0 +1,5 @@
+import type { PanelProps } from './PanelProps';
+
+export function MapPanel(_props: PanelProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { FakeGateways } from '../gateways/createFakeGateways';
+
+export interface PanelProps {
+  gateways: FakeGateways;
+}

@@ -1,0 +1,5 @@
+import type { PanelProps } from './PanelProps';
+
+export function WatchPanel(_props: PanelProps) {
+  return null;
+}

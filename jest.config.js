@@ -1,0 +1,31 @@
+const transformedPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify',
+  '@gorhom',
+  '@kingstinct',
+  'd3-',
+  'internmap',
+  'standard-navigation',
+];
+
+const createProject = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  testMatch,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['**/*.test.ts?(x)']),
+    createProject('android', ['**/src/adapters/**/*.test.ts?(x)']),
+  ],
+};

@@ -1,0 +1,3 @@
+import type { ClipGateways } from '../gateways/clip.gateways';
+
+export const clipAdapters: ClipGateways = {};

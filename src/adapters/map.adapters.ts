@@ -1,0 +1,3 @@
+import type { MapGateways } from '../gateways/map.gateways';
+
+export const mapAdapters: MapGateways = {};

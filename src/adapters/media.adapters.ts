@@ -1,0 +1,3 @@
+import type { MediaGateways } from '../gateways/media.gateways';
+
+export const mediaAdapters: MediaGateways = {};

@@ -1,0 +1,3 @@
+import type { RecordingGateways } from '../gateways/recording.gateways';
+
+export const recordingAdapters: RecordingGateways = {};

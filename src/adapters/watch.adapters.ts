@@ -1,0 +1,3 @@
+import type { WatchGateways } from '../gateways/watch.gateways';
+
+export const watchAdapters: WatchGateways = {};

@@ -1,0 +1,3 @@
+export function ActiveRecordingBar() {
+  return null;
+}

@@ -1,0 +1,131 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { colors, radii, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { IsInSheetContext } from './TextField';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Keeps one height, for content that changes while it is open, such as search results. */
+  isTall?: boolean;
+}
+
+/** A bottom sheet that fits its content. The content renders outside the screen, so it gets data by props. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  return isOpen ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({ title, onClose, isTall, children }: Omit<SheetProps, 'isOpen'>) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
+
+  useEffect(() => modalRef.current?.present(), []);
+  useAndroidBackButton(onClose);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={onClose}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? [maxHeight] : undefined}
+      maxDynamicContentSize={maxHeight}
+      topInset={insets.top}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          style={{
+            gap: spacing.lg,
+            paddingHorizontal: spacing.gutter,
+            paddingBottom: insets.bottom + spacing.lg,
+          }}
+        >
+          <Row justify="space-between" style={{ marginBottom: -spacing.sm }}>
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label="Close"
+              variant="plain"
+              color={colors.textSecondary}
+              onPress={onClose}
+              style={{ marginRight: -10 }}
+            />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.65}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return (
+    <View
+      style={[
+        style,
+        {
+          bottom: -1,
+          borderTopLeftRadius: radii.sheet,
+          borderTopRightRadius: radii.sheet,
+          borderWidth: 1,
+          borderColor: colors.border,
+          backgroundColor: colors.surface,
+        },
+      ]}
+    />
+  );
+}
+
+function Handle() {
+  return (
+    <View
+      style={{
+        alignSelf: 'center',
+        width: 40,
+        height: 5,
+        marginTop: 10,
+        marginBottom: 2,
+        borderRadius: 3,
+        backgroundColor: colors.surfaceSelected,
+      }}
+    />
+  );
+}

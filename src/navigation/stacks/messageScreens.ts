@@ -1,0 +1,3 @@
+import type { ScreenDefinitions } from './ScreenDefinitions';
+
+export const messageScreens: ScreenDefinitions = {};

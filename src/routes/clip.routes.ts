@@ -1,0 +1,3 @@
+export type ClipRoutes = {
+  ClipCreator: { activityId: string };
+};

@@ -1,0 +1,4 @@
+export type MessageRoutes = {
+  ConversationList: undefined;
+  Conversation: { conversationId: string } | { userId: string } | { matchId: string };
+};

@@ -1,0 +1,5 @@
+export type ProfileRoutes = {
+  AthleteProfile: { userId: string };
+  ProfileForm: undefined;
+  BadgeList: { userId: string };
+};

@@ -1,0 +1,3 @@
+export type RecordingRoutes = {
+  Record: { sport?: 'run' | 'ride' } | undefined;
+};

@@ -1,0 +1,4 @@
+export type VenueRoutes = {
+  VenueDetail: { venueId: string };
+  BookingList: undefined;
+};

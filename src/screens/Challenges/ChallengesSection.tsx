@@ -1,0 +1,7 @@
+export function ChallengesSection() {
+  return null;
+}
+
+export function ChallengesHeaderAction() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AthletesSection() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function MatchesSection() {
+  return null;
+}
+
+export function MatchesHeaderAction() {
+  return null;
+}

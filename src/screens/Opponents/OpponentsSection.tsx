@@ -1,0 +1,7 @@
+export function OpponentsSection() {
+  return null;
+}
+
+export function OpponentsHeaderAction() {
+  return null;
+}

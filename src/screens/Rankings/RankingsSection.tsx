@@ -1,0 +1,7 @@
+export function RankingsSection() {
+  return null;
+}
+
+export function RankingsHeaderAction() {
+  return null;
+}

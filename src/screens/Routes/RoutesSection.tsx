@@ -1,0 +1,3 @@
+export function RoutesSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VenuesSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { ErrorMessages } from './ErrorMessages';
+
+export const matchErrorMessages: ErrorMessages = {};

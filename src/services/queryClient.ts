@@ -1,0 +1,62 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type Query, QueryClient } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { StorageGateway } from '../gateways/storage.gateway';
+import { isTransientError } from './ApiError';
+
+const CACHE_LIFETIME_MS = 7 * 24 * 3600_000;
+/** AsyncStorage on Android cannot read an entry over 2 MB, and a character can take 3 bytes. */
+const MAX_CACHE_LENGTH = 600_000;
+/** Change it when a cached response changes shape. The cache holds nothing that the server lacks. */
+const CACHE_VERSION = '1';
+
+export const getQueryCacheKey = (userId: string) => `query-cache.${userId}`;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 10_000,
+        gcTime: CACHE_LIFETIME_MS,
+        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+        // Offline, a request fails at once, so a screen shows its cache or an error instead of waiting.
+        networkMode: 'always',
+        refetchOnReconnect: true,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Keeps the most recently updated queries that fit in one storage entry. */
+function serializeNewestQueries(client: PersistedClient): string {
+  let totalLength = 0;
+  const queries = [...client.clientState.queries]
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => (totalLength += JSON.stringify(query).length) <= MAX_CACHE_LENGTH);
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export function createPersistOptions(
+  storage: StorageGateway,
+  userId: string,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({
+      storage,
+      key: getQueryCacheKey(userId),
+      serialize: serializeNewestQueries,
+    }),
+    maxAge: CACHE_LIFETIME_MS,
+    buster: CACHE_VERSION,
+    dehydrateOptions: {
+      // Data whose refetch failed offline is still worth keeping.
+      shouldDehydrateQuery: (query: Query) =>
+        query.state.data !== undefined && query.meta?.isPersisted !== false,
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './sports';
+export * from './tokens';
+export * from './typography';

@@ -3,5 +3,7 @@ declare namespace NodeJS {
     [name: string]: string | undefined;
     /** The address of the server. Expo inlines it when the app is built. */
     EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY?: string;
+    EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY?: string;
   }
 }

@@ -38,7 +38,7 @@ export function createFakeGateways(server: ServerGateway, options: FakeOptions) 
     SheetTextInput: TextInput,
     DateTimePicker: BrowserDateTimePicker,
     ...createRecordingFakes(options),
-    ...createMapFakes(options),
+    ...createMapFakes(),
     ...createMediaFakes(options),
     ...createClipFakes(options),
     ...createWatchFakes(options),

@@ -75,7 +75,7 @@ export class ScriptedPush {
 
   emitMessage(message: Pick<PushMessage, 'category' | 'type' | 'title' | 'body' | 'path'>): void {
     const createdAt = new Date().toISOString();
-    this.message$.next({ id: createdAt, actor: null, isRead: false, createdAt, ...message });
+    this.message$.next({ id: crypto.randomUUID(), actor: null, isRead: false, createdAt, ...message });
   }
 
   wrapGateway(gateway: PushGateway): PushGateway {

@@ -1,3 +1,4 @@
+export * from './map';
 export * from './sports';
 export * from './tokens';
 export * from './typography';

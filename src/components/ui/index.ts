@@ -1,6 +1,7 @@
 export * from './Avatar';
 export * from './Button';
 export * from './Card';
+export * from './Celebration';
 export * from './Chip';
 export * from './CoverArt';
 export * from './DialogHost';
@@ -27,6 +28,7 @@ export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './Stat';
+export * from './Stepper';
 export * from './Text';
 export * from './TextField';
 export * from './ToastHost';

@@ -1,5 +1,0 @@
-import type { FakeOptions } from './FakeOptions';
-
-export function createMapFakes(_options: FakeOptions) {
-  return {};
-}

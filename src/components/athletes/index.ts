@@ -1,0 +1,4 @@
+export * from './AthleteActionsSheet';
+export * from './AthletePicker';
+export * from './AthleteRow';
+export * from './FollowButton';

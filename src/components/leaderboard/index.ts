@@ -1,0 +1,3 @@
+export * from './Leaderboard';
+export * from './LeaderboardRow';
+export * from './Podium';

@@ -1,0 +1,2 @@
+export * from './RouteDrawing';
+export * from './RouteMap';

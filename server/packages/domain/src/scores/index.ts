@@ -1,1 +1,3 @@
-export {};
+export * from './match-rules';
+export * from './score';
+export * from './set-formats';

@@ -1,4 +1,4 @@
-import { DAY_PERIOD_HOURS, DAY_PERIODS, findDayPeriod, isAvailable, WEEKDAYS } from '@outdo/domain';
+import { DAY_PERIOD_HOURS, DAY_PERIODS, findDayPeriod, isAvailable, DAYS_OF_WEEK } from '@outdo/domain';
 import { toDateTime } from './dates';
 
 /** An invitation leaves the other athlete this long to answer and get there. */
@@ -9,7 +9,7 @@ const SEARCHED_DAY_COUNT = 8;
 /** Tests whether `date`, read in `timeZone`, falls in a slot of `availabilityMask`. */
 export function isFreeAt(availabilityMask: number, date: Date, timeZone?: string): boolean {
   const dateTime = toDateTime(date, timeZone);
-  const weekday = WEEKDAYS[dateTime.weekday - 1];
+  const weekday = DAYS_OF_WEEK[dateTime.weekday - 1];
   const period = findDayPeriod(dateTime.hour);
   return weekday !== undefined && period !== undefined && isAvailable(availabilityMask, weekday, period);
 }

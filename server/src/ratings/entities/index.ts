@@ -1,1 +1,3 @@
-export const ratingEntities = [];
+import { Rating } from './rating.entity';
+
+export const ratingEntities = [Rating];

@@ -1,1 +1,3 @@
-export const mediaEntities = [];
+import { MediaRecord } from './media.entity';
+
+export const mediaEntities = [MediaRecord];

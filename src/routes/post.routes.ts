@@ -1,4 +1,7 @@
+import type { LocalMedia } from '../gateways/media.gateways';
+
 export type PostRoutes = {
-  PostDetail: { postId: string };
-  PostComposer: { activityId?: string; matchId?: string; challengeId?: string } | undefined;
+  PostDetail: { postId: string; isCommenting?: boolean };
+  PostComposer:
+    { activityId?: string; matchId?: string; challengeId?: string; media?: LocalMedia } | undefined;
 };

@@ -1,0 +1,3 @@
+export * from './MediaGrid';
+export * from './MediaThumbnail';
+export * from './MediaViewer';

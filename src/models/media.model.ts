@@ -1,0 +1,3 @@
+import type { ApiSchemas } from '../services/api.types';
+
+export type Media = ApiSchemas['Media'];

@@ -1,8 +1,32 @@
 import type { Context } from '../common/context';
+import type { NotificationsModule } from '../notifications/notifications.module';
 import type { UsersModule } from '../users/users.module';
+import { BookingNotifier } from './booking-notifier';
+import { createBookingRoutes } from './bookings.controller';
+import { BookingsService } from './bookings.service';
+import { createSlotRoutes } from './slots.controller';
+import { SlotsService } from './slots.service';
+import { createVenueRoutes } from './venues.controller';
+import { deleteManagerLinks } from './venues.repository';
+import { VenuesService } from './venues.service';
 
 export type VenuesModule = ReturnType<typeof createVenuesModule>;
 
-export function createVenuesModule(_context: Context, _modules: { users: UsersModule }) {
-  return { routes: [] };
+export function createVenuesModule(
+  context: Context,
+  { users, notifications }: { users: UsersModule; notifications: NotificationsModule },
+) {
+  const service = new VenuesService(context);
+  const bookings = new BookingsService(context, service, new BookingNotifier(notifications.service));
+  const slots = new SlotsService(context, service, bookings);
+  users.service.onUserDeactivated.addHandler(async (transaction, { userId }) => {
+    await bookings.releaseUserBookings(transaction, userId);
+    await deleteManagerLinks(transaction, userId);
+  });
+  return {
+    service,
+    slots,
+    bookings,
+    routes: [...createVenueRoutes(service), ...createSlotRoutes(slots), ...createBookingRoutes(bookings)],
+  };
 }

@@ -1,0 +1,101 @@
+import { calculateDistance, type Coordinate, PAGE_SIZE, VENUE_SEARCH_RADIUS_M } from '@outdo/domain';
+import findTimeZone from '@photostructure/tz-lookup';
+import type { Context } from '../common/context';
+import type { Executor } from '../common/database';
+import { ForbiddenError, NotFoundError, ValidationError } from '../common/errors';
+import { createPage, type Page } from '../common/pagination';
+import { findUserByEmail } from '../users/users.repository';
+import type {
+  ManagedVenue,
+  NearbyVenue,
+  NewVenue,
+  VenueChanges,
+  VenueDto,
+  VenueSearch,
+  VenueSummary,
+} from './dto/venue.dto';
+import type { Venue } from './entities/venue.entity';
+import {
+  findHomeCoordinate,
+  findVenue,
+  findVenueDetail,
+  insertManager,
+  insertVenue,
+  listManagedVenues,
+  listManagerIds,
+  listNearestVenues,
+  updateVenue,
+  type VenueSummaryRow,
+} from './venues.repository';
+
+export class VenuesService {
+  constructor(private readonly context: Context) {}
+
+  /** Returns the venue's id. Without `managerEmail`, the venue is listed but does not participate. */
+  createVenue(venue: NewVenue, managerEmail?: string): Promise<string> {
+    return this.context.database.runTransaction(async (transaction) => {
+      const manager = managerEmail && (await findUserByEmail(transaction, managerEmail));
+      if (managerEmail && !manager) throw new NotFoundError('user', managerEmail);
+      const venueId = await insertVenue(transaction, {
+        ...venue,
+        timeZone: findTimeZone(venue.lat, venue.lon),
+        participating: Boolean(manager),
+        createdAt: this.context.clock.getCurrentDate(),
+      });
+      if (manager) await insertManager(transaction, { venueId, userId: manager.id });
+      return venueId;
+    });
+  }
+
+  async listNearbyVenues(viewerId: string, search: VenueSearch): Promise<Page<NearbyVenue>> {
+    const { database, clock } = this.context;
+    const center = await this.getSearchCenter(viewerId, search);
+    const rows = await listNearestVenues(database, center, search, clock.getCurrentDate());
+    return createPage(
+      rows
+        .map((row) => ({ ...row, distanceM: Math.round(calculateDistance(center, row)) }))
+        .filter(({ distanceM }) => distanceM <= VENUE_SEARCH_RADIUS_M),
+      () => (search.cursor ?? 0) + PAGE_SIZE,
+      (row) => this.toSummary(row),
+    );
+  }
+
+  async getVenue(viewerId: string, venueId: string): Promise<VenueDto> {
+    const { database, clock } = this.context;
+    const row = await findVenueDetail(database, viewerId, venueId, clock.getCurrentDate());
+    if (!row) throw new NotFoundError('venue', venueId);
+    return this.toSummary(row);
+  }
+
+  async listManagedVenues(userId: string): Promise<ManagedVenue[]> {
+    const rows = await listManagedVenues(this.context.database, userId, this.context.clock.getCurrentDate());
+    return rows.map((row) => this.toSummary(row));
+  }
+
+  async updateVenue(managerId: string, venueId: string, changes: VenueChanges): Promise<VenueDto> {
+    await this.getManagedVenue(this.context.database, managerId, venueId);
+    await updateVenue(this.context.database, venueId, changes);
+    return this.getVenue(managerId, venueId);
+  }
+
+  /** The access check of every console operation. */
+  async getManagedVenue(executor: Executor, userId: string, venueId: string): Promise<Venue> {
+    const venue = await findVenue(executor, venueId);
+    if (!venue) throw new NotFoundError('venue', venueId);
+    if (!(await listManagerIds(executor, venueId)).includes(userId)) {
+      throw new ForbiddenError('not_venue_manager', `user ${userId} does not manage venue ${venueId}`);
+    }
+    return venue;
+  }
+
+  private async getSearchCenter(viewerId: string, { lat, lon }: VenueSearch): Promise<Coordinate> {
+    if (lat !== undefined && lon !== undefined) return { lat, lon };
+    const home = await findHomeCoordinate(this.context.database, viewerId);
+    if (!home) throw new ValidationError({ lat: 'is required for a user without a home city' });
+    return home;
+  }
+
+  private toSummary<Row extends VenueSummaryRow>(row: Row): Row & VenueSummary {
+    return { ...row, thumbnailUrl: null };
+  }
+}

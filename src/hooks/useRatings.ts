@@ -1,7 +1,8 @@
-import { Rating } from '../models/rating.model';
+import type { Sport } from '@outdo/domain';
+import { Rating, RatingHistory } from '../models/rating.model';
 import { createRatingsService } from '../services/ratings.service';
 import { useService } from './useAccount';
-import { usePagedQuery } from './useApi';
+import { useModelQuery, usePagedQuery, useScreenQuery } from './useApi';
 
 /** `data.items` holds one rating per sport, and none when the athlete's records are hidden from the viewer. */
 export function useRatings(userId: string) {
@@ -9,5 +10,21 @@ export function useRatings(userId: string) {
   return usePagedQuery(Rating, {
     queryKey: ['ratings', userId],
     fetchPage: () => ratings.listRatings(userId),
+  });
+}
+
+export function useRatingHistory(userId: string, sport: Sport) {
+  const ratings = useService(createRatingsService);
+  return useModelQuery(RatingHistory, {
+    queryKey: ['ratings', userId, sport],
+    queryFn: () => ratings.getHistory(userId, sport),
+  });
+}
+
+export function useMatchRating(matchId: string) {
+  const ratings = useService(createRatingsService);
+  return useScreenQuery({
+    queryKey: ['matches', 'rating', matchId],
+    queryFn: () => ratings.getMatchRating(matchId),
   });
 }

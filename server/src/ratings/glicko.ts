@@ -1,11 +1,15 @@
-import { INITIAL_DEVIATION, type Level, LEVEL_RATINGS, type RatingEstimate } from '@outdo/domain';
+import {
+  INITIAL_DEVIATION,
+  type Level,
+  LEVEL_RATINGS,
+  type MatchResult,
+  type RatingEstimate,
+} from '@outdo/domain';
 import rate from 'glicko2-lite';
 
 const INITIAL_VOLATILITY = 0.06;
 const TAU = 0.5;
-const GAME_SCORES = { win: 1, draw: 0.5, loss: 0 } as const;
-
-export type GameResult = keyof typeof GAME_SCORES;
+const GAME_SCORES: Record<MatchResult, number> = { win: 1, draw: 0.5, loss: 0 };
 
 export interface GlickoRating extends RatingEstimate {
   volatility: number;
@@ -18,7 +22,7 @@ export function createInitialRating(level: Level): GlickoRating {
 /** Returns the player's rating after one Glicko-2 rating period that holds `games`. */
 export function rateGames(
   player: GlickoRating,
-  games: { opponent: RatingEstimate; result: GameResult }[],
+  games: { opponent: RatingEstimate; result: MatchResult }[],
 ): GlickoRating {
   const { rating, rd, vol } = rate(
     player.rating,
@@ -38,7 +42,7 @@ export function rateGames(
  */
 export function rateMatch(
   player: GlickoRating,
-  match: { ownTeam: RatingEstimate[]; opposingTeam: RatingEstimate[]; result: GameResult },
+  match: { ownTeam: RatingEstimate[]; opposingTeam: RatingEstimate[]; result: MatchResult },
 ): GlickoRating {
   const ownAverage = calculateTeamAverage(match.ownTeam).rating;
   const opponent = calculateTeamAverage(match.opposingTeam);

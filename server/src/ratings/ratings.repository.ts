@@ -1,6 +1,7 @@
 import { DEFAULT_LEVEL, type Level, type Sport } from '@outdo/domain';
 import sql from 'sql-template-tag';
 import type { Executor } from '../common/database';
+import type { Rating } from './entities/rating.entity';
 import { createInitialRating, type GlickoRating } from './glicko';
 
 export interface SportRating extends GlickoRating {
@@ -33,4 +34,14 @@ export async function getUserRating(executor: Executor, userId: string, sport: S
   return (
     rating ?? { sport, level: null, matchCount: 0, lastPlayedAt: null, ...createInitialRating(DEFAULT_LEVEL) }
   );
+}
+
+export async function upsertRating(executor: Executor, rating: Rating): Promise<void> {
+  await executor.execute(sql`
+    INSERT INTO ratings AS r (user_id, sport, rating, deviation, volatility, match_count, last_played_at)
+    VALUES (${rating.userId}, ${rating.sport}, ${rating.rating}, ${rating.deviation}, ${rating.volatility},
+      ${rating.matchCount}, ${rating.lastPlayedAt})
+    ON CONFLICT (user_id, sport) DO UPDATE
+    SET rating = excluded.rating, deviation = excluded.deviation, volatility = excluded.volatility,
+      match_count = excluded.match_count, last_played_at = greatest(r.last_played_at, excluded.last_played_at)`);
 }

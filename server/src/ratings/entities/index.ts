@@ -1,3 +1,4 @@
+import { RatingChange } from './rating-change.entity';
 import { Rating } from './rating.entity';
 
-export const ratingEntities = [Rating];
+export const ratingEntities = [Rating, RatingChange];

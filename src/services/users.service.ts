@@ -8,6 +8,7 @@ export function createUsersService(http: HttpClient) {
     getOwnProfile: () => http.get('/me'),
     updateProfile: (body: ApiSchemas['ProfileChanges']) => http.patch('/me', { body }),
     changePassword: (body: ApiBody<'put', '/me/password'>) => http.put('/me/password', { body }),
+    deleteAccount: (password: string) => http.delete('/me', { body: { password } }),
     resendConfirmationLink: () => http.post('/me/email/confirmation'),
     searchCities: (query: string) => http.get('/cities', { query: { query } }),
     searchAthletes: (search: AthleteSearch, cursor?: string) =>

@@ -1,8 +1,13 @@
+import type { AuthModule } from '../auth/auth.module';
 import type { Context } from '../common/context';
 import type { UsersModule } from '../users/users.module';
+import { createAccountDeletionRoutes } from './account-deletion.controller';
+import { AccountDeletionService } from './account-deletion.service';
 
-export type AccountDeletionModule = ReturnType<typeof createAccountDeletionModule>;
-
-export function createAccountDeletionModule(_context: Context, _modules: { users: UsersModule }) {
-  return { routes: [] };
+export function createAccountDeletionModule(
+  context: Context,
+  { users, auth }: { users: UsersModule; auth: AuthModule },
+) {
+  const service = new AccountDeletionService(context, users.service, auth.passwordAuth);
+  return { routes: createAccountDeletionRoutes(service) };
 }

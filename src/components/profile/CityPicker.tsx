@@ -58,14 +58,27 @@ export function CityPicker({ value, onChange }: CityPickerProps) {
   );
 }
 
-export function CitySheet({
-  isOpen,
-  onClose,
-  value,
-  onChange,
-}: CityPickerProps & { isOpen: boolean; onClose: () => void }) {
+interface CitySheetProps extends CityPickerProps {
+  isOpen: boolean;
+  onClose: () => void;
+  /** Adds the choice "Everywhere". */
+  onClear?: () => void;
+}
+
+export function CitySheet({ isOpen, onClose, value, onChange, onClear }: CitySheetProps) {
   return (
     <Sheet title="City" isTall isOpen={isOpen} onClose={onClose}>
+      {onClear && (
+        <OptionRow
+          icon="earth"
+          title="Everywhere"
+          isSelected={value === null}
+          onPress={() => {
+            onClear();
+            onClose();
+          }}
+        />
+      )}
       <CityPicker
         value={value}
         onChange={(city) => {

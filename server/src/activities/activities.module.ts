@@ -1,8 +1,15 @@
 import type { Context } from '../common/context';
 import type { UsersModule } from '../users/users.module';
+import { createActivityRoutes } from './activities.controller';
+import { ActivitiesService } from './activities.service';
+import { eraseHeartRates } from './activity-tracks.repository';
 
 export type ActivitiesModule = ReturnType<typeof createActivitiesModule>;
 
-export function createActivitiesModule(_context: Context, _modules: { users: UsersModule }) {
-  return { routes: [] };
+export function createActivitiesModule(context: Context, { users }: { users: UsersModule }) {
+  const service = new ActivitiesService(context, users.service);
+  users.service.onProfileChanged.addHandler(async (transaction, { userId, changes }) => {
+    if (changes.healthOptIn === false) await eraseHeartRates(transaction, userId);
+  });
+  return { service, routes: createActivityRoutes(service) };
 }

@@ -1,0 +1,60 @@
+import type { ApiSchemas } from '../../src/services/api.types';
+import { buildUserSummary, VIEWER_ID } from './users';
+
+/** Three points in Lisbon. */
+export const POLYLINE = 'k}ikFrovv@gw@??gw@';
+
+export function buildActivitySummary(
+  overrides: Partial<ApiSchemas['ActivitySummary']> = {},
+): ApiSchemas['ActivitySummary'] {
+  return {
+    id: 'activity-1',
+    userId: VIEWER_ID,
+    sport: 'run',
+    title: 'River loop',
+    visibility: 'public',
+    startedAt: '2027-01-12T07:12:00.000Z',
+    distanceM: 8200,
+    durationS: 2520,
+    movingS: 2460,
+    avgPaceSPerKm: 300,
+    avgSpeedMps: 8200 / 2460,
+    elevGainM: 64,
+    exclusionReason: null,
+    polyline: POLYLINE,
+    polylineGapIndexes: [],
+    ...overrides,
+  };
+}
+
+export function buildActivity(overrides: Partial<ApiSchemas['Activity']> = {}): ApiSchemas['Activity'] {
+  return {
+    ...buildActivitySummary(),
+    user: buildUserSummary('Maya Lopes'),
+    source: 'phone',
+    syncState: 'synced',
+    maxSpeedMps: 4.2,
+    avgHr: null,
+    notes: null,
+    hiddenZones: [],
+    ...overrides,
+  };
+}
+
+export function buildActivityAnalysis(
+  overrides: Partial<ApiSchemas['ActivityAnalysis']> = {},
+): ApiSchemas['ActivityAnalysis'] {
+  return {
+    splits: [312, 288].map((movingS) => ({ distanceM: 1000, movingS, elevChangeM: 4 })),
+    chartPoints: [0, 1000, 2000].map((distanceM) => ({
+      lat: 38.72 + distanceM / 111_195,
+      lon: -9.14,
+      distanceM,
+      altM: 12 + distanceM / 250,
+      speedMps: 3.3,
+    })),
+    bestEfforts: [{ distanceM: 1000, elapsedS: 285 }],
+    comparison: null,
+    ...overrides,
+  };
+}

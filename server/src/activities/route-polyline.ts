@@ -23,8 +23,8 @@ export interface EncodedRoute {
 /** Returns a subset of the points that stays within `toleranceM` of the line. */
 export function simplifyLine(line: Coordinate[], toleranceM: number): Coordinate[] {
   const lonScale = Math.cos((line[0]?.lat ?? 0) * RADIANS_PER_DEGREE);
-  const points = line.map(({ lat, lon }) => ({ x: lon * lonScale, y: lat, lat, lon }));
-  return simplify(points, toleranceM / METRES_PER_DEGREE);
+  const points = line.map(({ lat, lon }) => ({ x: lon * lonScale, y: lat }));
+  return simplify(points, toleranceM / METRES_PER_DEGREE).map(({ x, y }) => ({ lat: y, lon: x / lonScale }));
 }
 
 export function encodePolyline(line: Coordinate[]): string {

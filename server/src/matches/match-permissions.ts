@@ -123,13 +123,13 @@ const hasOpponent = definePrecondition(
   'fewer than 2 teams have a member',
   ({ match }) => hasOpposingTeams(match.participants),
 );
-// Including the submitter keeps an organiser who lost from disputing the result and letting it expire.
+// Including every submitter keeps an organiser who lost from disputing the result and letting it expire.
 const mayCorrectResult = definePrecondition(
   403,
   'not_result_corrector',
-  'only the organiser or the submitter corrects a disputed result',
-  ({ match, userId }) =>
-    match.state !== 'disputed' || match.organiserId === userId || match.submittedBy === userId,
+  'only the organiser or a submitter corrects a disputed result',
+  ({ match, userId, participant }) =>
+    match.state !== 'disputed' || match.organiserId === userId || participant?.hasSubmitted === true,
 );
 const opposesSubmitter = definePrecondition(
   403,

@@ -9,6 +9,7 @@ export interface ParticipantRow {
   user: UserSummaryRow | null;
   teamIndex: number;
   hasAccepted: boolean;
+  hasSubmitted: boolean;
 }
 
 export interface MatchRow extends Match {
@@ -26,6 +27,7 @@ export function selectMatchColumns(viewerId: string | null, matchAlias: string):
   const match = raw(matchAlias);
   return sql`${match}.*,
     (SELECT coalesce(json_agg(json_build_object('teamIndex', member.team_index, 'hasAccepted', member.has_accepted,
+        'hasSubmitted', member.has_submitted,
         'user', (SELECT ${selectUserSummary('member_user')} FROM users member_user WHERE member_user.id = member.user_id))
       ORDER BY member.id), '[]') FROM match_participants member WHERE member.match_id = ${match}.id) AS participants,
     (SELECT json_build_object('id', id, 'name', name) FROM venues WHERE id = ${match}.venue_id) AS venue,

@@ -44,6 +44,7 @@ export class CreateMatches1799633493410 implements MigrationInterface {
         "user_id" uuid,
         "team_index" smallint NOT NULL,
         "has_accepted" boolean NOT NULL,
+        "has_submitted" boolean NOT NULL DEFAULT false,
         "result" text,
         "city_id" integer, "history_date" TIMESTAMP WITH TIME ZONE,
         CONSTRAINT "PK_0ad61c7059cbe8a5c85c34376c1" PRIMARY KEY ("id"));

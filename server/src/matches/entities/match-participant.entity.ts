@@ -15,6 +15,7 @@ export class MatchParticipant {
   @ReferencesOptionalUser() @Column('uuid', { nullable: true }) userId!: string | null;
   @Column('smallint') teamIndex!: number;
   @Column('boolean') hasAccepted!: boolean;
+  @Column('boolean', { default: false }) hasSubmitted!: boolean;
   /** Set when the match is verified, also for a friendly one. Stays null for an unfinished match. */
   @Column('text', { nullable: true }) result!: MatchResult | null;
   /** The home city on the day of the match. */

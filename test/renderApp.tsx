@@ -58,7 +58,8 @@ export function renderScreen<Name extends keyof RootRoutes>(
 /** Waits for the control with this accessible name, and presses it. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(() => Promise.resolve(fireEvent.press(control)));
+  // The handler's own promise is not awaited: it may wait for a dialog that the test answers next.
+  await act(() => Promise.resolve(void fireEvent.press(control)));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

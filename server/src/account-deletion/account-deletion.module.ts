@@ -1,13 +1,14 @@
 import type { AuthModule } from '../auth/auth.module';
 import type { Context } from '../common/context';
+import type { MediaModule } from '../media/media.module';
 import type { UsersModule } from '../users/users.module';
 import { createAccountDeletionRoutes } from './account-deletion.controller';
 import { AccountDeletionService } from './account-deletion.service';
 
 export function createAccountDeletionModule(
   context: Context,
-  { users, auth }: { users: UsersModule; auth: AuthModule },
+  { users, auth, media }: { users: UsersModule; auth: AuthModule; media: MediaModule },
 ) {
-  const service = new AccountDeletionService(context, users.service, auth.passwordAuth);
+  const service = new AccountDeletionService(context, users.service, auth.passwordAuth, media.service);
   return { routes: createAccountDeletionRoutes(service) };
 }

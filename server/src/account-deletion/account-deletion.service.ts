@@ -2,6 +2,7 @@ import type { PasswordAuthService } from '../auth/password-auth.service';
 import { addMilliseconds, MINUTE_MS } from '../common/clock';
 import type { Context } from '../common/context';
 import type { Job } from '../common/job-queue';
+import type { MediaService } from '../media/media.service';
 import { findUser, lockUsers, updateUser } from '../users/users.repository';
 import type { UsersService } from '../users/users.service';
 import { eraseUser } from './account-deletion.repository';
@@ -16,6 +17,7 @@ export class AccountDeletionService {
     private readonly context: Context,
     private readonly users: UsersService,
     private readonly passwordAuth: PasswordAuthService,
+    private readonly media: MediaService,
   ) {
     this.eraseJob = context.jobs.defineJob('erase-account', ({ userId }) => this.eraseAccount(userId));
   }
@@ -41,6 +43,7 @@ export class AccountDeletionService {
   }
 
   private async eraseAccount(userId: string): Promise<void> {
+    await this.media.deleteUserMedia(userId);
     await this.context.database.runTransaction(async (transaction) => {
       // A request that was running at the deletion may have added the user to a list again.
       await this.users.onUserDeactivated.runHandlers(transaction, { userId });

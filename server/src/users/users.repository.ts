@@ -103,10 +103,10 @@ export function searchAthletes(
   const searchText = normalizeSearchText(search.query);
   const isPrefixMatch = startsWith('u.search_name', searchText);
 
-  const selectMatches = (isWordMatch: boolean, nameCondition: Sql) => sql`(
+  const selectMatches = (isWordMatch: boolean, candidates: Sql) => sql`(
     SELECT ${isWordMatch}::boolean AS is_word_match, u.id, u.search_name, u.display_name, u.avatar_media_id, u.city_id
-    FROM users u
-    WHERE ${nameCondition} AND u.id <> ${viewerId} AND ${isUserVisibleTo(viewerId, 'u')}
+    FROM (${candidates}) u
+    WHERE u.id <> ${viewerId} AND ${isUserVisibleTo(viewerId, 'u')}
       ${cityId ? sql`AND u.city_id = ${cityId}` : empty}
       ${sport ? sql`AND EXISTS (SELECT FROM user_sports WHERE user_id = u.id AND sport = ${sport})` : empty}
       ${cursor?.[0] === isWordMatch ? sql`AND (u.search_name, u.id) > (${cursor[1]}, ${cursor[2]})` : empty}
@@ -116,9 +116,12 @@ export function searchAthletes(
   const wordCondition = searchText
     ? sql`${hasWordPrefixes('u.search_name', searchText)} AND NOT ${isPrefixMatch}`
     : sql`false`;
+  const prefixMatches = sql`SELECT * FROM users u WHERE ${prefixCondition}`;
+  // OFFSET 0 makes the planner use the word index instead of testing every name in alphabetical order.
+  const wordMatches = sql`SELECT * FROM users u WHERE ${wordCondition} OFFSET 0`;
   return executor.queryRows(sql`
     SELECT found.is_word_match, found.search_name, ${selectAthleteColumns(viewerId, 'found')}
-    FROM (${selectMatches(false, prefixCondition)} UNION ALL ${selectMatches(true, wordCondition)}
+    FROM (${selectMatches(false, prefixMatches)} UNION ALL ${selectMatches(true, wordMatches)}
       LIMIT ${PAGE_QUERY_LIMIT}) found
     ORDER BY found.is_word_match, found.search_name, found.id`);
 }

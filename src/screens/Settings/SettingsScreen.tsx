@@ -1,6 +1,8 @@
 import type { Visibility } from '@outdo/domain';
 import { useState } from 'react';
 import { VISIBILITY_OPTIONS, VisibilityPicker } from '../../components/profile/VisibilityPicker';
+import { HealthToggleRow } from '../../components/recording/HealthToggleRow';
+import { LocationToggleRow } from '../../components/recording/LocationToggleRow';
 import {
   Avatar,
   Field,
@@ -74,6 +76,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               title="Blocked athletes"
               onPress={() => navigation.navigate('BlockedAthletes')}
             />
+          </ListCard>
+        </Field>
+        <Field label="Location and health">
+          <ListCard>
+            <LocationToggleRow />
+            <HealthToggleRow />
           </ListCard>
         </Field>
         <WatchSettings />

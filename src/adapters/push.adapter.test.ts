@@ -1,0 +1,51 @@
+import { Subject } from 'rxjs';
+import { buildNotification } from '../../test/builders/notifications';
+import type { PushMessage } from '../gateways/push.gateway';
+import { createSocketPushAdapter } from './push.adapter';
+
+function registerAdapter() {
+  const inbox: PushMessage[] = [];
+  const source = {
+    notification$: new Subject<PushMessage>(),
+    connect$: new Subject<void>(),
+    listLatestNotifications: () => Promise.resolve(inbox),
+  };
+  const adapter = createSocketPushAdapter(source);
+  const deliveredIds: string[] = [];
+  adapter.onMessage(({ id }) => deliveredIds.push(id));
+  adapter.register('user-maya');
+  const reconnect = async () => {
+    source.connect$.next();
+    await new Promise((resolve) => setTimeout(resolve));
+  };
+  return { source, inbox, deliveredIds, reconnect };
+}
+
+it('delivers a notification that was sent while the socket was down', async () => {
+  const { inbox, deliveredIds, reconnect } = registerAdapter();
+  inbox.push(buildNotification({ id: 'missed' }));
+
+  await reconnect();
+
+  expect(deliveredIds).toEqual(['missed']);
+});
+
+it('does not repeat a delivered notification after a reconnect', async () => {
+  const { source, inbox, deliveredIds, reconnect } = registerAdapter();
+  const notification = buildNotification({ id: 'live' });
+  inbox.push(notification);
+  source.notification$.next(notification);
+
+  await reconnect();
+
+  expect(deliveredIds).toEqual(['live']);
+});
+
+it('leaves notifications from before the registration to the inbox', async () => {
+  const { inbox, deliveredIds, reconnect } = registerAdapter();
+  inbox.push(buildNotification({ createdAt: '2020-01-01T00:00:00.000Z' }));
+
+  await reconnect();
+
+  expect(deliveredIds).toEqual([]);
+});

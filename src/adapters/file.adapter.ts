@@ -9,7 +9,7 @@ function accessFile<Result>(fileName: string, access: (file: File) => Result | P
 export const fileAdapter: FileGateway = {
   readText: (fileName) => accessFile(fileName, (file) => (file.exists ? file.text() : null)),
   writeText: (fileName, text) => accessFile(fileName, (file) => file.write(text)),
-  appendText: (fileName, text) => accessFile(fileName, (file) => file.write(text, { append: file.exists })),
+  appendText: (fileName, text) => accessFile(fileName, (file) => file.write(text, { append: true })),
   deleteFile: (fileName) =>
     accessFile(fileName, (file) => {
       if (file.exists) file.delete();

@@ -14,7 +14,7 @@ export function useLocationSetting() {
   const queryClient = useQueryClient();
   const storedToggle = new StoredValue<LocationToggle>(storage, `location-toggle.${useAccount().userId}`, 1);
 
-  const { data: setting, isFetchedAfterMount } = useQuery({
+  const { data: setting, error, isFetchedAfterMount } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: async () => ({
       toggle: (await storedToggle.read()) ?? 'unset',
@@ -38,6 +38,7 @@ export function useLocationSetting() {
 
   return {
     setting,
+    error,
     /** False while `setting` is the cached result of an earlier screen. */
     isCurrent: isFetchedAfterMount,
     canReadPosition:

@@ -1,7 +1,9 @@
 import { EMPTY, interval, map, switchMap } from 'rxjs';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { LocationFix } from '../../../src/gateways/recording.gateways';
 import type { StorageGateway } from '../../../src/gateways/storage.gateway';
+import { COUNTDOWN_S } from '../../../src/store/recording.store';
 import type { FakeLocationGateway } from './FakeLocationGateway';
 import { createReplayFix, type ReplayRoute } from './replayFixes';
 
@@ -14,7 +16,7 @@ interface Playback {
   trackId: string;
   route: ReplayRoute;
   startTimeMs: number;
-  /** Seconds of simulated time, and how many of them the athlete moved. */
+  /** Seconds of simulated time, negative during the countdown, and how many of them the athlete moved. */
   elapsedS: number;
   movingS: number;
 }
@@ -81,11 +83,11 @@ export class RouteReplay {
     );
     this.pendingS %= 1;
 
-    const fixes = elapsedS === 0 ? [createReplayFix(route, startTimeMs, 0)] : [];
+    const fixes: LocationFix[] = [];
     while (elapsedS < endS && movingS < route.durationS) {
       elapsedS += 1;
-      if (condition !== 'standing') movingS += 1;
-      const fix = { ...createReplayFix(route, startTimeMs, movingS), t: startTimeMs + elapsedS * 1000 };
+      if (elapsedS > 0 && condition !== 'standing') movingS += 1;
+      const fix = createReplayFix(route, movingS, startTimeMs + elapsedS * 1000);
       fixes.push(condition === 'weakSignal' ? { ...fix, accuracyM: WEAK_ACCURACY_M } : fix);
     }
     this.setPlayback({ ...playback, elapsedS, movingS });
@@ -99,7 +101,7 @@ export class RouteReplay {
     const overlapsPrevious =
       previous !== null && previous.startTimeMs + previous.elapsedS * 1000 > Date.now() - durationMs;
     const endTimeMs = overlapsPrevious ? previous.startTimeMs : Date.now();
-    this.setPlayback({ trackId, route, startTimeMs: endTimeMs - durationMs, elapsedS: 0, movingS: 0 });
+    this.setPlayback({ trackId, route, startTimeMs: endTimeMs - durationMs, elapsedS: -COUNTDOWN_S, movingS: 0 });
   }
 
   private setPlayback(playback: Playback): void {

@@ -27,9 +27,9 @@ const STREETS = [
 const LOOP_BLOCK_COUNT = STREETS.reduce((total, [, blockCount]) => total + blockCount, 0);
 const GRID_ROTATION_DEGREES = -15;
 
-/** Returns the fix `elapsedS` seconds into a loop of the route's distance, at an even pace. */
-export function createReplayFix(route: ReplayRoute, startTimeMs: number, elapsedS: number): LocationFix {
-  const travelledM = (route.distanceM * elapsedS) / route.durationS;
+/** Returns the fix `movingS` seconds into a loop of the route's distance, at an even pace. */
+export function createReplayFix(route: ReplayRoute, movingS: number, timeMs: number): LocationFix {
+  const travelledM = (route.distanceM * movingS) / route.durationS;
   const blockM = route.distanceM / LOOP_BLOCK_COUNT;
   let remainingM = travelledM;
   let position = REPLAY_START;
@@ -42,7 +42,7 @@ export function createReplayFix(route: ReplayRoute, startTimeMs: number, elapsed
   return {
     lat: Number(position.lat.toFixed(7)),
     lon: Number(position.lon.toFixed(7)),
-    t: startTimeMs + elapsedS * 1000,
+    t: timeMs,
     altM: Number((60 + 14 * Math.sin(travelledM / 450)).toFixed(1)),
     accuracyM: 5,
   };

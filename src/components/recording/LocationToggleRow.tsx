@@ -1,10 +1,12 @@
 import { useGateways, useToast } from '../../hooks/useAppContext';
 import { useLocationSetting } from '../../hooks/useLocationSetting';
+import { useRecordingState } from '../../hooks/useRecording';
 import { ToggleRow } from '../ui';
 
 export function LocationToggleRow() {
   const { links } = useGateways();
   const showToast = useToast();
+  const { recording } = useRecordingState();
   const { canReadPosition, turnOn, turnOff } = useLocationSetting();
 
   const turnOnLocation = () =>
@@ -22,13 +24,18 @@ export function LocationToggleRow() {
       },
     });
 
+  const turnOffLocation = () => {
+    if (recording) showToast({ message: `Save or discard your ${recording.sport} first.`, tone: 'error' });
+    else turnOff.mutate();
+  };
+
   return (
     <ToggleRow
       icon="navigate-outline"
       title="Location"
       subtitle="For recording, and for routes and venues near you. When it's off, your home city is used."
       value={canReadPosition}
-      onChange={(isOn) => (isOn ? turnOnLocation() : turnOff.mutate())}
+      onChange={(isOn) => (isOn ? turnOnLocation() : turnOffLocation())}
     />
   );
 }

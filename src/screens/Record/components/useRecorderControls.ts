@@ -1,0 +1,55 @@
+import { formatDistance, formatDuration, MIN_ACTIVITY_DISTANCE_M, MIN_ACTIVITY_DURATION_S } from '@outdo/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useConfirmation, useGateways, useToast } from '../../../hooks/useAppContext';
+import { useRecordingStore } from '../../../hooks/useRecording';
+import type { Recording } from '../../../store/recording/Recording';
+
+export function useRecorderControls(recording: Recording) {
+  const navigation = useNavigation();
+  const { haptics, links, location } = useGateways();
+  const store = useRecordingStore();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const showStorageError = () =>
+    showToast({ message: "That wasn't saved. Check that your phone has free space.", tone: 'error' });
+
+  const discard = () => store.clear().catch(showStorageError);
+
+  const pause = () => {
+    haptics.playSelection();
+    return store.pause().catch(showStorageError);
+  };
+
+  const resume = async () => {
+    haptics.playSelection();
+    // The permission can have changed since the start, which is one way for the system to end the app.
+    if ((await location.requestAccess()) !== 'granted') {
+      const action = { label: 'Open settings', onPress: () => void links.openAppSettings() };
+      return showToast({ message: 'Turn on precise location to resume.', tone: 'error', action });
+    }
+    await store.resume().catch(() => showToast({ message: "That didn't resume. Try again.", tone: 'error' }));
+  };
+
+  const finish = async () => {
+    haptics.playSuccess();
+    await store.stop().catch(showStorageError);
+    const { distanceM, durationS } = recording.getLiveMetrics().track.metrics;
+    if (distanceM >= MIN_ACTIVITY_DISTANCE_M && durationS >= MIN_ACTIVITY_DURATION_S)
+      return navigation.navigate('RecordingSummary');
+
+    const isEmpty = recording.getLiveMetrics().track.routes.length === 0;
+    const isDiscarded = await requestConfirmation({
+      title: 'Discard?',
+      message: isEmpty
+        ? "GPS hasn't recorded anything yet, so there's nothing to save."
+        : `This ${recording.sport} is only ${formatDistance(distanceM)} in ${formatDuration(durationS)}.`,
+      confirmLabel: 'Discard',
+      cancelLabel: isEmpty ? 'Go back' : 'Keep it',
+      isDestructive: true,
+    });
+    if (isDiscarded) await discard();
+    else if (!isEmpty) navigation.navigate('RecordingSummary');
+  };
+
+  return { pause, resume, finish, discard };
+}

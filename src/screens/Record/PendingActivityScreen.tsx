@@ -1,7 +1,18 @@
 import { useEffect } from 'react';
-import { ActivityAnalysis } from '../../components/activities/ActivityAnalysis';
+import { ActivityMetrics } from './components/ActivityMetrics';
 import { SYNC_PILLS } from '../../components/recording/syncStatus';
-import { Button, CardsSkeleton, Column, Header, Pill, QueryView, Row, Screen, ScrollContent, Text } from '../../components/ui';
+import {
+  Button,
+  CardsSkeleton,
+  Column,
+  Header,
+  Pill,
+  QueryView,
+  Row,
+  Screen,
+  ScrollContent,
+  Text,
+} from '../../components/ui';
 import { useConfirmation } from '../../hooks/useAppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useQueuedActivity, useQueuedTrack, useUploadQueue } from '../../hooks/useUploadQueue';
@@ -44,7 +55,13 @@ export function PendingActivityScreen({ navigation, route }: ScreenProps<'Pendin
       header={<Header title={`Your ${activity.sport}`} />}
       footer={
         <>
-          <Button label="Delete" variant="destructive" flex={1} isDisabled={isUploading} onPress={deleteActivity} />
+          <Button
+            label="Delete"
+            variant="destructive"
+            flex={1}
+            isDisabled={isUploading}
+            onPress={deleteActivity}
+          />
           <Button
             label={isOnline ? 'Sync now' : 'Connect to sync'}
             flex={1.5}
@@ -67,9 +84,9 @@ export function PendingActivityScreen({ navigation, route }: ScreenProps<'Pendin
         </Column>
         <SyncNotice activity={activity} />
         <QueryView query={trackQuery} skeleton={<CardsSkeleton heights={[220, 56, 160]} />}>
-          {({ points, pauses, notes }) => (
+          {({ notes }) => (
             <>
-              <ActivityAnalysis sport={activity.sport} points={points} pauses={pauses} />
+              <ActivityMetrics sport={activity.sport} metrics={activity.metrics} />
               {notes ? <Text>{notes}</Text> : null}
             </>
           )}

@@ -1,6 +1,19 @@
-import { ActivityMetrics } from '../../components/activities/ActivityMetrics';
+import { ActivityMetrics } from './components/ActivityMetrics';
 import { SYNC_PILLS } from '../../components/recording/syncStatus';
-import { Button, Card, Celebration, Column, Header, ListCard, ListRow, Pill, Row, Screen, ScrollContent, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Celebration,
+  Column,
+  Header,
+  ListCard,
+  ListRow,
+  Pill,
+  Row,
+  Screen,
+  ScrollContent,
+  Text,
+} from '../../components/ui';
 import { useQueuedActivity } from '../../hooks/useUploadQueue';
 import type { ScreenProps } from '../../routes';
 import { spacing } from '../../theme';
@@ -22,9 +35,19 @@ export function RecordingSavedScreen({ navigation, route }: ScreenProps<'Recordi
       header={<Header isModal />}
       footer={
         <>
-          <Button label="Done" variant={canPost ? 'secondary' : 'primary'} flex={1} onPress={() => navigation.goBack()} />
+          <Button
+            label="Done"
+            variant={canPost ? 'secondary' : 'primary'}
+            flex={1}
+            onPress={() => navigation.goBack()}
+          />
           {canPost && (
-            <Button label="Post to feed" icon="paper-plane-outline" flex={1.5} onPress={() => navigation.navigate('PostComposer', { activityId })} />
+            <Button
+              label="Post to feed"
+              icon="paper-plane-outline"
+              flex={1.5}
+              onPress={() => navigation.navigate('PostComposer', { activityId })}
+            />
           )}
         </>
       }
@@ -48,7 +71,9 @@ export function RecordingSavedScreen({ navigation, route }: ScreenProps<'Recordi
             icon="analytics-outline"
             title={`View ${sport}`}
             subtitle="Map, splits and charts"
-            onPress={() => navigation.replace(isSynced ? 'ActivityDetail' : 'PendingActivity', { activityId })}
+            onPress={() =>
+              navigation.replace(isSynced ? 'ActivityDetail' : 'PendingActivity', { activityId })
+            }
           />
           {isSynced && (
             <ListRow

@@ -4,10 +4,21 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { ActivityMetrics } from '../../components/activities/ActivityMetrics';
+import { ActivityMetrics } from './components/ActivityMetrics';
 import { createEndMarkers, RouteMap } from '../../components/map';
 import { VISIBILITY_OPTIONS } from '../../components/profile/VisibilityPicker';
-import { Button, Field, FormField, Header, IconButton, Notice, Screen, ScrollContent, SegmentedControl, Text } from '../../components/ui';
+import {
+  Button,
+  Field,
+  FormField,
+  Header,
+  IconButton,
+  Notice,
+  Screen,
+  ScrollContent,
+  SegmentedControl,
+  Text,
+} from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useConfirmation } from '../../hooks/useAppContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -69,7 +80,10 @@ function SummaryForm({ recording }: { recording: Recording }) {
   const closeRecorder = (...nextRoutes: { name: keyof RootRoutes; params: object }[]) => {
     allowLeaving();
     navigation.dispatch((state) => {
-      const routes = [...state.routes.filter(({ name }) => !RECORDER_ROUTE_NAMES.includes(name)), ...nextRoutes];
+      const routes = [
+        ...state.routes.filter(({ name }) => !RECORDER_ROUTE_NAMES.includes(name)),
+        ...nextRoutes,
+      ];
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
   };
@@ -97,12 +111,23 @@ function SummaryForm({ recording }: { recording: Recording }) {
     <Screen
       header={
         <Header title={`Your ${sport}`}>
-          <IconButton icon="trash-outline" label={`Discard ${sport}`} disabled={save.isPending} onPress={discard} />
+          <IconButton
+            icon="trash-outline"
+            label={`Discard ${sport}`}
+            disabled={save.isPending}
+            onPress={discard}
+          />
         </Header>
       }
       footer={
         <>
-          <Button label="Not done" variant="secondary" flex={1} isDisabled={save.isPending} onPress={() => navigation.goBack()} />
+          <Button
+            label="Not done"
+            variant="secondary"
+            flex={1}
+            isDisabled={save.isPending}
+            onPress={() => navigation.goBack()}
+          />
           <Button label={`Save ${sport}`} flex={1.5} isLoading={save.isPending} onPress={submit} />
         </>
       }
@@ -115,7 +140,11 @@ function SummaryForm({ recording }: { recording: Recording }) {
             message={`Your ${sport} is still here, but it didn't save. Free up some space on your phone and try again.`}
           />
         )}
-        <RouteMap routes={routes} markers={createEndMarkers(routes)} style={{ height: 190, borderRadius: radii.card }} />
+        <RouteMap
+          routes={routes}
+          markers={createEndMarkers(routes)}
+          style={{ height: 190, borderRadius: radii.card }}
+        />
         <ActivityMetrics sport={sport} metrics={metrics} />
         {hasExcessiveSpeed && (
           <Notice
@@ -126,10 +155,20 @@ function SummaryForm({ recording }: { recording: Recording }) {
         )}
         <FormField control={control} name="title" label="Title" returnKeyType="done" selectTextOnFocus />
         <Field label="Who can see it">
-          <SegmentedControl options={VISIBILITY_SEGMENTS} value={visibility.value} onChange={visibility.onChange} />
+          <SegmentedControl
+            options={VISIBILITY_SEGMENTS}
+            value={visibility.value}
+            onChange={visibility.onChange}
+          />
           <Text variant="secondary">{VISIBILITY_OPTIONS[visibility.value].subtitle}</Text>
         </Field>
-        <FormField control={control} name="notes" label="Notes" placeholder="How did it go? Only you see this." multiline />
+        <FormField
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="How did it go? Only you see this."
+          multiline
+        />
       </ScrollContent>
     </Screen>
   );

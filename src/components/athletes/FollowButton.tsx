@@ -25,6 +25,9 @@ export function FollowButton({ athlete, flex }: FollowButtonProps) {
   const pendingState = pendingChange && (pendingChange.isFollowing ? 'following' : 'none');
   const followState = pendingState ?? athlete.followState;
 
+  // In a list, a column of primary buttons would outweigh the names.
+  const followVariant = flex ? 'primary' : 'tinted';
+
   const toggleFollow = async () => {
     if (followState === 'following') {
       const isConfirmed = await requestConfirmation({
@@ -44,9 +47,9 @@ export function FollowButton({ athlete, flex }: FollowButtonProps) {
       flex={flex}
       label={LABELS[followState]}
       aria-label={`${LABELS[followState]} ${athlete.displayName}`}
-      variant={followState === 'none' ? 'primary' : 'secondary'}
+      variant={followState === 'none' ? followVariant : 'secondary'}
       onPress={toggleFollow}
-      style={{ minWidth: 98, boxShadow: [] }}
+      style={{ minWidth: 98 }}
     />
   );
 }

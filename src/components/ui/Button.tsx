@@ -11,6 +11,14 @@ const VARIANTS = {
     color: colors.text,
     style: { backgroundColor: colors.glass, borderWidth: 1, borderColor: colors.glassBorder },
   },
+  tinted: {
+    color: colors.accent,
+    style: {
+      backgroundColor: colors.accentSurface,
+      borderWidth: 1,
+      borderColor: withOpacity(colors.accent, 0.4),
+    },
+  },
   destructive: { color: colors.error, style: { backgroundColor: withOpacity(colors.error, 0.14) } },
   text: { color: colors.accent, style: {} },
 } satisfies Record<string, { color: string; style: ViewStyle }>;

@@ -32,7 +32,9 @@ export function Header({ title, isModal, isSolid, children }: HeaderProps) {
           {title}
         </Text>
       ) : null}
-      <Side style={{ justifyContent: 'flex-end' }}>{children}</Side>
+      <Side style={{ justifyContent: 'flex-end' }}>
+        <Actions>{children}</Actions>
+      </Side>
     </Bar>
   );
 }
@@ -62,8 +64,14 @@ const Bar = styled.View`
 `;
 
 const Side = styled.View`
-  min-width: ${heights.touchTarget}px;
   flex-grow: 1;
   flex-direction: row;
+`;
+
+/** As wide as the back button when it is empty, which keeps the title centred. */
+const Actions = styled.View`
+  min-width: ${heights.touchTarget}px;
+  flex-direction: row;
+  align-items: center;
   gap: ${spacing.sm}px;
 `;

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, spacing } from '../../theme';
 import { Button } from './Button';
 import { getVisibleData, type QueryState, QueryView } from './QueryView';
@@ -38,28 +39,37 @@ export function PagedList<Item>({
   header,
   gap = 0,
 }: PagedListProps<Item>) {
+  const [{ height }, handleLayout] = useLayoutSize();
+  // Without a header, the empty and error states sit a little above the middle of the list.
+  const placeholderHeight = header ? undefined : height * 0.85;
   return (
-    <FlashList
-      data={getVisibleData(query)?.items ?? []}
-      renderItem={({ item, index }) => <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <QueryView query={query} skeleton={skeleton}>
-          {() => empty}
-        </QueryView>
-      }
-      ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={() => loadNextPage(query)}
-      onEndReachedThreshold={1}
-      refreshControl={useRefreshControl(query.refetch)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl }}
-    />
+    <View onLayout={handleLayout} style={{ flex: 1 }}>
+      <FlashList
+        data={getVisibleData(query)?.items ?? []}
+        renderItem={({ item, index }) => (
+          <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+        )}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <View style={{ minHeight: placeholderHeight }}>
+            <QueryView query={query} skeleton={skeleton}>
+              {() => empty}
+            </QueryView>
+          </View>
+        }
+        ListFooterComponent={<NextPageStatus query={query} />}
+        onEndReached={() => loadNextPage(query)}
+        onEndReachedThreshold={1}
+        refreshControl={useRefreshControl(query.refetch)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl }}
+      />
+    </View>
   );
 }
 

@@ -11,7 +11,7 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Shrinks inside a row, so that long text wraps or truncates instead of overflowing. */
-export function Text({ variant = 'body', color, align, style, ...props }: TextProps) {
+export function Text({ variant = 'body', color, align = 'left', style, ...props }: TextProps) {
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? colors.textSecondary : colors.text;
   return (
     <NativeText

@@ -1,0 +1,67 @@
+import {
+  type ActivitySport,
+  formatDuration,
+  formatKilometres,
+  formatSpeed,
+  type TrackMetrics,
+} from '@outdo/domain';
+import { useWindowDimensions } from 'react-native';
+import { spacing } from '../../theme';
+import { describeSpeed } from '../../utils/activityFormat';
+import { Card, Row, Stat } from '../ui';
+
+const MIN_LARGE_NUMERAL_WIDTH = 360;
+
+export type MainMetrics = Pick<TrackMetrics, 'distanceM' | 'movingS' | 'avgSpeedMps' | 'elevGainM'>;
+
+interface ActivityMetricsProps {
+  sport: ActivitySport;
+  metrics: MainMetrics;
+  /** Smaller numerals, for a card. */
+  isCompact?: boolean;
+}
+
+/** Distance, moving time, pace or speed, and climb, in one row. */
+export function ActivityMetrics({ sport, metrics, isCompact }: ActivityMetricsProps) {
+  const { width } = useWindowDimensions();
+  const variant = isCompact || width < MIN_LARGE_NUMERAL_WIDTH ? 'cardTitleSmall' : 'cardTitle';
+  return (
+    <Row justify="space-between" gap={spacing.sm} isWrapping>
+      <Stat variant={variant} label="Distance" value={formatKilometres(metrics.distanceM, 2)} unit="km" />
+      <Stat variant={variant} label="Time" value={formatDuration(metrics.movingS)} />
+      <Stat variant={variant} {...describeSpeed(sport, metrics.avgSpeedMps)} />
+      {metrics.elevGainM !== null && (
+        <Stat variant={variant} label="Climb" value={Math.round(metrics.elevGainM)} unit="m" />
+      )}
+    </Row>
+  );
+}
+
+interface ExtraMetricsCardProps {
+  metrics: Pick<TrackMetrics, 'durationS' | 'avgSpeedMps' | 'maxSpeedMps' | 'avgHr'>;
+  sport: ActivitySport;
+}
+
+/** The metrics that `ActivityMetrics` leaves out. */
+export function ExtraMetricsCard({ sport, metrics }: ExtraMetricsCardProps) {
+  return (
+    <Card>
+      <Row justify="space-between" gap={spacing.md} isWrapping>
+        <Stat variant="cardTitleSmall" label="Elapsed" value={formatDuration(metrics.durationS)} />
+        <Stat
+          variant="cardTitleSmall"
+          {...describeSpeed(sport === 'run' ? 'ride' : 'run', metrics.avgSpeedMps)}
+        />
+        <Stat
+          variant="cardTitleSmall"
+          label="Top speed"
+          value={formatSpeed(metrics.maxSpeedMps)}
+          unit="km/h"
+        />
+        {metrics.avgHr !== null && (
+          <Stat variant="cardTitleSmall" label="Avg HR" value={metrics.avgHr} unit="bpm" />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,5 +1,44 @@
-import type { PropsWithChildren } from 'react';
+import { SPORT_CATALOGUE } from '@outdo/domain';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { type PropsWithChildren, useEffect } from 'react';
+import type { Reminder } from '../../gateways/device.gateways';
+import { useService } from '../../hooks/useAccount';
+import { useGateways } from '../../hooks/useAppContext';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
+import type { ApiSchemas } from '../../services/api.types';
+import { createMatchesService } from '../../services/matches.service';
+import { formatTime } from '../../utils/dates';
+import { describeLocation } from '../../utils/matchText';
 
+const REMINDER_LEAD_MS = 3600_000;
+
+/** Refreshes the screens when a match changes, and keeps the device's match reminders current. */
 export function MatchesProvider({ children }: PropsWithChildren) {
+  const queryClient = useQueryClient();
+  const { localNotifications } = useGateways();
+  const { listActiveMatches } = useService(createMatchesService);
+  const upcomingMatches = useQuery({
+    queryKey: ['matches', 'reminders'],
+    queryFn: () => listActiveMatches('upcoming'),
+  }).data?.items;
+
+  // A result also changes ratings, rankings and challenges, so every query becomes stale.
+  useSocketEvent('match:update', () => void queryClient.invalidateQueries());
+
+  useEffect(() => {
+    if (upcomingMatches) void localNotifications.replaceReminders('matches', upcomingMatches.map(toReminder));
+  }, [localNotifications, upcomingMatches]);
+
   return children;
+}
+
+function toReminder(match: ApiSchemas['Match']): Reminder {
+  const scheduledAt = new Date(match.scheduledAt);
+  return {
+    id: match.id,
+    title: `${SPORT_CATALOGUE[match.sport].label} in an hour`,
+    body: [`Starts at ${formatTime(scheduledAt)}`, describeLocation(match)].filter(Boolean).join(' · '),
+    path: `/matches/${match.id}`,
+    date: new Date(scheduledAt.getTime() - REMINDER_LEAD_MS),
+  };
 }

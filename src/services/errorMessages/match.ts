@@ -1,3 +1,26 @@
 import type { ErrorMessages } from './ErrorMessages';
 
-export const matchErrorMessages: ErrorMessages = {};
+export const matchErrorMessages: ErrorMessages = {
+  match_full: 'Someone just took the last spot.',
+  team_full: 'That side just filled up. Try the other one.',
+  match_started: 'This game has already started.',
+  match_not_public: 'This match is by invitation.',
+  level_out_of_range: 'This game is for another level.',
+  removed_from_match: 'The organiser removed you from this game.',
+  already_match_participant: 'Already in this game.',
+  not_match_participant: "You're no longer in this match.",
+  not_match_organiser: 'Only the organiser can do that.',
+  match_organiser: "You're the organiser. Change the match or cancel it instead.",
+  match_not_scheduled: 'This match already has a score, or was cancelled.',
+  no_time_proposal: 'That suggestion was withdrawn.',
+  match_date_in_past: "Pick a time that hasn't passed.",
+  match_date_out_of_range: 'Pick a date within a year of today.',
+  unknown_match_member: "One of those athletes isn't available. Remove them and try again.",
+  match_without_opponent: 'A score needs someone on the other side.',
+  invalid_score: "That score isn't possible. Check it and try again.",
+  result_not_accepted: 'Someone already entered a score, or the match was cancelled.',
+  not_result_corrector: 'The organiser corrects a disputed score.',
+  not_result_approver: 'The other side answers this one.',
+  result_not_pending: 'This score has already been answered.',
+  match_already_accepted: 'Your side accepted this match. Dispute the score instead.',
+};

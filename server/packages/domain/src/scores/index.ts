@@ -1,3 +1,4 @@
+export * from './duration';
 export * from './match-rules';
 export * from './score';
 export * from './set-formats';

@@ -1,6 +1,7 @@
 import type { Context } from '../common/context';
 import { lockUsers } from '../users/users.repository';
 import type { UsersService } from '../users/users.service';
+import type { CandidatesService } from './candidates.service';
 import type { PlayingProfileChanges, PlayingProfileDto, SharedAvailability } from './dto/playing-profile.dto';
 import { getPlayingProfile, upsertPlayingProfile } from './playing-profiles.repository';
 
@@ -8,6 +9,7 @@ export class PlayingProfilesService {
   constructor(
     private readonly context: Context,
     private readonly users: UsersService,
+    private readonly candidates: CandidatesService,
   ) {}
 
   getProfile(userId: string): Promise<PlayingProfileDto> {
@@ -18,6 +20,7 @@ export class PlayingProfilesService {
     return this.context.database.runTransaction(async (transaction) => {
       await lockUsers(transaction, [userId]);
       await upsertPlayingProfile(transaction, userId, changes);
+      await this.candidates.refreshUser(transaction, userId);
       return getPlayingProfile(transaction, userId);
     });
   }

@@ -1,8 +1,30 @@
+import type { ActivitiesModule } from '../activities/activities.module';
 import type { Context } from '../common/context';
-import type { UsersModule } from '../users/users.module';
+import type { LeaderboardsModule } from '../leaderboards/leaderboards.module';
+import type { MatchesModule } from '../matches/matches.module';
+import { createRankingRoutes } from './rankings.controller';
+import { RANKING_TOPIC_KIND, RankingsService } from './rankings.service';
 
 export type RankingsModule = ReturnType<typeof createRankingsModule>;
 
-export function createRankingsModule(_context: Context, _modules: { users: UsersModule }) {
-  return { routes: [] };
+interface RankingDependencies {
+  leaderboards: LeaderboardsModule;
+  activities: ActivitiesModule;
+  matches: MatchesModule;
+}
+
+export function createRankingsModule(
+  context: Context,
+  { leaderboards, activities, matches }: RankingDependencies,
+) {
+  const service = new RankingsService(context, leaderboards.service);
+  matches.service.onMatchCounted.addHandler((transaction, event) =>
+    service.recalculatePoints(transaction, event),
+  );
+  activities.service.onActivitiesChanged.addHandler((transaction, event) =>
+    service.recalculateDistances(transaction, event),
+  );
+  // Ranking totals are public.
+  context.realtime.addTopicGuard(RANKING_TOPIC_KIND, () => Promise.resolve(true));
+  return { service, routes: createRankingRoutes(service) };
 }

@@ -1,1 +1,3 @@
-export const rankingEntities = [];
+import { ActivityCity } from './activity-city.entity';
+
+export const rankingEntities = [ActivityCity];

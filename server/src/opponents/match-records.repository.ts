@@ -1,0 +1,31 @@
+import type { Sport } from '@outdo/domain';
+import sql from 'sql-template-tag';
+import type { Executor } from '../common/database';
+import type { MatchRecord } from './dto/opponent.dto';
+
+export const EMPTY_RECORD: MatchRecord = { winCount: 0, drawCount: 0, lossCount: 0 };
+
+export interface MatchRecordRow extends MatchRecord {
+  opponentId: string;
+  sport: Sport;
+}
+
+/** Counts the viewer's counted matches against each opponent. A race that a third side won counts for neither. */
+export function listMatchRecords(
+  executor: Executor,
+  viewerId: string,
+  opponentIds: string[],
+): Promise<MatchRecordRow[]> {
+  // OFFSET 0 makes the plan start from the viewer's matches, not from those of every opponent.
+  return executor.queryRows(sql`
+    SELECT opponent.user_id AS opponent_id, m.sport,
+      count(*) FILTER (WHERE own.result = 'win') AS win_count,
+      count(*) FILTER (WHERE own.result = 'draw' AND opponent.result = 'draw') AS draw_count,
+      count(*) FILTER (WHERE opponent.result = 'win') AS loss_count
+    FROM match_participants own
+    CROSS JOIN LATERAL (SELECT user_id, result FROM match_participants
+      WHERE match_id = own.match_id AND team_index <> own.team_index OFFSET 0) opponent
+    JOIN matches m ON m.id = own.match_id
+    WHERE own.user_id = ${viewerId} AND opponent.user_id = ANY (${opponentIds}) AND m.is_counted
+    GROUP BY opponent.user_id, m.sport`);
+}

@@ -1,1 +1,4 @@
 export * from './MatchRatingRow';
+export * from './resultColors';
+export * from './ResultBadge';
+export * from './SportChip';

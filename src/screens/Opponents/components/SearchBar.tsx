@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
+import { SportChip } from '../../../components/opponents';
+import { Button, Chip, Column, Icon, Row, Text } from '../../../components/ui';
+import { useOpponentSearch } from '../../../hooks/useOpponentSearch';
+import { DEFAULT_FILTERS } from '../../../store/opponentSearch.store';
+import { colors, spacing } from '../../../theme';
+import { describeFilters } from '../opponentFilters';
+
+export function SearchBar() {
+  const navigation = useNavigation();
+  const { sport, setSport, layout, toggleLayout, filters, setFilters } = useOpponentSearch();
+  const filterDescription = describeFilters(filters);
+
+  return (
+    <Column style={{ paddingBottom: spacing.xs }}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ flexGrow: 0 }}
+        contentContainerStyle={{ flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter }}
+      >
+        <SportChip value={sport} onChange={setSport} />
+        <Chip label="Open games" onPress={() => navigation.navigate('PublicMatchList', { sport })} />
+        <Row justify="flex-end" style={{ flexGrow: 1 }}>
+          <Chip
+            icon={layout === 'cards' ? 'list' : 'albums-outline'}
+            label={layout === 'cards' ? 'List' : 'Cards'}
+            onPress={toggleLayout}
+          />
+        </Row>
+      </ScrollView>
+      {filterDescription !== '' && (
+        <Row gap={spacing.sm} style={{ paddingLeft: spacing.gutter, marginBottom: -spacing.xs }}>
+          <Icon name="options-outline" size={16} color={colors.accent} />
+          <Text variant="secondaryStrong" numberOfLines={2} style={{ flex: 1 }}>
+            {filterDescription}
+          </Text>
+          <Button label="Clear" variant="text" isSmall onPress={() => setFilters(DEFAULT_FILTERS)} />
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -3,7 +3,7 @@ export type AuthRoutes = {
   SignUp: undefined;
   SignIn: undefined;
   PhoneSignIn: undefined;
-  PhoneCode: { phone: string };
+  PhoneCode: { phone: string; countryCode: string };
   PasswordResetRequest: { email: string };
   PasswordReset: { email: string };
 };

@@ -8,7 +8,8 @@ export function createAuthService(http: HttpClient) {
     getOptions: () => http.get('/auth/options'),
     signUp: (body: ApiBody<'post', '/auth/signup'>) => http.post('/auth/signup', { body }),
     signIn: (body: ApiBody<'post', '/auth/login'>) => http.post('/auth/login', { body }),
-    requestPhoneCode: (phone: string) => http.post('/auth/phone/request', { body: { phone } }),
+    requestPhoneCode: (body: ApiBody<'post', '/auth/phone/request'>) =>
+      http.post('/auth/phone/request', { body }),
     verifyPhoneCode: (body: ApiBody<'post', '/auth/phone/verify'>) =>
       http.post('/auth/phone/verify', { body }),
     requestPasswordReset: (email: string) => http.post('/auth/password/request', { body: { email } }),

@@ -11,21 +11,21 @@ import { ResendCodeButton } from './components/ResendCodeButton';
 const schema = z.object({ code: codeField });
 
 export function PhoneCodeScreen({ route }: ScreenProps<'PhoneCode'>) {
-  const { phone } = route.params;
+  const recipient = route.params;
   const verifyCode = useVerifyPhoneCode();
   const requestCode = useRequestPhoneCode();
   const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { code: '' } });
-  const submitForm = handleSubmit(({ code }) => verifyCode.mutate({ phone, code }));
+  const submitForm = handleSubmit(({ code }) => verifyCode.mutate({ ...recipient, code }));
   return (
     <AuthForm
       title="Enter your code"
-      subtitle={`We texted it to ${phone}. It works for 10 minutes.`}
+      subtitle={`We texted it to ${recipient.phone}. It works for 10 minutes.`}
       submitLabel="Continue"
       request={verifyCode}
       onSubmit={submitForm}
     >
       <FormField control={control} name="code" {...CODE_INPUT} onSubmitEditing={submitForm} />
-      <ResendCodeButton request={requestCode} recipient={phone} />
+      <ResendCodeButton request={requestCode} recipient={recipient} />
     </AuthForm>
   );
 }

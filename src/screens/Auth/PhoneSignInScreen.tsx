@@ -1,46 +1,42 @@
-import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { FormField } from '../../components/ui';
+import { TextField } from '../../components/ui';
 import { useGateways } from '../../hooks/useAppContext';
 import { useRequestPhoneCode } from '../../hooks/useAuth';
 import type { ScreenProps } from '../../routes';
+import { hasErrorCode } from '../../services/ApiError';
 import { AuthForm } from './components/AuthForm';
 import { CountryPicker } from './components/CountryPicker';
 
 export function PhoneSignInScreen({ navigation }: ScreenProps<'PhoneSignIn'>) {
-  const { regionCode } = useGateways();
-  const [country, setCountry] = useState<CountryCode>(
-    regionCode && isSupportedCountry(regionCode) ? regionCode : 'US',
-  );
+  const [countryCode, setCountryCode] = useState(useGateways().regionCode ?? 'US');
+  const [phone, setPhone] = useState('');
   const requestCode = useRequestPhoneCode();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { phone: '' } });
+  // Only the server knows each country's numbering plan.
+  const isPhoneInvalid = hasErrorCode(requestCode.error, 'invalid_request');
 
-  const submitForm = handleSubmit((values) => {
-    const phoneNumber = parsePhoneNumberFromString(values.phone, country);
-    if (!phoneNumber?.isValid())
-      return setError('phone', { message: "That isn't a phone number. Check the digits and the country." });
-    const phone = phoneNumber.formatInternational();
-    requestCode.mutate(phone, { onSuccess: () => navigation.navigate('PhoneCode', { phone }) });
-  });
+  const submitForm = () => {
+    const recipient = { phone: phone.trim(), countryCode };
+    requestCode.mutate(recipient, { onSuccess: () => navigation.navigate('PhoneCode', recipient) });
+  };
 
   return (
     <AuthForm
       title="What's your number?"
       subtitle="We'll text you a code. Other athletes never see your number."
       submitLabel="Send code"
-      request={requestCode}
+      request={{ isPending: requestCode.isPending, error: isPhoneInvalid ? null : requestCode.error }}
       onSubmit={submitForm}
     >
-      <CountryPicker value={country} onChange={setCountry} />
-      <FormField
-        control={control}
-        name="phone"
+      <CountryPicker value={countryCode} onChange={setCountryCode} />
+      <TextField
         label="Phone number"
+        value={phone}
+        onChangeText={setPhone}
         inputMode="tel"
         autoComplete="tel"
         autoFocus
         onSubmitEditing={submitForm}
+        error={isPhoneInvalid ? "That isn't a phone number. Check the digits and the country." : undefined}
       />
     </AuthForm>
   );

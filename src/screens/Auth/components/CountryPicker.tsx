@@ -1,24 +1,15 @@
 import { normalizeSearchText } from '@outdo/domain';
 import { countries } from 'countries-list';
-import { type CountryCode, getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
 import { useState } from 'react';
 import { Column, Field, ListCard, ListRow, SearchField, Sheet, Text } from '../../../components/ui';
 
 const MAX_LISTED_COUNT = 30;
 
 const COUNTRIES = Object.entries(countries)
-  .flatMap(([code, { name }]) =>
-    isSupportedCountry(code) ? [{ code, name, callingCode: `+${getCountryCallingCode(code)}` }] : [],
-  )
+  .map(([code, { name, phone }]) => ({ code, name, callingCode: `+${phone[0]}` }))
   .sort((left, right) => left.name.localeCompare(right.name));
 
-export function CountryPicker({
-  value,
-  onChange,
-}: {
-  value: CountryCode;
-  onChange: (code: CountryCode) => void;
-}) {
+export function CountryPicker({ value, onChange }: { value: string; onChange: (code: string) => void }) {
   const [isOpen, setIsOpen] = useState(false);
   const country = COUNTRIES.find(({ code }) => code === value);
   return (
@@ -42,7 +33,7 @@ export function CountryPicker({
   );
 }
 
-function CountryList({ onSelect }: { onSelect: (code: CountryCode) => void }) {
+function CountryList({ onSelect }: { onSelect: (code: string) => void }) {
   const [query, setQuery] = useState('');
   const matches = COUNTRIES.filter(({ name, callingCode }) =>
     normalizeSearchText(`${name} ${callingCode}`).includes(normalizeSearchText(query)),

@@ -2,12 +2,12 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { Button, FormError } from '../../../components/ui';
 import { useToast } from '../../../hooks/useAppContext';
 
-export function ResendCodeButton({
+export function ResendCodeButton<Recipient>({
   request,
   recipient,
 }: {
-  request: UseMutationResult<void, Error, string>;
-  recipient: string;
+  request: UseMutationResult<void, Error, Recipient>;
+  recipient: Recipient;
 }) {
   const showToast = useToast();
   const resendCode = () =>

@@ -1,5 +1,6 @@
 export type ProfileRoutes = {
   AthleteProfile: { userId: string };
   ProfileForm: undefined;
-  BadgeList: { userId: string };
+  /** `badgeId` opens that badge's details. */
+  BadgeList: { userId: string; badgeId?: string };
 };

@@ -1,8 +1,16 @@
+import { findBestEfforts } from '@outdo/domain';
+import type { ActivitiesModule } from '../activities/activities.module';
 import type { Context } from '../common/context';
-import type { UsersModule } from '../users/users.module';
+import { createStatisticsRoutes } from './statistics.controller';
+import { replaceBestEfforts } from './statistics.repository';
+import { StatisticsService } from './statistics.service';
 
 export type StatisticsModule = ReturnType<typeof createStatisticsModule>;
 
-export function createStatisticsModule(_context: Context, _modules: { users: UsersModule }) {
-  return { routes: [] };
+export function createStatisticsModule(context: Context, { activities }: { activities: ActivitiesModule }) {
+  const service = new StatisticsService(context);
+  activities.service.onTrackProcessed.addHandler((transaction, { activityId, track, sport }) =>
+    replaceBestEfforts(transaction, activityId, findBestEfforts(track, sport)),
+  );
+  return { service, routes: createStatisticsRoutes(service) };
 }

@@ -1,3 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import { useUnreadMessageCount } from '../../hooks/useMessages';
+import { IconButton } from '../ui';
+
 export function MessagesButton() {
-  return null;
+  const navigation = useNavigation();
+  return <IconButton icon="chatbubble-outline" label="Messages" unreadCount={useUnreadMessageCount()} onPress={() => navigation.navigate('ConversationList')} />;
 }

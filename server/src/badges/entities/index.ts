@@ -1,1 +1,3 @@
-export const badgeEntities = [];
+import { UserBadge } from './user-badge.entity';
+
+export const badgeEntities = [UserBadge];

@@ -1,0 +1,20 @@
+import { createPageSchema } from '../common/pagination';
+import { defineRoute, type Route } from '../common/route';
+import { idParamsSchema } from '../common/schemas';
+import type { BadgesService } from './badges.service';
+import { badgeSchema } from './dto/badge.dto';
+
+export function createBadgeRoutes(badges: BadgesService): Route[] {
+  return [
+    defineRoute({
+      operationId: 'listBadges',
+      summary: "List all of an athlete's locked and unlocked badges, on one page",
+      method: 'get',
+      path: '/users/{id}/badges',
+      access: 'user',
+      params: idParamsSchema,
+      response: createPageSchema(badgeSchema),
+      handle: async ({ userId, params }) => ({ items: await badges.listBadges(userId, params.id), nextCursor: null }),
+    }),
+  ];
+}

@@ -1,0 +1,3 @@
+import { ActivityBestEffort } from './best-effort.entity';
+
+export const statisticsEntities = [ActivityBestEffort];

@@ -1,0 +1,13 @@
+import { Row, Stat } from '../../../components/ui';
+import { spacing } from '../../../theme';
+import type { Figure } from '../statisticsFormat';
+
+export function FigureRow({ figures }: { figures: Figure[] }) {
+  return (
+    <Row justify="space-between" gap={spacing.sm} isWrapping>
+      {figures.map((figure, index) => (
+        <Stat key={index} {...figure} align={index === figures.length - 1 ? 'right' : 'left'} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,65 @@
+import { SPORT_CATALOGUE, type Sport } from '@outdo/domain';
+import { useState } from 'react';
+import { BarChart } from '../../../components/charts';
+import { Card, Chip, MenuSheet, Row } from '../../../components/ui';
+import { countMatches, type SportStatistics, type StatisticsPeriod } from '../../../models/statistics.model';
+import { spacing, sportThemes } from '../../../theme';
+import { createActivityFigures, createAxisLabels, createMatchFigures, formatPeriod, type PeriodUnit } from '../statisticsFormat';
+import { FigureRow } from './FigureRow';
+
+const UNIT_LABELS: Record<PeriodUnit, string> = { weeks: 'Weeks', months: 'Months' };
+
+interface ProgressCardProps {
+  statistics: SportStatistics;
+  /** The sports that have statistics. */
+  sports: Sport[];
+  onSelectSport: (sport: Sport) => void;
+}
+
+/** Charts distance for a sport with activities, and otherwise matches. A bar selects its period. */
+export function ProgressCard({ statistics, sports, onSelectSport }: ProgressCardProps) {
+  const [unit, setUnit] = useState<PeriodUnit>('weeks');
+  const periods = statistics[unit];
+  const lastIndex = periods.length - 1;
+  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
+  const [isSportMenuOpen, setIsSportMenuOpen] = useState(false);
+
+  const { sport, totals } = statistics;
+  const hasActivities = totals.activityCount > 0;
+  const createFigures = (period: StatisticsPeriod, index: number) =>
+    (hasActivities ? createActivityFigures : createMatchFigures)(period, formatPeriod(period, unit, index === lastIndex));
+  const bars = periods.map((period, index) => {
+    const [figure] = createFigures(period, index);
+    return { value: hasActivities ? period.distanceM : countMatches(period), label: `${figure.label}, ${figure.value} ${figure.unit}` };
+  });
+  const selectedPeriod = periods[selectedIndex];
+  const selectUnit = (newUnit: PeriodUnit) => {
+    setUnit(newUnit);
+    setSelectedIndex(lastIndex);
+  };
+
+  return (
+    <Card gap={spacing.md} style={{ paddingBottom: spacing.sm }}>
+      {selectedPeriod && <FigureRow figures={createFigures(selectedPeriod, selectedIndex)} />}
+      <BarChart bars={bars} axisLabels={createAxisLabels(periods)} selectedIndex={selectedIndex} onSelect={setSelectedIndex} color={sportThemes[sport].color} height={88} />
+      <Row justify="space-between" isWrapping style={{ marginTop: -spacing.xs }}>
+        <Chip label={SPORT_CATALOGUE[sport].label} accessibilityLabel={`Sport: ${SPORT_CATALOGUE[sport].label}`} sport={sport} hasMenu onPress={() => setIsSportMenuOpen(true)} />
+        <Row gap={6}>
+          {(['weeks', 'months'] as const).map((option) => (
+            <Chip key={option} label={UNIT_LABELS[option]} isSelected={option === unit} onPress={() => selectUnit(option)} />
+          ))}
+        </Row>
+      </Row>
+      <MenuSheet
+        title="Show progress in"
+        isOpen={isSportMenuOpen}
+        onClose={() => setIsSportMenuOpen(false)}
+        items={sports.map((option) => ({
+          label: SPORT_CATALOGUE[option].label,
+          icon: option === sport ? 'checkmark-circle' : 'ellipse-outline',
+          onPress: () => onSelectSport(option),
+        }))}
+      />
+    </Card>
+  );
+}

@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
-import { createMatch, runMatchAction } from '../../test/matches';
-import { countUnreadMessages, listConversations, listMessages, openConversation, sendMessage } from '../../test/messages';
+import { createMatch, playMatch, runMatchAction } from '../../test/matches';
+import {
+  countUnreadMessages,
+  listConversations,
+  listMessages,
+  openConversation,
+  sendMessage,
+} from '../../test/messages';
 import { useTestServer } from '../../test/test-server';
 import { blockUser, createUser } from '../../test/users';
 
@@ -8,8 +14,15 @@ const server = useTestServer();
 
 /** A public doubles match with three players and one free seat. */
 async function createMatchConversation() {
-  const [organiser, partner, opponent] = [await createUser(server), await createUser(server), await createUser(server)];
-  const match = await createMatch(server, [[organiser, partner], [opponent]], { teamSize: 2, access: 'public' });
+  const [organiser, partner, opponent] = [
+    await createUser(server),
+    await createUser(server),
+    await createUser(server),
+  ];
+  const match = await createMatch(server, [[organiser, partner], [opponent]], {
+    teamSize: 2,
+    access: 'public',
+  });
   const conversationId = await openConversation(server, organiser, { matchId: match.id });
   return { organiser, partner, opponent, match, conversationId };
 }
@@ -20,14 +33,18 @@ it('lists a message for every player of the match', async () => {
   await sendMessage(server, organiser, conversationId);
 
   for (const player of [partner, opponent]) {
-    expect(await listConversations(server, player)).toMatchObject([{ id: conversationId, match: { id: match.id }, unreadCount: 1 }]);
+    expect(await listConversations(server, player)).toMatchObject([
+      { id: conversationId, match: { id: match.id }, unreadCount: 1 },
+    ]);
   }
 });
 
 it('answers 404 to an athlete who sees the match but does not play', async () => {
   const { match } = await createMatchConversation();
 
-  const { status } = await server.sendRequest(await createUser(server), 'post', '/conversations', { matchId: match.id });
+  const { status } = await server.sendRequest(await createUser(server), 'post', '/conversations', {
+    matchId: match.id,
+  });
 
   expect(status).toBe(404);
 });
@@ -42,18 +59,23 @@ it('shows the earlier messages to a player who joins later', async () => {
   expect(await listMessages(server, newcomer, conversationId)).toMatchObject([{ text: 'Bring balls' }]);
 });
 
-it('closes the conversation to a player who declined', async () => {
+it('closes the conversation to a player who left', async () => {
   const { organiser, opponent, match, conversationId } = await createMatchConversation();
   await sendMessage(server, organiser, conversationId);
 
-  await server.fetchBody(opponent, 'post', `/matches/${match.id}/decline`, {});
+  await server.fetchBody(opponent, 'post', `/matches/${match.id}/leave`, {});
 
-  expect((await server.sendRequest(opponent, 'get', `/conversations/${conversationId}/messages`)).status).toBe(404);
+  expect(
+    (await server.sendRequest(opponent, 'get', `/conversations/${conversationId}/messages`)).status,
+  ).toBe(404);
   expect(await countUnreadMessages(server, opponent)).toBe(0);
 });
 
 it("hides a blocked player's messages from the blocker only", async () => {
-  const { organiser, partner, opponent, conversationId } = await createMatchConversation();
+  const { organiser, partner, opponent } = await createMatchConversation();
+  // A block separates two athletes in a scheduled match, but not in a played one.
+  const match = await playMatch(server, [organiser, partner], [opponent, await createUser(server)]);
+  const conversationId = await openConversation(server, organiser, { matchId: match.id });
   await blockUser(server, partner, opponent);
 
   await sendMessage(server, opponent, conversationId);

@@ -1,15 +1,16 @@
-import type { Coordinate } from '@outdo/domain';
 import { CalendarSlot, NearbyVenue, Venue } from '../models/venue.model';
 import { createVenuesService, type VenueFilters } from '../services/venues.service';
 import { useService } from './useAccount';
 import { useModelQuery, usePagedQuery } from './useApi';
+import { useNearbyCenter } from './useNearbyCenter';
 
-/** Without `center`, the server searches around the home city. */
-export function useNearbyVenues(center: Coordinate | undefined, filters: VenueFilters) {
+export function useNearbyVenues(filters: VenueFilters) {
+  const { center } = useNearbyCenter();
   const venues = useService(createVenuesService);
   return usePagedQuery(NearbyVenue, {
     queryKey: ['venues', 'nearby', center, filters],
     fetchPage: (cursor) => venues.listNearbyVenues(center, filters, cursor),
+    enabled: center !== null,
   });
 }
 
@@ -22,12 +23,11 @@ export function useVenue(venueId: string) {
 }
 
 /** @param date YYYY-MM-DD in the venue's time zone. */
-export function useCalendarSlots(venueId: string, date: string, enabled: boolean) {
+export function useCalendarSlots(venueId: string, date: string) {
   const venues = useService(createVenuesService);
   return usePagedQuery(CalendarSlot, {
     queryKey: ['venues', 'slots', venueId, date],
     fetchPage: () => venues.listSlots(venueId, date),
-    enabled,
   });
 }
 

@@ -10,7 +10,7 @@ export interface VenueFilters {
 
 export function createVenuesService(http: HttpClient) {
   return {
-    listNearbyVenues: (center: Coordinate | undefined, filters: VenueFilters, cursor?: string) =>
+    listNearbyVenues: (center: Coordinate | null, filters: VenueFilters, cursor?: string) =>
       http.get('/venues', {
         query: {
           ...center,
@@ -27,6 +27,8 @@ export function createVenuesService(http: HttpClient) {
     listManagedVenues: () => http.get('/me/venues'),
     updateVenue: (id: string, body: ApiSchemas['VenueChanges']) =>
       http.patch('/venues/{id}', { path: { id }, body }),
+    setPhotos: (id: string, mediaIds: string[]) =>
+      http.put('/venues/{id}/photos', { path: { id }, body: { mediaIds } }),
     getSchedule: (id: string, date: string) =>
       http.get('/venues/{id}/schedule', { path: { id }, query: { date } }),
     createSlot: (id: string, body: ApiSchemas['NewSlot']) =>

@@ -5,6 +5,7 @@ import {
   managedVenueSchema,
   nearbyVenueSchema,
   venueChangesSchema,
+  venuePhotosSchema,
   venueSchema,
   venueSearchSchema,
 } from './dto/venue.dto';
@@ -51,6 +52,17 @@ export function createVenueRoutes(venues: VenuesService): Route[] {
       body: venueChangesSchema,
       response: venueSchema,
       handle: ({ userId, params, body }) => venues.updateVenue(userId, params.id, body),
+    }),
+    defineRoute({
+      operationId: 'setVenuePhotos',
+      summary: "Replace a venue's photos, as its manager",
+      method: 'put',
+      path: '/venues/{id}/photos',
+      access: 'user',
+      params: idParamsSchema,
+      body: venuePhotosSchema,
+      response: venueSchema,
+      handle: ({ userId, params, body }) => venues.setPhotos(userId, params.id, body.mediaIds),
     }),
   ];
 }

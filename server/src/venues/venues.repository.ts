@@ -3,12 +3,13 @@ import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Executor } from '../common/database';
 import { PAGE_QUERY_LIMIT } from '../common/pagination';
 import { isUserVisibleTo } from '../common/visibility.sql';
+import { type MediaRow, selectMedia } from '../media/media.sql';
 import type { NewVenue, VenueChanges, VenueDto, VenueSearch, VenueSummary } from './dto/venue.dto';
 import { Venue, VenueManager } from './entities/venue.entity';
 
-export type VenueSummaryRow = Omit<VenueSummary, 'thumbnailUrl'>;
+export type VenueSummaryRow = Omit<VenueSummary, 'thumbnailUrl'> & { coverMediaId: string | null };
 export type VenueRow = VenueSummaryRow &
-  Pick<VenueDto, 'description' | 'isApprovalRequired' | 'managerIds' | 'lastSlotAt'>;
+  Pick<VenueDto, 'description' | 'isApprovalRequired' | 'managerIds' | 'lastSlotAt'> & { photos: MediaRow[] };
 
 /** True when the row of `venues` under the alias `v` is open at `date`, on its own wall clock. */
 function isOpenAt(date: Date): Sql {
@@ -20,6 +21,7 @@ function isOpenAt(date: Date): Sql {
 function selectSummaryColumns(now: Date): Sql {
   return sql`v.id, v.name, v.address, v.lat, v.lon, v.time_zone, v.sports, v.hours, v.participating,
     ${isOpenAt(now)} AS is_open_now,
+    (SELECT media_id FROM venue_photos WHERE venue_id = v.id ORDER BY sort_index LIMIT 1) AS cover_media_id,
     (SELECT starts_at FROM slots
       WHERE v.participating AND venue_id = v.id AND starts_at > ${now}
         AND removed_at IS NULL AND booked_count < capacity
@@ -68,6 +70,8 @@ export function findVenueDetail(
 ): Promise<VenueRow | undefined> {
   return executor.queryFirst(sql`
     SELECT ${selectSummaryColumns(now)}, v.description, v.is_approval_required,
+      (SELECT coalesce(json_agg(${selectMedia('m')} ORDER BY photo.sort_index), '[]')
+        FROM venue_photos photo JOIN media m ON m.id = photo.media_id WHERE photo.venue_id = v.id) AS photos,
       ARRAY(SELECT u.id::text FROM venue_managers manager JOIN users u ON u.id = manager.user_id
         WHERE manager.venue_id = v.id AND ${isUserVisibleTo(viewerId, 'u')}) AS manager_ids,
       (SELECT max(starts_at) FROM slots WHERE venue_id = v.id AND removed_at IS NULL) AS last_slot_at

@@ -4,6 +4,8 @@ import type { Context } from '../common/context';
 import type { Executor } from '../common/database';
 import { ForbiddenError, NotFoundError, ValidationError } from '../common/errors';
 import { createPage, type Page } from '../common/pagination';
+import { toMedia } from '../media/media.mapper';
+import type { MediaService } from '../media/media.service';
 import { findUserByEmail } from '../users/users.repository';
 import type {
   ManagedVenue,
@@ -15,6 +17,7 @@ import type {
   VenueSummary,
 } from './dto/venue.dto';
 import type { Venue } from './entities/venue.entity';
+import { replaceVenuePhotos } from './venue-photos.repository';
 import {
   findHomeCoordinate,
   findVenue,
@@ -29,7 +32,10 @@ import {
 } from './venues.repository';
 
 export class VenuesService {
-  constructor(private readonly context: Context) {}
+  constructor(
+    private readonly context: Context,
+    private readonly media: MediaService,
+  ) {}
 
   /** Returns the venue's id. Without `managerEmail`, the venue is listed but does not participate. */
   createVenue(venue: NewVenue, managerEmail?: string): Promise<string> {
@@ -61,10 +67,10 @@ export class VenuesService {
   }
 
   async getVenue(viewerId: string, venueId: string): Promise<VenueDto> {
-    const { database, clock } = this.context;
+    const { database, clock, mediaUrls } = this.context;
     const row = await findVenueDetail(database, viewerId, venueId, clock.getCurrentDate());
     if (!row) throw new NotFoundError('venue', venueId);
-    return this.toSummary(row);
+    return { ...this.toSummary(row), photos: row.photos.map((photo) => toMedia(photo, mediaUrls)) };
   }
 
   async listManagedVenues(userId: string): Promise<ManagedVenue[]> {
@@ -75,6 +81,18 @@ export class VenuesService {
   async updateVenue(managerId: string, venueId: string, changes: VenueChanges): Promise<VenueDto> {
     await this.getManagedVenue(this.context.database, managerId, venueId);
     await updateVenue(this.context.database, venueId, changes);
+    return this.getVenue(managerId, venueId);
+  }
+
+  async setPhotos(managerId: string, venueId: string, mediaIds: string[]): Promise<VenueDto> {
+    await this.context.database.runTransaction(async (transaction) => {
+      await this.getManagedVenue(transaction, managerId, venueId);
+      const previousIds = await replaceVenuePhotos(transaction, venueId, mediaIds);
+      const addedIds = mediaIds.filter((id) => !previousIds.includes(id));
+      const removedIds = previousIds.filter((id) => !mediaIds.includes(id));
+      await this.media.attachMedia(transaction, managerId, addedIds, ['photo']);
+      await this.media.deleteMedia(transaction, removedIds);
+    });
     return this.getVenue(managerId, venueId);
   }
 
@@ -96,6 +114,9 @@ export class VenuesService {
   }
 
   private toSummary<Row extends VenueSummaryRow>(row: Row): Row & VenueSummary {
-    return { ...row, thumbnailUrl: null };
+    return {
+      ...row,
+      thumbnailUrl: row.coverMediaId && this.context.mediaUrls.createUrl(row.coverMediaId, 'thumbnail'),
+    };
   }
 }

@@ -1,5 +1,55 @@
-import type { PropsWithChildren } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { type PropsWithChildren, useEffect } from 'react';
+import type { Reminder } from '../../gateways/device.gateways';
+import { useGateways } from '../../hooks/useAppContext';
+import { useUpcomingBookings } from '../../hooks/useBookings';
+import { usePushMessage } from '../../hooks/usePushMessage';
+import type { Booking } from '../../models/venue.model';
+import { formatTime } from '../../utils/dates';
 
+/** An hour before the cancellation deadline, so that the athlete can still free the slot. */
+const EARLY_REMINDER_LEAD_MS = 3 * 3_600_000;
+/** For a booking that was made after the early reminder's time. */
+const LATE_REMINDER_LEAD_MS = 30 * 60_000;
+
+/** Keeps a device reminder for each confirmed booking, and refreshes bookings when a venue acts on one. */
 export function BookingsProvider({ children }: PropsWithChildren) {
+  const { localNotifications } = useGateways();
+  const queryClient = useQueryClient();
+  const { data: bookings } = useUpcomingBookings();
+
+  useEffect(() => {
+    if (!bookings) return;
+    const reminders = bookings.filter(({ state }) => state === 'confirmed').map(createReminder);
+    void localNotifications.replaceReminders('bookings', reminders);
+  }, [bookings, localNotifications]);
+
+  usePushMessage(({ category }) => {
+    if (category !== 'booking') return;
+    void queryClient.invalidateQueries({ queryKey: ['bookings'] });
+    void queryClient.invalidateQueries({ queryKey: ['venues'] });
+  });
+
   return children;
+}
+
+function createReminder({
+  id,
+  venue,
+  courtName,
+  startsAt,
+  createdAt,
+  cancellationDeadline,
+}: Booking): Reminder {
+  const isEarly = startsAt.getTime() - createdAt.getTime() > EARLY_REMINDER_LEAD_MS;
+  const detail = isEarly
+    ? `You can cancel until ${formatTime(cancellationDeadline, venue.timeZone)}`
+    : venue.address;
+  return {
+    id,
+    title: `${venue.name} at ${formatTime(startsAt, venue.timeZone)}`,
+    body: `${courtName} · ${detail}`,
+    path: '/bookings',
+    date: new Date(startsAt.getTime() - (isEarly ? EARLY_REMINDER_LEAD_MS : LATE_REMINDER_LEAD_MS)),
+  };
 }

@@ -30,7 +30,7 @@ interface VenuePickerProps {
 /** A form row that shows the chosen venue, and opens a sheet of the nearest ones. */
 export function VenuePicker({ sport, value, onChange }: VenuePickerProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const venues = useNearbyVenues(undefined, { sport });
+  const venues = useNearbyVenues({ sport });
   const selectVenue = ({ id, name }: VenueChoice) => {
     onChange({ id, name });
     setIsOpen(false);

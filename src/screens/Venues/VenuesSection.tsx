@@ -1,3 +1,107 @@
+import { SPORT_CATALOGUE } from '@outdo/domain';
+import { useState } from 'react';
+import {
+  CardsSkeleton,
+  Chip,
+  Column,
+  EmptyState,
+  Gutter,
+  PagedList,
+  Row,
+  SectionHeader,
+} from '../../components/ui';
+import { useNearbyCenter } from '../../hooks/useNearbyCenter';
+import { useNearbyVenues } from '../../hooks/useVenues';
+import { useNavigation } from '@react-navigation/native';
+import type { VenueFilters } from '../../services/venues.service';
+import { spacing } from '../../theme';
+import { VenueCard } from './components/VenueCard';
+import { VenueFilterSheet } from './components/VenueFilterSheet';
+import { VenueMap } from './components/VenueMap';
+import { VenueShortcuts } from './components/VenueShortcuts';
+
 export function VenuesSection() {
-  return null;
+  const [filters, setFilters] = useState<VenueFilters>({});
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [isMapShown, setIsMapShown] = useState(false);
+  const { label: centerLabel } = useNearbyCenter();
+  const venues = useNearbyVenues(filters);
+  const filterSummary = describeFilters(filters);
+  const items = venues.data?.items ?? [];
+  return (
+    <>
+      <Gutter style={{ paddingBottom: spacing.xs }}>
+        <Row gap={spacing.sm} justify="space-between">
+          <Column style={{ flexShrink: 1 }}>
+            <Chip
+              icon="options-outline"
+              label={filterSummary || 'All venues'}
+              accessibilityLabel={`Filters, ${filterSummary || 'All venues'}`}
+              isSelected={filterSummary !== ''}
+              hasMenu
+              onPress={() => setIsFilterSheetOpen(true)}
+            />
+          </Column>
+          <Chip
+            icon={isMapShown ? 'list-outline' : 'map-outline'}
+            label={isMapShown ? 'List' : 'Map'}
+            onPress={() => setIsMapShown(!isMapShown)}
+          />
+        </Row>
+      </Gutter>
+      {isMapShown && items.length > 0 ? (
+        <VenueMap venues={items} />
+      ) : (
+        <PagedList
+          query={venues}
+          gap={spacing.md}
+          getKey={(venue) => venue.id}
+          renderItem={(venue) => <VenueCard venue={venue} />}
+          header={
+            <Column gap={spacing.lg} style={{ paddingBottom: spacing.md }}>
+              <VenueShortcuts />
+              <SectionHeader title={`Near ${centerLabel}`} />
+            </Column>
+          }
+          skeleton={<CardsSkeleton heights={[160, 160, 160]} />}
+          empty={<NoVenues onClearFilters={filterSummary ? () => setFilters({}) : undefined} />}
+        />
+      )}
+      <VenueFilterSheet
+        isOpen={isFilterSheetOpen}
+        onClose={() => setIsFilterSheetOpen(false)}
+        filters={filters}
+        onChange={setFilters}
+      />
+    </>
+  );
+}
+
+function NoVenues({ onClearFilters }: { onClearFilters?: () => void }) {
+  const navigation = useNavigation();
+  return onClearFilters ? (
+    <EmptyState
+      icon="options-outline"
+      title="No venues match"
+      message="Nothing within 50 km fits those filters."
+      action={{ label: 'Clear filters', onPress: onClearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon="location-outline"
+      sports={['tennis', 'padel', 'football']}
+      title="No venues here yet"
+      message="None within 50 km has joined Outdo. You can still set up a game wherever you play."
+      action={{
+        label: 'Post an open game',
+        onPress: () => navigation.navigate('MatchForm', { access: 'public' }),
+      }}
+    />
+  );
+}
+
+function describeFilters({ sport, isOpenNow, isBookable }: VenueFilters): string {
+  return [sport && SPORT_CATALOGUE[sport].label, isOpenNow && 'Open now', isBookable && 'Bookable']
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,7 +1,8 @@
 import { LIMITS, SPORTS, VENUE_LIMITS } from '@outdo/domain';
 import { z } from 'zod';
 import { createCursorSchema } from '../../common/pagination';
-import { createTextSchema, instantSchema, sportSchema } from '../../common/schemas';
+import { createTextSchema, idSchema, instantSchema, sportSchema } from '../../common/schemas';
+import { mediaSchema } from '../../media/dto/media.dto';
 
 const MAX_LIST_OFFSET = 10_000;
 
@@ -40,6 +41,13 @@ export const venueChangesSchema = z
   .partial()
   .meta({ id: 'VenueChanges' });
 
+export const venuePhotosSchema = z.object({
+  mediaIds: z
+    .array(idSchema)
+    .max(VENUE_LIMITS.photoCount)
+    .describe('Every photo in order; the first is the cover'),
+});
+
 export const venueSearchSchema = z
   .object({
     lat: coordinateFields.lat.optional().describe('Without lat and lon, the centre is the home city'),
@@ -76,6 +84,7 @@ export const venueSchema = venueSummarySchema
   .extend({
     description: z.string(),
     isApprovalRequired: z.boolean(),
+    photos: z.array(mediaSchema),
     managerIds: z.array(z.string()),
     lastSlotAt: instantSchema.nullable(),
   })

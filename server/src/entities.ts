@@ -16,6 +16,7 @@ import { rankingEntities } from './rankings/entities';
 import { ratingEntities } from './ratings/entities';
 import { reportEntities } from './reports/entities';
 import { segmentEntities } from './segments/entities';
+import { statisticsEntities } from './statistics/entities';
 import { userEntities } from './users/entities';
 import { venueEntities } from './venues/entities';
 
@@ -38,6 +39,7 @@ export const entities = [
   ...ratingEntities,
   ...reportEntities,
   ...segmentEntities,
+  ...statisticsEntities,
   ...userEntities,
   ...venueEntities,
 ];

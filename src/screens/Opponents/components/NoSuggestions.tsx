@@ -75,7 +75,7 @@ export function NoSuggestions({ queue }: { queue: SuggestionQueue }) {
         <ListRow
           icon="share-outline"
           title="Invite a friend"
-          subtitle="Send a link to your profile"
+          subtitle="Send them a link to Outdo"
           onPress={inviteFriend}
         />
         {queue.hasHiddenSuggestions && (

@@ -1,7 +1,8 @@
 import type { MatchResult } from '@outdo/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
+
 import { getDifferenceColor, ResultBadge } from '../../../components/opponents';
 import { Column, ListRow, Text } from '../../../components/ui';
+import { useOpenMatch } from '../../../hooks/useOpenMatch';
 import type { RatingChange } from '../../../models/rating.model';
 import { formatDay } from '../../../utils/dates';
 
@@ -19,7 +20,7 @@ export function describeRatedMatch({ match }: RatingChange): string {
 }
 
 export function RatingChangeRow({ change }: { change: RatingChange }) {
-  const navigation = useNavigation();
+  const openMatch = useOpenMatch();
   const { match, difference } = change;
   return (
     <ListRow
@@ -27,9 +28,7 @@ export function RatingChangeRow({ change }: { change: RatingChange }) {
       icon={match ? undefined : 'lock-closed-outline'}
       title={describeRatedMatch(change)}
       subtitle={formatDay(change.playedAt)}
-      onPress={
-        match ? () => navigation.dispatch(StackActions.push('MatchDetail', { matchId: match.id })) : undefined
-      }
+      onPress={match ? () => openMatch(match.id) : undefined}
       trailing={
         <Column align="flex-end">
           <Text variant="numeral" color={getDifferenceColor(difference)}>

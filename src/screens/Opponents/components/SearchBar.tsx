@@ -1,14 +1,15 @@
+import type { Sport } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 import { SportChip } from '../../../components/opponents';
 import { Button, Chip, Column, Icon, Row, Text } from '../../../components/ui';
+import { usePublicMatches } from '../../../hooks/useMatches';
 import { useOpponentSearch } from '../../../hooks/useOpponentSearch';
 import { DEFAULT_FILTERS } from '../../../store/opponentSearch.store';
 import { colors, spacing } from '../../../theme';
 import { describeFilters } from '../opponentFilters';
 
 export function SearchBar() {
-  const navigation = useNavigation();
   const { sport, setSport, layout, toggleLayout, filters, setFilters } = useOpponentSearch();
   const filterDescription = describeFilters(filters);
 
@@ -21,7 +22,7 @@ export function SearchBar() {
         contentContainerStyle={{ flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter }}
       >
         <SportChip value={sport} onChange={setSport} />
-        <Chip label="Open games" onPress={() => navigation.navigate('PublicMatchList', { sport })} />
+        <PublicMatchesChip sport={sport} />
         <Row justify="flex-end" style={{ flexGrow: 1 }}>
           <Chip
             icon={layout === 'cards' ? 'list' : 'albums-outline'}
@@ -41,4 +42,12 @@ export function SearchBar() {
       )}
     </Column>
   );
+}
+
+function PublicMatchesChip({ sport }: { sport: Sport }) {
+  const navigation = useNavigation();
+  const { data, hasNextPage } = usePublicMatches({ sport });
+  const matchCount = data?.items.length ?? 0;
+  const label = matchCount > 0 ? `Open games · ${matchCount}${hasNextPage ? '+' : ''}` : 'Open games';
+  return <Chip label={label} onPress={() => navigation.navigate('PublicMatchList', { sport })} />;
 }

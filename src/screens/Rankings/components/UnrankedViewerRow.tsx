@@ -1,4 +1,4 @@
-import type { RankingMetric, Sport } from '@outdo/domain';
+import { isActivitySport, type RankingMetric, type Sport } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Avatar, Card, Column, Icon, Row, Text } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useAccount';
@@ -11,7 +11,7 @@ export function UnrankedViewerRow({ metric, sport }: { metric: RankingMetric; sp
   const handlePress = () =>
     metric === 'points'
       ? navigation.navigate('Tabs', { screen: 'Compete', params: { section: 'opponents' } })
-      : navigation.navigate('Record');
+      : navigation.navigate('Record', isActivitySport(sport) ? { sport } : undefined);
   return (
     <Card
       onPress={handlePress}

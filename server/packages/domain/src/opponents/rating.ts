@@ -29,6 +29,11 @@ export function calculateWinProbability(player: RatingEstimate, opponent: Rating
   return 1 / (1 + Math.exp((-weight * (player.rating - opponent.rating)) / GLICKO_SCALE));
 }
 
+/** No game is certain, so the percentage never rounds to 0% or 100%. */
+export function formatWinProbability(probability: number): string {
+  return `${Math.min(99, Math.max(1, Math.round(100 * probability)))}%`;
+}
+
 /** Puts an average speed on the rating scale, so that it compares with an athlete who only has a level. */
 export function convertSpeedToRating(sport: ActivitySport, speedMps: number): number {
   return (

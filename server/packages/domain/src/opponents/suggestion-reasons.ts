@@ -1,7 +1,7 @@
 import { formatCount, formatSpeed } from '../format';
 import { type ActivitySport, isActivitySport, LEVELS, type Sport } from '../sports';
 import { describeAvailability } from './availability';
-import { calculateWinProbability } from './rating';
+import { calculateWinProbability, formatWinProbability } from './rating';
 import type { Competitor } from './suggestion-order';
 
 export const REASON_TYPES = [
@@ -39,8 +39,6 @@ export interface SuggestionFacts {
 const MAX_REASON_COUNT = 3;
 const MAX_EQUAL_PACE_GAP_S = 3;
 const MAX_EQUAL_SPEED_GAP_MPS = 0.1;
-/** No game is certain, so a chance never rounds to 0% or 100%. */
-const WIN_PERCENT_RANGE = { min: 1, max: 99 };
 
 /** Returns two or three reasons. The first always says how even the game would be. */
 export function listSuggestionReasons(facts: SuggestionFacts): SuggestionReason[] {
@@ -67,9 +65,8 @@ function createEvennessReason({
     };
   }
   if (!isActivitySport(sport) && hasRatedMatch) {
-    const percent = Math.round(100 * calculateWinProbability(viewer, candidate));
-    const shownPercent = Math.min(WIN_PERCENT_RANGE.max, Math.max(WIN_PERCENT_RANGE.min, percent));
-    return { type: 'winChance', text: `Your chance of winning: ${shownPercent}%` };
+    const chance = formatWinProbability(calculateWinProbability(viewer, candidate));
+    return { type: 'winChance', text: `Your chance of winning: ${chance}` };
   }
   const levelGap = LEVELS.indexOf(candidate.level) - LEVELS.indexOf(viewer.level);
   if (levelGap === 0) return { type: 'level', text: 'Same level as you' };

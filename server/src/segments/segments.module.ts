@@ -1,8 +1,34 @@
+import type { ActivitiesModule } from '../activities/activities.module';
 import type { Context } from '../common/context';
-import type { UsersModule } from '../users/users.module';
+import { idSchema } from '../common/schemas';
+import type { LeaderboardsModule } from '../leaderboards/leaderboards.module';
+import { SegmentEffortsService } from './segment-efforts.service';
+import { createSegmentRoutes } from './segments.controller';
+import { hasSegment, LEADERBOARD_KIND } from './segments.repository';
+import { SegmentsService } from './segments.service';
 
 export type SegmentsModule = ReturnType<typeof createSegmentsModule>;
 
-export function createSegmentsModule(_context: Context, _modules: { users: UsersModule }) {
-  return { routes: [] };
+export function createSegmentsModule(
+  context: Context,
+  { activities, leaderboards }: { activities: ActivitiesModule; leaderboards: LeaderboardsModule },
+) {
+  const efforts = new SegmentEffortsService(context, leaderboards.service);
+  const service = new SegmentsService(context, activities.service, leaderboards.service, efforts);
+
+  activities.service.onTrackProcessed.addHandler((transaction, event) =>
+    efforts.matchActivity(transaction, event),
+  );
+  activities.service.onActivityDeleting.addHandler((transaction, event) =>
+    efforts.removeEfforts(transaction, event),
+  );
+  activities.service.onActivitiesChanged.addHandler((transaction, event) =>
+    efforts.handleActivitiesChanged(transaction, event),
+  );
+  context.realtime.addTopicGuard(
+    LEADERBOARD_KIND,
+    async (_userId, segmentId) =>
+      idSchema.safeParse(segmentId).success && hasSegment(context.database, segmentId),
+  );
+  return { service, routes: createSegmentRoutes(service) };
 }

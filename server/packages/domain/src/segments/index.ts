@@ -1,1 +1,2 @@
-export {};
+export * from './segment-matching';
+export * from './segment-range';

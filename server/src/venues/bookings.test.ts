@@ -103,9 +103,7 @@ describe('booking', () => {
   it("is released when the athlete's account is deleted", async () => {
     const { venue, athlete } = await createBooking();
 
-    await server.app.context.database.runTransaction((transaction) =>
-      server.app.modules.users.service.onUserDeactivated.runHandlers(transaction, { userId: athlete.id }),
-    );
+    await server.fetchBody(athlete, 'delete', '/me');
 
     expect(await getBookedCount(venue)).toBe(0);
   });

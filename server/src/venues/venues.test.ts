@@ -125,13 +125,14 @@ describe('photos', () => {
     const venue = await createVenue(server);
     await setPhotos(venue, [await uploadMedia(server, venue.manager)]);
 
-    await server.app.context.database.runTransaction((transaction) =>
-      server.app.modules.users.service.onUserDeactivated.runHandlers(transaction, {
-        userId: venue.manager.id,
-      }),
-    );
+    await server.fetchBody(venue.manager, 'delete', '/me');
+    await server.runDueJobs();
 
-    expect(await getVenue(venue)).toMatchObject({ photos: [], thumbnailUrl: null, managerIds: [] });
+    expect(await server.fetchBody(await createUser(server), 'get', `/venues/${venue.id}`)).toMatchObject({
+      photos: [],
+      thumbnailUrl: null,
+      managerIds: [],
+    });
   });
 });
 

@@ -26,6 +26,7 @@ import { OpeningHoursCard } from './components/OpeningHoursCard';
 import { PhotoCover } from './components/PhotoCover';
 import { VenueHero } from './components/VenueHero';
 import { VenueLoader } from './components/VenueLoader';
+import { VenueOpenGames } from './components/VenueOpenGames';
 import { VenuePhotos } from './components/VenuePhotos';
 import { getMainSport } from './components/venueSports';
 
@@ -84,6 +85,7 @@ function VenueDetail({ venue, onRefresh }: { venue: Venue; onRefresh: () => Prom
           <Notice message="This venue doesn't take bookings in Outdo." />
         )}
         {coverPhoto && <VenuePhotos photos={venue.photos} />}
+        <VenueOpenGames venue={venue} />
         {venue.hours.length > 0 && (
           <Section title="Opening hours">
             <OpeningHoursCard venue={venue} />

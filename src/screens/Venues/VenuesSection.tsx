@@ -1,4 +1,5 @@
 import { SPORT_CATALOGUE } from '@outdo/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   CardsSkeleton,
@@ -12,7 +13,6 @@ import {
 } from '../../components/ui';
 import { useNearbyCenter } from '../../hooks/useNearbyCenter';
 import { useNearbyVenues } from '../../hooks/useVenues';
-import { useNavigation } from '@react-navigation/native';
 import type { VenueFilters } from '../../services/venues.service';
 import { spacing } from '../../theme';
 import { VenueCard } from './components/VenueCard';

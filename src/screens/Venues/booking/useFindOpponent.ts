@@ -3,8 +3,8 @@ import { useCurrentUser } from '../../../hooks/useAccount';
 import type { Booking } from '../../../models/venue.model';
 import { getMainSport } from '../components/venueSports';
 
-/** Returns a function that opens the match form as an open game at a booking's time and venue. */
-export function useFindOpponent(): (booking: Booking) => void {
+/** Returns a function that opens the match form as an open game at a venue, and at `startsAt` if given. */
+export function useFindOpponent(): (game: { venue: Booking['venue']; startsAt?: Date }) => void {
   const navigation = useNavigation();
   const { sports: ownSports } = useCurrentUser();
   return ({ venue, startsAt }) =>
@@ -12,7 +12,7 @@ export function useFindOpponent(): (booking: Booking) => void {
       access: 'public',
       sport:
         venue.sports.find((sport) => ownSports.some((own) => own.sport === sport)) ?? getMainSport(venue),
-      scheduledAt: startsAt.toISOString(),
+      scheduledAt: startsAt?.toISOString(),
       venue: { id: venue.id, name: venue.name },
     });
 }

@@ -5,14 +5,14 @@ import { Card, Column, CoverArt, Pill, ProgressBar, Row, Stat, Text } from '../u
 import { describeParticipants, describeTiming, formatDateRange, splitChallengeValue, TYPE_LABELS } from './challengeText';
 import { useOpenChallenge } from './useOpenChallenge';
 
-type AttachmentJson = ApiSchemas['ChallengeAttachment'];
+type SharedField = 'id' | 'title' | 'sport' | 'type' | 'targetValue' | 'startDate' | 'endDate' | 'state' | 'isFinal' | 'participantCount';
 
 interface ChallengeAttachmentProps {
   /** A post's attachment, or a challenge from `useMyChallenges` for a preview. */
-  challenge: Omit<AttachmentJson, 'startsAt' | 'endsAt' | 'authorEntry'> & {
+  challenge: Pick<ApiSchemas['Challenge'], SharedField> & {
     startsAt: Date | string;
     endsAt: Date | string;
-    authorEntry?: AttachmentJson['authorEntry'];
+    authorEntry?: { rank: number; value: number } | null;
   };
   /** False for a preview, which does not open the challenge. */
   isPressable?: boolean;

@@ -2,7 +2,7 @@ import { formatCount, formatDistance, formatDuration } from '../format';
 import type { ChallengeRules, ChallengeTarget, ChallengeType } from './rules';
 import { countChallengeDays } from './window';
 
-const DURATION_NAMES: Record<number, string> = { 1: 'a day', 7: 'a week', 14: 'two weeks' };
+const DURATION_NAMES: Record<number, string> = { 1: 'a day', 14: 'two weeks' };
 
 /** Returns a value for use in a sentence: "68.4 km", "21:46", "7 wins". */
 export function formatChallengeValue(type: ChallengeType, value: number): string {
@@ -13,7 +13,9 @@ export function formatChallengeValue(type: ChallengeType, value: number): string
 /** "100 km", "Most km", "Fastest 5 km", "10 wins" or "Most wins". */
 export function describeChallengeTarget({ type, targetValue }: ChallengeTarget): string {
   if (targetValue === null) return type === 'matchWins' ? 'Most wins' : 'Most km';
-  return type === 'bestTime' ? `Fastest ${formatDistance(targetValue)}` : formatChallengeValue(type, targetValue);
+  return type === 'bestTime'
+    ? `Fastest ${formatDistance(targetValue)}`
+    : formatChallengeValue(type, targetValue);
 }
 
 /** "Fastest 5 km · 7 days" */

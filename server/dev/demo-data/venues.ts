@@ -84,8 +84,8 @@ export const DEMO_VENUES: DemoVenue[] = [
   {
     name: 'Old Town Boxing Gym',
     address: '5 Lantern Steps',
-    lat: 38.7129,
-    lon: -9.1292,
+    lat: 38.7149,
+    lon: -9.1692,
     sports: ['boxing'],
     changes: {
       description: 'A ring, twelve bags and open sparring on Saturdays. Sign up at the door.',

@@ -115,5 +115,5 @@ export function listManagedVenues(
       (SELECT count(*) FROM slots slot JOIN bookings booking ON booking.slot_id = slot.id
         WHERE slot.venue_id = v.id AND slot.starts_at > ${now} AND booking.state = 'requested') AS request_count
     FROM venue_managers manager JOIN venues v ON v.id = manager.venue_id
-    WHERE manager.user_id = ${userId} ORDER BY v.name, v.id`);
+    WHERE manager.user_id = ${userId} ORDER BY request_count DESC, v.name, v.id`);
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { RouteMap } from '../../components/map';
 import {
   Button,
@@ -10,27 +10,24 @@ import {
   ListRow,
   Notice,
   Screen,
-  ScrollContent,
   Section,
   Sheet,
   Text,
+  useRefreshControl,
 } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useUpcomingBookings } from '../../hooks/useBookings';
 import type { Venue } from '../../models/venue.model';
 import type { ScreenProps } from '../../routes';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/dates';
 import { BookingSheet } from './booking/BookingSheet';
 import { OpeningHoursCard } from './components/OpeningHoursCard';
-import { PhotoCover } from './components/PhotoCover';
+import { VenueCover } from './components/VenueCover';
 import { VenueHero } from './components/VenueHero';
 import { VenueLoader } from './components/VenueLoader';
 import { VenueOpenGames } from './components/VenueOpenGames';
 import { VenuePhotos } from './components/VenuePhotos';
-import { getMainSport } from './components/venueSports';
-
-const COVER_HEIGHT = 330;
 
 export function VenueDetailScreen({ route }: ScreenProps<'VenueDetail'>) {
   return (
@@ -42,24 +39,17 @@ export function VenueDetailScreen({ route }: ScreenProps<'VenueDetail'>) {
 
 function VenueDetail({ venue, onRefresh }: { venue: Venue; onRefresh: () => Promise<unknown> }) {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { userId } = useAccount();
   const [openSheet, setOpenSheet] = useState<'booking' | 'map'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const [coverPhoto] = venue.photos;
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollOffset.set(contentOffset.y));
+  const refreshControl = useRefreshControl(onRefresh);
   return (
     <Screen
-      coverSport={coverPhoto ? undefined : getMainSport(venue)}
-      coverHeight={COVER_HEIGHT}
       header={
         <>
-          {coverPhoto && (
-            <PhotoCover
-              uri={coverPhoto.url}
-              height={insets.top + COVER_HEIGHT}
-              fadeColor={colors.background}
-            />
-          )}
+          <VenueCover venue={venue} scrollOffset={scrollOffset} />
           <Header>
             {venue.managerIds.includes(userId) && (
               <IconButton
@@ -76,7 +66,17 @@ function VenueDetail({ venue, onRefresh }: { venue: Venue; onRefresh: () => Prom
         venue.participating && <Button label="Book a slot" flex={1} onPress={() => setOpenSheet('booking')} />
       }
     >
-      <ScrollContent gap={spacing.xl} onRefresh={onRefresh}>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        refreshControl={refreshControl}
+        showsVerticalScrollIndicator={false}
+        tabIndex={0}
+        contentContainerStyle={{
+          gap: spacing.xl,
+          paddingHorizontal: spacing.gutter,
+          paddingBottom: spacing.xxl,
+        }}
+      >
         <VenueHero venue={venue} />
         {venue.description ? <Text>{venue.description}</Text> : null}
         {venue.participating ? (
@@ -84,14 +84,14 @@ function VenueDetail({ venue, onRefresh }: { venue: Venue; onRefresh: () => Prom
         ) : (
           <Notice message="This venue doesn't take bookings in Outdo." />
         )}
-        {coverPhoto && <VenuePhotos photos={venue.photos} />}
+        {venue.photos.length > 0 && <VenuePhotos photos={venue.photos} />}
         <VenueOpenGames venue={venue} />
         {venue.hours.length > 0 && (
           <Section title="Opening hours">
             <OpeningHoursCard venue={venue} />
           </Section>
         )}
-      </ScrollContent>
+      </Animated.ScrollView>
       {openSheet === 'booking' && <BookingSheet venue={venue} onClose={closeSheet} />}
       <Sheet title={venue.address} isOpen={openSheet === 'map'} onClose={closeSheet}>
         <RouteMap

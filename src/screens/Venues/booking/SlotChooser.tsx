@@ -3,8 +3,6 @@ import { ScrollView } from 'react-native-gesture-handler';
 import {
   Button,
   CardsSkeleton,
-  Chip,
-  ChipGroup,
   Column,
   EmptyState,
   FormError,
@@ -102,15 +100,18 @@ function SlotFullNotice({ venue, flow }: SlotChooserProps) {
       <Text variant="secondary" color={colors.text}>
         Someone just beat you to it.{alternatives.length > 0 && ' The nearest free slots:'}
       </Text>
-      <ChipGroup>
+      <Row gap={spacing.sm} isWrapping style={{ marginTop: spacing.xs }}>
         {alternatives.map((slot) => (
-          <Chip
+          <Button
+            variant="secondary"
+            isSmall
+            style={{ paddingHorizontal: spacing.md }}
             key={slot.id}
             label={`${formatSlotStart(slot.startsAt, venue.timeZone)} · ${slot.courtName}`}
             onPress={() => flow.selectSlot(slot)}
           />
         ))}
-      </ChipGroup>
+      </Row>
     </Column>
   );
 }

@@ -83,14 +83,14 @@ function DayHours({ weekday, periods, onChange }: DayHoursProps) {
       {periods.map((period, index) => {
         const label = index === 0 ? dayName : `${dayName} period ${index + 1}`;
         return (
-          <Row key={index} gap={spacing.xs} style={{ paddingBottom: spacing.md }}>
-            <Row gap={spacing.sm} flex={1} isWrapping>
+          <Row key={index} style={{ paddingBottom: spacing.md, marginRight: -spacing.sm }}>
+            <Row gap={spacing.xs} flex={1} isWrapping>
               <TimeOfDayPicker
                 label={`${label} opens`}
                 value={period.opensAt}
                 onChange={(opensAt) => updatePeriod(period, { opensAt })}
               />
-              <Text color={colors.textSecondary}>to</Text>
+              <Text color={colors.textSecondary}>–</Text>
               <TimeOfDayPicker
                 label={`${label} closes`}
                 value={period.closesAt}

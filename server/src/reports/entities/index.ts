@@ -1,1 +1,3 @@
-export const reportEntities = [];
+import { Report } from './report.entity';
+
+export const reportEntities = [Report];

@@ -1,0 +1,4 @@
+/** The deep link path of a post. */
+export function getPostPath(postId: string): string {
+  return `/posts/${postId}`;
+}

@@ -1,0 +1,3 @@
+export * from './PostCard';
+export * from './PostsSkeleton';
+export * from './ReportSheet';

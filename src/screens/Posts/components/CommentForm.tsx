@@ -1,0 +1,58 @@
+import { LIMITS } from '@outdo/domain';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Column, FormError, IconButton, Row, TextField } from '../../../components/ui';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useCreateComment } from '../../../hooks/usePosts';
+import { colors, heights, spacing } from '../../../theme';
+
+const MAX_FIELD_HEIGHT = 120;
+const HINT_THRESHOLD = 50;
+
+export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?: boolean }) {
+  const createComment = useCreateComment(postId);
+  const [text, setText] = useState('');
+  const hasText = text.trim() !== '';
+  const remainingLength = LIMITS.commentLength - text.length;
+  useDiscardGuard(hasText);
+
+  const sendComment = () =>
+    createComment.mutate(text, {
+      onSuccess: () => {
+        setText((currentText) => (currentText === text ? '' : currentText));
+        Keyboard.dismiss();
+      },
+    });
+
+  return (
+    <Column flex={1} gap={spacing.sm}>
+      <FormError error={createComment.error} />
+      <Row gap={spacing.sm} align="flex-start">
+        <Column flex={1}>
+          <TextField
+            label="Comment"
+            isLabelHidden
+            placeholder="Add a comment"
+            multiline
+            autoFocus={autoFocus}
+            value={text}
+            onChangeText={setText}
+            maxLength={LIMITS.commentLength}
+            hint={remainingLength <= HINT_THRESHOLD ? `${remainingLength} left` : undefined}
+            style={{ minHeight: heights.touchTarget, maxHeight: MAX_FIELD_HEIGHT }}
+          />
+        </Column>
+        <IconButton
+          icon="arrow-up"
+          label="Send comment"
+          variant="plain"
+          size={heights.touchTarget + 2}
+          color={colors.textOnAccent}
+          disabled={!hasText || createComment.isPending}
+          onPress={sendComment}
+          style={{ backgroundColor: colors.accent }}
+        />
+      </Row>
+    </Column>
+  );
+}

@@ -6,8 +6,14 @@ import { radii, spacing } from '../../../theme';
 import { ProfileHeader } from './ProfileHeader';
 import type { ProfileTabProps } from './ProfileTabProps';
 import { ProgressTab } from './ProgressTab';
+import { ActivitiesTab, PostsTab, ResultsTab } from './RecordTabs';
 
-const TABS = { Progress: ProgressTab } satisfies Record<string, ComponentType<ProfileTabProps>>;
+const TABS = {
+  Progress: ProgressTab,
+  Activities: ActivitiesTab,
+  Results: ResultsTab,
+  Posts: PostsTab,
+} satisfies Record<string, ComponentType<ProfileTabProps>>;
 type TabName = keyof typeof TABS;
 const TAB_OPTIONS = (Object.keys(TABS) as TabName[]).map((name) => ({ value: name, label: name }));
 

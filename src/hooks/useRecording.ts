@@ -60,3 +60,13 @@ export function useSaveRecording(recording: Recording) {
     },
   });
 }
+
+/** Returns a function that erases the account's recording and unsent activities, for an account deletion. */
+export function useEraseRecordingData(): () => Promise<void> {
+  const recordingStore = useRecordingStore();
+  const uploadQueue = useUploadQueue();
+  return async () => {
+    await recordingStore.clear();
+    await Promise.all(uploadQueue.state.getState().activities.map(({ id }) => uploadQueue.remove(id)));
+  };
+}

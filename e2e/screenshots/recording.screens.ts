@@ -1,7 +1,15 @@
+import { DateTime } from 'luxon';
 import { createAthlete, signInAthlete } from '../support/api';
 import { API_URL } from '../support/environment';
 import { expect, fillField, findText, openLink, pressControl, test } from '../support/fixtures';
-import { advanceReplay, holdToFinish, recordRun, setLocationAccess, startCountdown, startRecording } from '../support/recording';
+import {
+  advanceReplay,
+  holdToFinish,
+  recordRun,
+  setLocationAccess,
+  startCountdown,
+  startRecording,
+} from '../support/recording';
 import { captureScreen } from './captureScreen';
 
 const ROUTE = { distanceM: 6400, durationS: 1920 };
@@ -67,7 +75,21 @@ test('a long ride in progress', async ({ openApp }) => {
 });
 
 test('a saved run', async ({ openApp }) => {
-  const page = await openApp(await createAthlete('Ana Reis'));
+  const athlete = await createAthlete('Ana Reis');
+  const today = DateTime.now().setZone('Europe/Lisbon');
+  const [startDate, endDate] = [today.toFormat('yyyy-MM-dd'), today.plus({ days: 6 }).toFormat('yyyy-MM-dd')];
+  await athlete.api.post('/challenges', {
+    body: {
+      title: '20K week',
+      sport: 'run',
+      type: 'distanceTotal',
+      targetValue: 20_000,
+      startDate,
+      endDate,
+      access: 'invite',
+    },
+  });
+  const page = await openApp(athlete);
   await recordRun(page, { ...ROUTE, title: 'Avenida loop' });
   await captureScreen(page, 'record-saved');
 });
@@ -85,7 +107,10 @@ test('a run that has not synced', async ({ openApp }) => {
   await captureScreen(page, 'pending-activity');
 
   await page.route(`${API_URL}/activities`, (route) =>
-    route.fulfill({ status: 400, json: { code: 'points_in_future', message: 'points.0.t is in the future' } }),
+    route.fulfill({
+      status: 400,
+      json: { code: 'points_in_future', message: 'points.0.t is in the future' },
+    }),
   );
   await page.context().setOffline(false);
   await expect(findText(page, "Couldn't sync")).toBeVisible();

@@ -1,4 +1,12 @@
-import { type ActivitySport, calculateTrackMetrics, type TrackMetrics, type Visibility } from '@outdo/domain';
+import {
+  type ActivitySport,
+  type Coordinate,
+  downsampleLine,
+  processTrack,
+  splitAtGaps,
+  type TrackMetrics,
+  type Visibility,
+} from '@outdo/domain';
 import { createStore } from 'zustand';
 import type { Gateways } from '../gateways';
 import type { ApiBody } from '../services/api.types';
@@ -6,6 +14,7 @@ import { ApiError, isTransientError } from '../services/ApiError';
 import { StoredValue } from './StoredValue';
 
 const FORMAT_VERSION = 1;
+const THUMBNAIL_POINT_COUNT = 150;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
@@ -18,7 +27,8 @@ export interface Refusal {
   fieldNames: string[];
 }
 
-type SyncStatus = { syncState: 'local' | 'uploading' | 'synced' } | { syncState: 'refused'; refusal: Refusal };
+type SyncStatus =
+  { syncState: 'local' | 'uploading' | 'synced' } | { syncState: 'refused'; refusal: Refusal };
 
 /** An entry of the queue. Its points are in a file of their own. */
 export type QueuedActivity = {
@@ -28,6 +38,8 @@ export type QueuedActivity = {
   visibility: Visibility;
   startTimeMs: number;
   metrics: TrackMetrics;
+  /** A thinned copy of the route, for a thumbnail. */
+  routes: Coordinate[][];
 } & SyncStatus;
 
 interface UploadQueueDependencies extends Pick<Gateways, 'storage' | 'files'> {
@@ -70,16 +82,10 @@ export class UploadQueue {
 
   /** Resolves once the activity is on the device. An id that is already queued changes nothing. */
   async enqueue(activity: FinishedActivity): Promise<void> {
-    const { id, sport, title, visibility, points, pauses } = activity;
     await this.runExclusively(async () => {
-      if (this.findActivity(id)) return;
-      await this.dependencies.files.writeText(this.getFileName(id), JSON.stringify(activity));
-      const metrics = calculateTrackMetrics(points, pauses);
-      const startTimeMs = points[0]?.t ?? Date.now();
-      await this.saveActivities([
-        ...this.state.getState().activities,
-        { id, sport, title, visibility, startTimeMs, metrics, syncState: 'local' },
-      ]);
+      if (this.findActivity(activity.id)) return;
+      await this.dependencies.files.writeText(this.getFileName(activity.id), JSON.stringify(activity));
+      await this.saveActivities([...this.state.getState().activities, createEntry(activity)]);
     });
     this.uploadNow();
   }
@@ -153,10 +159,7 @@ export class UploadQueue {
     await this.dependencies.files.deleteFile(this.getFileName(id));
   }
 
-  private updateActivity(
-    id: string,
-    change: SyncStatus,
-  ): Promise<void> {
+  private updateActivity(id: string, change: SyncStatus): Promise<void> {
     return this.runExclusively(() =>
       this.saveActivities(
         this.state
@@ -170,7 +173,9 @@ export class UploadQueue {
     await this.storedActivities.write(
       activities
         .filter(({ syncState }) => syncState !== 'synced')
-        .map((activity) => (activity.syncState === 'uploading' ? { ...activity, syncState: 'local' } : activity)),
+        .map((activity) =>
+          activity.syncState === 'uploading' ? { ...activity, syncState: 'local' } : activity,
+        ),
     );
     this.state.setState({ activities });
   }
@@ -193,6 +198,17 @@ export class UploadQueue {
   private getFileName(id: string): string {
     return `upload.v${FORMAT_VERSION}.${this.dependencies.userId}.${id}.json`;
   }
+}
+
+function createEntry({ id, sport, title, visibility, points, pauses }: FinishedActivity): QueuedActivity {
+  const { samples, metrics } = processTrack(points, pauses);
+  const routes = splitAtGaps(samples).map((line) =>
+    downsampleLine(line, Math.ceil((THUMBNAIL_POINT_COUNT * line.length) / samples.length)).map(
+      ({ lat, lon }) => ({ lat, lon }),
+    ),
+  );
+  const startTimeMs = points[0]?.t ?? Date.now();
+  return { id, sport, title, visibility, startTimeMs, metrics, routes, syncState: 'local' };
 }
 
 /** Returns null if the same upload can succeed later, which includes after signing in again. */

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { ActivityMetrics } from './components/ActivityMetrics';
+import { ActivityAnalysis } from '../../components/activities';
 import { SYNC_PILLS } from '../../components/recording/syncStatus';
 import {
   Button,
@@ -84,9 +84,9 @@ export function PendingActivityScreen({ navigation, route }: ScreenProps<'Pendin
         </Column>
         <SyncNotice activity={activity} />
         <QueryView query={trackQuery} skeleton={<CardsSkeleton heights={[220, 56, 160]} />}>
-          {({ notes }) => (
+          {({ points, pauses, notes }) => (
             <>
-              <ActivityMetrics sport={activity.sport} metrics={activity.metrics} />
+              <ActivityAnalysis sport={activity.sport} points={points} pauses={pauses} />
               {notes ? <Text>{notes}</Text> : null}
             </>
           )}

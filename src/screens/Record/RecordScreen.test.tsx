@@ -1,17 +1,25 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-
+import { buildActivity } from '../../../test/builders/activities';
 import { buildFixes, START_TIME_MS } from '../../../test/builders/recording';
-import { createSignedInDevice, fillField, pressControl, renderApp, renderScreen, type TestDevice } from '../../../test/renderApp';
+import {
+  createSignedInDevice,
+  fillField,
+  pressControl,
+  renderApp,
+  renderScreen,
+  type TestDevice,
+} from '../../../test/renderApp';
 import type { LocationFix } from '../../gateways/recording.gateways';
 import { ApiError } from '../../services/ApiError';
 import { COUNTDOWN_S } from '../../store/recording.store';
 
-const emitFixes = (device: TestDevice, fixes: LocationFix[]) => act(() => device.gateways.location.emitFixes(fixes));
+const emitFixes = (device: TestDevice, fixes: LocationFix[]) =>
+  act(() => device.gateways.location.emitFixes(fixes));
 const findMetric = async (text: string) => within(await screen.findByTestId('live-metrics')).findByText(text);
 
 async function recordSeconds(durationS: number, profile = {}): Promise<TestDevice> {
   const device = await createSignedInDevice(profile);
-  device.server.handle('post', '/activities', () => undefined as never);
+  device.server.handle('post', '/activities', () => buildActivity());
   await renderScreen(device, 'Record');
   device.gateways.location.simulatedTimeMs = START_TIME_MS - COUNTDOWN_S * 1000;
   await pressControl('Start run');
@@ -135,7 +143,12 @@ it('uploads the title, visibility and notes of the summary', async () => {
   await pressControl('Followers', 'tab');
   await fillField('Notes', 'Windy');
 
-  expect(await saveAndGetUpload(device)).toMatchObject({ title: 'River loop', visibility: 'followers', notes: 'Windy', source: 'phone' });
+  expect(await saveAndGetUpload(device)).toMatchObject({
+    title: 'River loop',
+    visibility: 'followers',
+    notes: 'Windy',
+    source: 'phone',
+  });
 });
 
 it('keeps the recording and the typed title when saving fails', async () => {

@@ -1,4 +1,5 @@
-import { ActivityMetrics } from './components/ActivityMetrics';
+import { ActivityMetrics } from '../../components/activities';
+import { createEndMarkers, RouteDrawing } from '../../components/map';
 import { SYNC_PILLS } from '../../components/recording/syncStatus';
 import {
   Button,
@@ -18,6 +19,7 @@ import { useQueuedActivity } from '../../hooks/useUploadQueue';
 import type { ScreenProps } from '../../routes';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/dates';
+import { SyncedResults } from './components/SyncedResults';
 import { SyncNotice } from './components/SyncNotice';
 
 export function RecordingSavedScreen({ navigation, route }: ScreenProps<'RecordingSaved'>) {
@@ -53,7 +55,7 @@ export function RecordingSavedScreen({ navigation, route }: ScreenProps<'Recordi
       }
     >
       <ScrollContent>
-        <Column gap={spacing.xs} style={{ paddingTop: spacing.xl }}>
+        <Column gap={spacing.xs}>
           <Row role="status">
             <Pill {...SYNC_PILLS[syncState]} variant="dark" />
           </Row>
@@ -62,10 +64,17 @@ export function RecordingSavedScreen({ navigation, route }: ScreenProps<'Recordi
           </Text>
           <Text variant="bodyStrong">{`${activity.title} · ${formatDayAndTime(new Date(activity.startTimeMs))}`}</Text>
         </Column>
-        <Card>
-          <ActivityMetrics sport={sport} metrics={activity.metrics} />
+        <Card padding={0}>
+          <RouteDrawing
+            routes={activity.routes}
+            markers={createEndMarkers(activity.routes)}
+            style={{ height: 140 }}
+          />
+          <Column style={{ padding: spacing.lg }}>
+            <ActivityMetrics sport={sport} metrics={activity.metrics} isCompact />
+          </Column>
         </Card>
-        <SyncNotice activity={activity} />
+        {isSynced ? <SyncedResults activityId={activityId} /> : <SyncNotice activity={activity} />}
         <ListCard>
           <ListRow
             icon="analytics-outline"

@@ -4,7 +4,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { ActivityMetrics } from './components/ActivityMetrics';
+import { ActivityMetrics } from '../../components/activities';
 import { createEndMarkers, RouteMap } from '../../components/map';
 import { VISIBILITY_OPTIONS } from '../../components/profile/VisibilityPicker';
 import {

@@ -1,14 +1,27 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { Icon, Text, Touchable } from '../../../components/ui';
 import { colors, heights, radii, spacing, withOpacity } from '../../../theme';
 
 const HOLD_DURATION_MS = 900;
+const HINT_DURATION_MS = 2000;
 
 /** A tap in a pocket cannot end the activity. A screen reader activates it without holding. */
 export function HoldToFinishButton({ onFinish }: { onFinish: () => void }) {
   const [wasTapped, setWasTapped] = useState(false);
+  useEffect(() => {
+    if (!wasTapped) return;
+    const timer = setTimeout(() => setWasTapped(false), HINT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [wasTapped]);
+
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
   // The fill shows how long is left to hold, so it also moves with reduced motion.
@@ -38,9 +51,9 @@ export function HoldToFinishButton({ onFinish }: { onFinish: () => void }) {
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flex: 1.3,
     minHeight: heights.button,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -51,5 +64,11 @@ const styles = StyleSheet.create({
     borderColor: colors.glassBorder,
     backgroundColor: colors.glass,
   },
-  fill: { position: 'absolute', left: 0, top: 0, bottom: 0, backgroundColor: withOpacity(colors.accent, 0.45) },
+  fill: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    bottom: 0,
+    backgroundColor: withOpacity(colors.accent, 0.45),
+  },
 });

@@ -1,3 +1,4 @@
+import { LiveChallengeProgress } from '../../../components/challenges';
 import { Button, Notice, Pill } from '../../../components/ui';
 import { useLiveMetrics } from '../../../hooks/useRecording';
 import type { Recording, RecordingStatus } from '../../../store/recording/Recording';
@@ -24,7 +25,13 @@ export function LiveRecorder({ recording, status }: { recording: Recording; stat
   ) : (
     <>
       <Button label="Resume" icon="play" flex={1} onPress={resume} />
-      <Button label={status === 'paused' ? 'Finish' : 'Save'} icon="flag" variant="secondary" flex={1} onPress={finish} />
+      <Button
+        label={status === 'paused' ? 'Finish' : 'Save'}
+        icon="flag"
+        variant="secondary"
+        flex={1}
+        onPress={finish}
+      />
     </>
   );
 
@@ -36,7 +43,12 @@ export function LiveRecorder({ recording, status }: { recording: Recording; stat
       position={track.lastFix}
       badge={
         isPaused && (
-          <Pill label={isRecording ? 'Auto-paused' : 'Paused'} icon="pause" color={colors.warning} variant="solid" />
+          <Pill
+            label={isRecording ? 'Auto-paused' : 'Paused'}
+            icon="pause"
+            color={colors.warning}
+            variant="solid"
+          />
         )
       }
       controls={controls}
@@ -55,6 +67,7 @@ export function LiveRecorder({ recording, status }: { recording: Recording; stat
         currentSpeedMps={isRecording && gpsQuality !== 'none' ? track.currentSpeedMps : 0}
         isDimmed={isPaused}
       />
+      <LiveChallengeProgress sport={sport} distanceM={track.metrics.distanceM} />
     </RecorderLayout>
   );
 }

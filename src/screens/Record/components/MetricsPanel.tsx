@@ -36,8 +36,20 @@ export function MetricsPanel({ sport, metrics, timerS, currentSpeedMps, isDimmed
   return (
     <Column gap={spacing.md} testID="live-metrics">
       <Row justify="space-between" align="flex-end" gap={spacing.md} isWrapping>
-        <Stat variant={fitsLargeNumerals ? 'liveMetric' : 'hero'} value={distance} unit="km" label="Distance" color={color} />
-        <Stat variant="hero" value={time} label="Time" align="right" color={color} />
+        <Stat
+          variant={fitsLargeNumerals ? 'liveMetric' : 'hero'}
+          value={distance}
+          unit="km"
+          label="Distance"
+          color={color}
+        />
+        <Stat
+          variant={fitsLargeNumerals ? 'hero' : 'title'}
+          value={time}
+          label="Time"
+          align="right"
+          color={color}
+        />
       </Row>
       <Row justify="space-between" gap={spacing.sm}>
         {sport === 'run' ? (

@@ -5,7 +5,6 @@ import { colors } from '../../../theme';
 
 /** Says what happens next to an activity that the server does not have. */
 export function SyncNotice({ activity }: { activity: QueuedActivity }) {
-  if (activity.syncState === 'synced') return null;
   if (activity.syncState === 'refused') {
     const message = `${describeRefusal(activity.refusal)} It stays on this phone.`;
     return <Notice icon="alert-circle" color={colors.error} message={message} />;

@@ -1,4 +1,9 @@
-import { formatDistance, formatDuration, MIN_ACTIVITY_DISTANCE_M, MIN_ACTIVITY_DURATION_S } from '@outdo/domain';
+import {
+  formatDistance,
+  formatDuration,
+  MIN_ACTIVITY_DISTANCE_M,
+  MIN_ACTIVITY_DURATION_S,
+} from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useConfirmation, useGateways, useToast } from '../../../hooks/useAppContext';
 import { useRecordingStore } from '../../../hooks/useRecording';
@@ -33,11 +38,12 @@ export function useRecorderControls(recording: Recording) {
   const finish = async () => {
     haptics.playSuccess();
     await store.stop().catch(showStorageError);
-    const { distanceM, durationS } = recording.getLiveMetrics().track.metrics;
+    const { metrics, routes } = recording.getLiveMetrics().track;
+    const { distanceM, durationS } = metrics;
     if (distanceM >= MIN_ACTIVITY_DISTANCE_M && durationS >= MIN_ACTIVITY_DURATION_S)
       return navigation.navigate('RecordingSummary');
 
-    const isEmpty = recording.getLiveMetrics().track.routes.length === 0;
+    const isEmpty = routes.length === 0;
     const isDiscarded = await requestConfirmation({
       title: 'Discard?',
       message: isEmpty

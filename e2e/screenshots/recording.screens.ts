@@ -91,6 +91,9 @@ test('a saved run', async ({ openApp }) => {
   });
   const page = await openApp(athlete);
   await recordRun(page, { ...ROUTE, title: 'Avenida loop' });
+  const badgeCard = page.getByText(/badges unlocked/i);
+  await badgeCard.waitFor();
+  await badgeCard.waitFor({ state: 'hidden' });
   await captureScreen(page, 'record-saved');
 });
 

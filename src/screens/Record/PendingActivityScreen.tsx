@@ -86,7 +86,7 @@ export function PendingActivityScreen({ navigation, route }: ScreenProps<'Pendin
         <QueryView query={trackQuery} skeleton={<CardsSkeleton heights={[220, 56, 160]} />}>
           {({ points, pauses, notes }) => (
             <>
-              <ActivityAnalysis sport={activity.sport} points={points} pauses={pauses} />
+              <ActivityAnalysis sport={activity.sport} points={points} pauses={pauses ?? []} />
               {notes ? <Text>{notes}</Text> : null}
             </>
           )}

@@ -51,7 +51,7 @@ export function HoldToFinishButton({ onFinish }: { onFinish: () => void }) {
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1.3,
+    flex: 1.45,
     minHeight: heights.button,
     paddingHorizontal: spacing.sm,
     flexDirection: 'row',

@@ -1,5 +1,16 @@
-import type { Sport } from '@outdo/domain';
+import type { MatchFormat, MatchMode, SetFormat, Sport } from '@outdo/domain';
 import type { UserSummary } from '../models/user.model';
+
+/** The settings and athletes that a rematch takes over. */
+export interface RematchSettings {
+  format: MatchFormat;
+  setFormat: SetFormat | null;
+  maxSetCount: number | null;
+  mode: MatchMode;
+  teamSize: number;
+  teammates: UserSummary[];
+  opponents: UserSummary[];
+}
 
 export type MatchRoutes = {
   MatchDetail: { matchId: string };
@@ -11,8 +22,11 @@ export type MatchRoutes = {
         scheduledAt?: string;
         venue?: { id: string; name: string };
         locationName?: string;
+        rematch?: RematchSettings;
       }
     | undefined;
+  MatchEdit: { matchId: string };
+  ScoreEntry: { matchId: string };
   PublicMatchList: { sport?: Sport } | undefined;
   MatchHistory: { userId: string };
 };

@@ -15,17 +15,24 @@ const LOSER_CAPTIONS: Partial<Record<MatchOutcome, string>> = {
   walkover: 'Gave a walkover',
 };
 
+interface ScoreboardProps {
+  match: Match;
+  /** For use inside another card. */
+  isFrameless?: boolean;
+}
+
 /** A submitted or confirmed result, one row per team. */
-export function Scoreboard({ match }: { match: Match }) {
+export function Scoreboard({ match, isFrameless }: ScoreboardProps) {
+  const Frame = isFrameless ? Column : ListCard;
   const roundScores = match.format === 'rounds' ? formatRounds(match) : '';
   return (
-    <ListCard>
+    <Frame>
       {listRowOrder(match).map(({ team, teamIndex }) => (
         <TeamRow key={teamIndex} match={match} team={team} teamIndex={teamIndex} />
       ))}
       {roundScores ? <Footnote text={`Rounds: ${roundScores}`} /> : null}
       {match.outcome === 'unfinished' && <Footnote text="Ran out of time, so there is no winner" />}
-    </ListCard>
+    </Frame>
   );
 }
 
@@ -87,7 +94,7 @@ function TeamRow({ match, team, teamIndex }: { match: Match; team: MatchTeam; te
       accessible
       role="group"
       aria-label={[name, caption, formatScoreLine(match, teamIndex)].filter(Boolean).join(', ')}
-      style={{ minHeight: 66, paddingVertical: 10 }}
+      style={{ minHeight: 62, paddingVertical: spacing.sm }}
     >
       {!isDense && <TeamAvatar members={team.members} />}
       <Column flex={1}>

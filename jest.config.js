@@ -18,6 +18,7 @@ const createProject = (platform, testMatch) => ({
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch,
   resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.mjs$': 'babel-jest' },
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
 });

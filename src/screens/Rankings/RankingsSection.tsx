@@ -1,5 +1,6 @@
 import { isActivitySport, type RankingMetric, SPORT_CATALOGUE } from '@outdo/domain';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { AthleteActionsSheet } from '../../components/athletes';
 import { Leaderboard } from '../../components/leaderboard';
 import { SportChip } from '../../components/opponents';
@@ -9,6 +10,7 @@ import { useCurrentUser } from '../../hooks/useAccount';
 import { useOpponentSearch } from '../../hooks/useOpponentSearch';
 import { useRanking } from '../../hooks/useRanking';
 import type { City, UserSummary } from '../../models/user.model';
+import { spacing } from '../../theme';
 import { toDateTime } from '../../utils/dates';
 import { RankingExplanationSheet } from './components/RankingExplanationSheet';
 import { SeasonChip } from './components/SeasonChip';
@@ -39,7 +41,7 @@ export function RankingsSection() {
 
   return (
     <>
-      <Gutter style={{ paddingBottom: 0, gap: 4 }}>
+      <Gutter style={{ paddingBottom: spacing.xs }}>
         <ChipRow>
           <SportChip value={sport} onChange={setSport} />
           <Chip
@@ -59,7 +61,9 @@ export function RankingsSection() {
         leaderText={season === currentSeason ? `Top of ${cityName}` : `You won the ${season} season`}
         header={
           isActivitySport(sport) ? (
-            <SegmentedControl options={METRIC_OPTIONS} value={metric} onChange={setPickedMetric} />
+            <View style={{ paddingBottom: spacing.md }}>
+              <SegmentedControl options={METRIC_OPTIONS} value={metric} onChange={setPickedMetric} />
+            </View>
           ) : undefined
         }
         empty={

@@ -7,12 +7,14 @@ import { useOpponentSearch } from '../../../hooks/useOpponentSearch';
 import { DEFAULT_FILTERS } from '../../../store/opponentSearch.store';
 import { sportThemes } from '../../../theme';
 import { hasNarrowingFilter } from '../opponentFilters';
+import { useIsShortScreen } from '../useIsShortScreen';
 import type { SuggestionQueue } from '../useSuggestionQueue';
 
 /** Says why no suggestion is left, and offers the other ways to get a game. */
 export function NoSuggestions({ queue }: { queue: SuggestionQueue }) {
   const navigation = useNavigation();
   const inviteFriend = useInviteFriend();
+  const isShortScreen = useIsShortScreen();
   const cityName = useCurrentUser().city?.name ?? 'your city';
   const { sport, filters, setFilters } = useOpponentSearch();
   const { includesNearbyCities } = filters;
@@ -28,7 +30,7 @@ export function NoSuggestions({ queue }: { queue: SuggestionQueue }) {
     }
     return {
       title: `No ${SPORT_CATALOGUE[sport].athleteNoun}s ${place} yet`,
-      message: "You're early. There are still ways to get a game.",
+      message: "You're early, but you can still get a game.",
     };
   }
 
@@ -51,7 +53,8 @@ export function NoSuggestions({ queue }: { queue: SuggestionQueue }) {
   return (
     <>
       <EmptyState
-        isCompact
+        isCompact={isShortScreen || isFiltered || queue.hasHiddenSuggestions}
+        sports={[sport]}
         icon="people-outline"
         color={sportThemes[sport].color}
         {...getExplanation()}

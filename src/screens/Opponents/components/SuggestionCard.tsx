@@ -19,12 +19,17 @@ import type { SuggestionProps } from './SuggestionActions';
 import { EvennessPill, SuggestionReasons, SuggestionStats } from './SuggestionFacts';
 
 export const COVER_HEIGHT = 240;
+/** A longer name would wrap in the largest type. */
+const MAX_SHORT_NAME_LENGTH = 18;
 
 export function SuggestionCard(props: SuggestionProps) {
   const { sport, suggestion } = props;
   const { user } = suggestion;
   const openAthlete = useOpenAthlete();
   const isCompact = useIsShortScreen();
+  const [shortNameVariant, longNameVariant] = isCompact
+    ? (['cardTitle', 'cardTitleSmall'] as const)
+    : (['hero', 'cardTitle'] as const);
 
   return (
     <Card
@@ -44,7 +49,11 @@ export function SuggestionCard(props: SuggestionProps) {
           {!isCompact && <EvennessPill {...props} />}
         </Row>
         <Column style={{ flexShrink: 1 }}>
-          <Text variant={isCompact ? 'cardTitle' : 'hero'} numberOfLines={2} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant={user.displayName.length > MAX_SHORT_NAME_LENGTH ? longNameVariant : shortNameVariant}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+          >
             {user.displayName}
           </Text>
           <Text variant="secondary">{describeSuggestion(sport, suggestion)}</Text>

@@ -15,6 +15,7 @@ interface BookingSummaryProps extends PropsWithChildren {
 /** A booking's state, time and venue in a card, above its children. */
 export function BookingSummary({ booking, onOpenVenue, children }: BookingSummaryProps) {
   const { venue } = booking;
+  const timeVariant = booking.isActive ? 'cardTitle' : 'cardTitleSmall';
   const venueRow = (
     <Row gap={spacing.sm}>
       <Column flex={1}>
@@ -33,9 +34,10 @@ export function BookingSummary({ booking, onOpenVenue, children }: BookingSummar
         <BookingStatePill state={booking.state} />
       </Row>
       <Column gap={spacing.xs}>
-        <Text variant={booking.isActive ? 'cardTitle' : 'cardTitleSmall'}>
-          {formatDay(booking.startsAt, venue.timeZone)} · {formatTimeSpan(booking, venue.timeZone)}
-        </Text>
+        <Row isWrapping style={{ columnGap: spacing.md }}>
+          <Text variant={timeVariant}>{formatDay(booking.startsAt, venue.timeZone)}</Text>
+          <Text variant={timeVariant}>{formatTimeSpan(booking, venue.timeZone)}</Text>
+        </Row>
         {onOpenVenue ? (
           <Touchable onPress={onOpenVenue} hitSlop={spacing.xs}>
             {venueRow}

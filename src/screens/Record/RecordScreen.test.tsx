@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { buildActivity } from '../../../test/builders/activities';
 import { buildFixes, START_TIME_MS } from '../../../test/builders/recording';
@@ -62,6 +63,19 @@ it('offers to start once a denied permission has been given', async () => {
 
   await device.gateways.location.setAccess('granted');
   await pressControl('Try again');
+
+  expect(await screen.findByRole('button', { name: 'Start run' })).toBeOnTheScreen();
+});
+
+it('offers to start on return from switching location on', async () => {
+  const device = await createSignedInDevice();
+  await device.gateways.location.setAccess('servicesOff');
+  await renderScreen(device, 'Record');
+  await screen.findByText("Your phone's location is off");
+
+  act(() => focusManager.setFocused(false));
+  await device.gateways.location.setAccess('granted');
+  act(() => focusManager.setFocused(true));
 
   expect(await screen.findByRole('button', { name: 'Start run' })).toBeOnTheScreen();
 });

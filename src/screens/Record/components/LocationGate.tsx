@@ -21,7 +21,8 @@ const EXPLANATIONS = {
   denied: {
     icon: 'location-outline',
     title: 'Outdo needs your location',
-    message: "Without it there's no route, distance or pace. In settings, allow location while using the app.",
+    message:
+      "Without it there's no route, distance or pace. In settings, allow location while using the app.",
   },
   approximate: {
     icon: 'locate-outline',
@@ -38,20 +39,21 @@ const EXPLANATIONS = {
 /** Shows its children only while location is precise enough to record, and otherwise explains what to do. */
 export function LocationGate({ placeholder, children }: PropsWithChildren<{ placeholder: ReactNode }>) {
   const { links } = useGateways();
-  const { setting, error, isCurrent, refreshSetting, turnOn } = useLocationSetting();
+  const { setting, error, isCurrent, turnOn } = useLocationSetting();
   const { mutate: requestAccess } = turnOn;
   const isFirstUse = setting?.toggle === 'unset' && setting.access !== 'denied';
   const needsPrompt = isFirstUse || (setting?.toggle === 'on' && setting.access === 'undetermined');
-  const shouldPrompt = useIsFocused() && isCurrent && needsPrompt;
+  // Each change of access is a reason to ask again, such as location being switched on in Settings.
+  const accessToResolve = useIsFocused() && isCurrent && needsPrompt ? setting?.access : undefined;
 
   useEffect(() => {
-    if (shouldPrompt) requestAccess();
-  }, [shouldPrompt, requestAccess]);
+    if (accessToResolve) requestAccess();
+  }, [accessToResolve, requestAccess]);
 
-  if (error) {
+  if (error ?? turnOn.error) {
     return (
       <Screen header={<Header isModal />}>
-        <ErrorState error={error} onRetry={refreshSetting} />
+        <ErrorState error={error ?? turnOn.error} onRetry={() => requestAccess()} />
       </Screen>
     );
   }
@@ -61,7 +63,12 @@ export function LocationGate({ placeholder, children }: PropsWithChildren<{ plac
 
   const footer =
     reason === 'toggleOff' || reason === 'undetermined' ? (
-      <Button label="Turn on location" flex={1} isLoading={turnOn.isPending} onPress={() => requestAccess()} />
+      <Button
+        label="Turn on location"
+        flex={1}
+        isLoading={turnOn.isPending}
+        onPress={() => requestAccess()}
+      />
     ) : (
       <>
         <Button label="Try again" variant="secondary" flex={1} onPress={() => requestAccess()} />

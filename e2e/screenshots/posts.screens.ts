@@ -34,12 +34,16 @@ test('feed and media viewer', async ({ openApp }) => {
   await captureScreen(page, 'posts/feed-create-menu');
   await pressControl(page, 'Close');
 
+  await scrollToPost(page, 'Noah Kim');
+  await captureScreen(page, 'posts/feed-result');
   await scrollToPost(page, 'Four sports');
-  await captureScreen(page, 'posts/feed-photos-and-challenge');
+  await captureScreen(page, 'posts/feed-photos');
   await pressControl(page, 'Photo 2 of 4');
   await captureScreen(page, 'posts/viewer-photo');
   await pressControl(page, 'Close');
 
+  await scrollToPost(page, 'Who is joining');
+  await captureScreen(page, 'posts/feed-challenge');
   await scrollToPost(page, 'golden hour');
   await captureScreen(page, 'posts/feed-video');
   await pressControl(page, 'Video');
@@ -65,9 +69,11 @@ test('feed and post states', async ({ openApp }) => {
   await captureScreen(page, 'posts/feed-empty');
 
   const shortRun = await uploadRun(athlete, { distanceM: 400 });
+  await expect(findText(page, 'Badge unlocked')).toBeVisible();
   const post = await createPost(athlete, { activityId: shortRun.id, visibility: 'followers' });
   await openLink(page, `/posts/${post.id}`);
   await expect(findText(page, 'No comments yet')).toBeVisible();
+  await expect(findText(page, 'Badge unlocked')).toBeHidden();
   await captureScreen(page, 'posts/detail-no-comments');
   await pressControl(page, 'Post options');
   await pressControl(page, 'Delete post');

@@ -29,7 +29,7 @@ export function MediaThumbnail({ type, uri, placeholderUri, durationS }: MediaTh
           placeholder={placeholderUri}
           placeholderContentFit="cover"
           recyclingKey={uri}
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -41,7 +41,7 @@ export function ZoomablePhoto({ photo, label, onError }: ZoomablePhotoProps) {
           placeholder={photo.thumbnailUrl}
           contentFit="contain"
           placeholderContentFit="contain"
-          alt={label}
+          accessibilityLabel={label}
           onError={onError}
           style={StyleSheet.absoluteFill}
         />

@@ -7,9 +7,9 @@ import { ActivityMetrics } from '../activities';
 import { RouteDrawing } from '../map';
 import { Pill, Row, Touchable } from '../ui';
 
-const ROUTE_HEIGHT = 180;
+const ROUTE_HEIGHT = 196;
 const SHORT_ROUTE_HEIGHT = 130;
-const TITLE_INSETS = { bottom: spacing.lg };
+const TITLE_INSETS = { bottom: spacing.sm };
 
 /** @param isShort For a card that also shows photos. */
 export function ActivityAttachment({ activity, isShort }: { activity: ActivitySummary; isShort: boolean }) {

@@ -14,7 +14,7 @@ export function PostsSkeleton({ postCount = 2 }: { postCount?: number }) {
             </Column>
           </Row>
           <SkeletonBlock width="75%" height={13} />
-          <SkeletonBlock height={180} />
+          <SkeletonBlock height={130} />
           <SkeletonBlock width="35%" height={18} />
         </Card>
       ))}

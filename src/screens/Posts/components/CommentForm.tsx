@@ -27,7 +27,7 @@ export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?:
   return (
     <Column flex={1} gap={spacing.sm}>
       <FormError error={createComment.error} />
-      <Row gap={spacing.sm} align="flex-start">
+      <Row gap={spacing.sm}>
         <Column flex={1}>
           <TextField
             label="Comment"

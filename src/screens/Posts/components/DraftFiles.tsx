@@ -3,7 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { describeMedia } from '../../../components/media/describeMedia';
 import { MediaThumbnail } from '../../../components/media';
-import { Button, Column, Icon, Notice, ProgressBar, Row, Text, Touchable } from '../../../components/ui';
+import {
+  Button,
+  Column,
+  Icon,
+  Notice,
+  ProgressBar,
+  Row,
+  SectionHeader,
+  Text,
+  Touchable,
+} from '../../../components/ui';
 import { usePostDraftStore } from '../../../hooks/usePostDraft';
 import type { DraftFile } from '../../../store/postDraft.store';
 import { colors, heights, radii, spacing } from '../../../theme';
@@ -15,8 +25,11 @@ export function DraftFiles({ files }: { files: DraftFile[] }) {
   const labels = files.map(({ file }, index) => describeMedia(file.type, index, files.length));
   const [failureMessage] = files.flatMap(({ upload }) => (upload.state === 'failed' ? [upload.message] : []));
   return (
-    <Column gap={spacing.sm}>
-      <Text variant="label">{`Photos and videos · ${files.length} of ${LIMITS.postMediaCount}`}</Text>
+    <Column gap={spacing.md}>
+      <Row justify="space-between" gap={spacing.md}>
+        <SectionHeader title="Photos and videos" />
+        <Text variant="secondary">{`${files.length} of ${LIMITS.postMediaCount}`}</Text>
+      </Row>
       <Row isWrapping style={{ margin: -spacing.xs }}>
         {files.map((draftFile, index) => (
           <DraftFileTile key={draftFile.key} draftFile={draftFile} label={labels[index] ?? ''} />

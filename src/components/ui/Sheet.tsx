@@ -21,6 +21,8 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Keeps one height, for content that changes while it is open, such as search results. */
   isTall?: boolean;
+  /** Leaves the screen behind the sheet readable. */
+  hasLightBackdrop?: boolean;
 }
 
 /** A bottom sheet that fits its content. The content renders outside the screen, so it gets data by props. */
@@ -28,7 +30,7 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
   return isOpen ? <PresentedSheet {...props} /> : null;
 }
 
-function PresentedSheet({ title, onClose, isTall, children }: Omit<SheetProps, 'isOpen'>) {
+function PresentedSheet({ title, onClose, isTall, hasLightBackdrop, children }: Omit<SheetProps, 'isOpen'>) {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
@@ -49,7 +51,7 @@ function PresentedSheet({ title, onClose, isTall, children }: Omit<SheetProps, '
       maxDynamicContentSize={maxHeight}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      backdropComponent={hasLightBackdrop ? LightBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
     >
@@ -84,16 +86,20 @@ function PresentedSheet({ title, onClose, isTall, children }: Omit<SheetProps, '
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop({ opacity = 0.65, ...props }: BottomSheetBackdropProps & { opacity?: number }) {
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.65}
+      opacity={opacity}
       accessibilityLabel="Dismiss"
     />
   );
+}
+
+function LightBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop {...props} opacity={0.15} />;
 }
 
 function Background({ style }: BottomSheetBackgroundProps) {

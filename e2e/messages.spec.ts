@@ -116,6 +116,23 @@ test('a long thread opens at its end, follows new messages and scrolls back to i
   }).toPass();
 });
 
+test('the last message stays in view when the thread gets shorter, as under a keyboard', async ({
+  openApp,
+}) => {
+  const { ana, rui, path } = await createConversation();
+  await sendMessages(
+    rui,
+    ana,
+    Array.from({ length: 18 }, (_, index) => `Lap ${index + 1}`),
+  );
+  const page = await openApp(ana, path);
+  await expect(findText(page, 'Lap 18')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(findText(page, 'Lap 18')).toBeInViewport();
+});
+
 test('a conversation starts from the list, with a photo', async ({ openApp }) => {
   const [ana, recipient] = [await createAthlete('Ana Reis'), await createAthlete('Quirino Valente')];
   const [recipientPage, anaPage] = [await openApp(recipient), await openApp(ana, '/messages')];

@@ -16,7 +16,11 @@ test('conversations', async ({ openApp }) => {
   await expect(findText(page, 'Rematch this week?')).toBeVisible();
   await captureScreen(page, 'messages/thread');
   await pressControl(page, 'Back');
-  await pressControl(page, / with /);
+  await pressControl(page, /^Ana Reis/);
+  await expect(page.getByRole('button', { name: 'Open photo' })).toBeVisible();
+  await captureScreen(page, 'messages/thread-photo');
+  await pressControl(page, 'Back');
+  await pressControl(page, /^\w+ with /);
   await expect(findText(page, 'I have a new can.')).toBeVisible();
   await captureScreen(page, 'messages/match-thread');
 });

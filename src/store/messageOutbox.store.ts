@@ -10,6 +10,8 @@ import type { MessagesService } from '../services/messages.service';
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
+export const getMessageOutboxKey = (userId: string) => `message-outbox.${userId}`;
+
 export interface OutboxEntry {
   id: string;
   conversationId: string;
@@ -50,7 +52,7 @@ export class MessageOutbox {
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly dependencies: OutboxDependencies) {
-    this.storageKey = `message-outbox.${dependencies.userId}`;
+    this.storageKey = getMessageOutboxKey(dependencies.userId);
     this.restoration = dependencies.storage.getItem(this.storageKey).then((json) => {
       if (json) this.store.setState({ entries: JSON.parse(json) as OutboxEntry[] });
     });
@@ -71,7 +73,10 @@ export class MessageOutbox {
   }
 
   async addEntry(message: Pick<OutboxEntry, 'id' | 'conversationId' | 'text' | 'image'>): Promise<void> {
-    await this.saveEntries((entries) => [...entries, { ...message, mediaId: null, createdAtMs: Date.now(), refusalReason: null }]);
+    await this.saveEntries((entries) => [
+      ...entries,
+      { ...message, mediaId: null, createdAtMs: Date.now(), refusalReason: null },
+    ]);
     await this.flushEntries();
   }
 
@@ -130,7 +135,9 @@ export class MessageOutbox {
   }
 
   private updateEntry(id: string, changes: Partial<OutboxEntry>): Promise<void> {
-    return this.saveEntries((entries) => entries.map((entry) => (entry.id === id ? { ...entry, ...changes } : entry)));
+    return this.saveEntries((entries) =>
+      entries.map((entry) => (entry.id === id ? { ...entry, ...changes } : entry)),
+    );
   }
 
   private async saveEntries(changeEntries: (entries: OutboxEntry[]) => OutboxEntry[]): Promise<void> {
@@ -138,6 +145,8 @@ export class MessageOutbox {
     const entries = changeEntries(this.store.getState().entries);
     this.store.setState({ entries });
     const { storage } = this.dependencies;
-    await (entries.length > 0 ? storage.setItem(this.storageKey, JSON.stringify(entries)) : storage.removeItem(this.storageKey));
+    await (entries.length > 0
+      ? storage.setItem(this.storageKey, JSON.stringify(entries))
+      : storage.removeItem(this.storageKey));
   }
 }

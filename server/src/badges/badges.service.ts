@@ -7,25 +7,20 @@ import type { NotificationsService } from '../notifications/notifications.servic
 import { findVisibleUnlocks, insertUnlocks, listMetricValues } from './badges.repository';
 import type { BadgeDto } from './dto/badge.dto';
 
-interface Evaluation {
-  userId: string;
-  /** When the record arrived, which a delayed job keeps as the unlock time. */
-  requestedAtMs: number;
-}
-
 export class BadgesService {
-  private readonly evaluationJob: Job<Evaluation>;
+  private readonly evaluationJob: Job<{ userId: string }>;
 
   constructor(
     private readonly context: Context,
     private readonly notifications: NotificationsService,
   ) {
-    this.evaluationJob = context.jobs.defineJob('evaluate-badges', (evaluation) => this.evaluateBadges(evaluation));
+    this.evaluationJob = context.jobs.defineJob('evaluate-badges', ({ userId }) =>
+      this.evaluateBadges(userId),
+    );
   }
 
   async scheduleEvaluation(transaction: Transaction, userIds: string[]): Promise<void> {
-    const requestedAtMs = this.context.clock.getCurrentDate().getTime();
-    for (const userId of userIds) await this.evaluationJob.enqueue(transaction, { userId, requestedAtMs });
+    for (const userId of userIds) await this.evaluationJob.enqueue(transaction, { userId });
   }
 
   /** Throws `NotFoundError` unless the athlete's default visibility includes the viewer. */
@@ -40,12 +35,17 @@ export class BadgesService {
     });
   }
 
-  private async evaluateBadges({ userId, requestedAtMs }: Evaluation): Promise<void> {
+  private async evaluateBadges(userId: string): Promise<void> {
     const metricValues = await listMetricValues(this.context.database, userId, userId);
     const earnedBadges = BADGES.filter((badge) => isBadgeEarned(badge, metricValues));
     await this.context.database.runTransaction(async (transaction) => {
       const earnedIds = earnedBadges.map(({ id }) => id);
-      const unlockedIds = await insertUnlocks(transaction, userId, earnedIds, new Date(requestedAtMs));
+      const unlockedIds = await insertUnlocks(
+        transaction,
+        userId,
+        earnedIds,
+        this.context.clock.getCurrentDate(),
+      );
       for (const badge of earnedBadges.filter(({ id }) => unlockedIds.includes(id))) {
         await this.notifications.sendNotification(transaction, {
           userIds: [userId],

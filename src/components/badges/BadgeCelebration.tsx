@@ -7,33 +7,40 @@ import { colors, radii, spacing, withOpacity } from '../../theme';
 import { Celebration, Column, Row, Text } from '../ui';
 import { BadgeArt } from './BadgeArt';
 
-const MAX_ART_COUNT = 3;
+const LARGE_ART_SIZE = 112;
+const SMALL_ART_SIZE = 74;
 /** Clears the header and a toast. */
 const TOP_OFFSET = 124;
 
 /** Touches pass through it, so that it never interrupts what the athlete is doing. */
 export function BadgeCelebration({ badges }: { badges: BadgeDefinition[] }) {
   const insets = useSafeAreaInsets();
-  const heading = badges.length === 1 ? 'Badge unlocked' : `${badges.length} badges unlocked`;
-  const names = badges.map(({ name }) => name).join(' · ');
+  const isSingle = badges.length === 1;
+  const heading = isSingle ? 'Badge unlocked' : `${badges.length} badges unlocked`;
+  const names = badges.map(({ name }) => name).join(', ');
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${heading}: ${names}`), [heading, names]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + TOP_OFFSET }]}>
       <Animated.View role="status" aria-label={heading} entering={ZoomIn.duration(260)} style={styles.card}>
-        <Row justify="center">
-          {badges.slice(0, MAX_ART_COUNT).map((badge) => (
-            <BadgeArt key={badge.id} badge={badge} isUnlocked size={badges.length === 1 ? 112 : 78} />
+        <Text variant="label" color={colors.gold} align="center">
+          {heading}
+        </Text>
+        <Row justify="center" align="flex-start" gap={spacing.sm} isWrapping>
+          {badges.map((badge) => (
+            <Column
+              key={badge.id}
+              align="center"
+              gap={spacing.xs}
+              style={!isSingle && { width: SMALL_ART_SIZE }}
+            >
+              <BadgeArt badge={badge} isUnlocked size={isSingle ? LARGE_ART_SIZE : SMALL_ART_SIZE} />
+              <Text variant={isSingle ? 'cardTitle' : 'numeral'} align="center">
+                {badge.name}
+              </Text>
+            </Column>
           ))}
         </Row>
-        <Column gap={spacing.xs}>
-          <Text variant="label" color={colors.gold} align="center">
-            {heading}
-          </Text>
-          <Text variant="cardTitle" align="center">
-            {names}
-          </Text>
-        </Column>
       </Animated.View>
       <Celebration />
     </View>

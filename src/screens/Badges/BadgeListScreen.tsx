@@ -2,7 +2,24 @@ import { SPORT_CATALOGUE, type Sport } from '@outdo/domain';
 import { BadgeArt, getBadgeColor } from '../../components/badges/BadgeArt';
 import { BadgeGrid } from '../../components/badges/BadgeGrid';
 import { BadgeSheet } from '../../components/badges/BadgeSheet';
-import { Card, CardsSkeleton, Column, Divider, Header, Icon, Pill, ProgressBar, QueryView, Row, Screen, ScrollContent, Spacer, SportIcon, Stat, Text } from '../../components/ui';
+import {
+  Card,
+  CardsSkeleton,
+  Column,
+  Divider,
+  Header,
+  Icon,
+  Pill,
+  ProgressBar,
+  QueryView,
+  Row,
+  Screen,
+  ScrollContent,
+  Spacer,
+  SportIcon,
+  Stat,
+  Text,
+} from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useBadges } from '../../hooks/useBadges';
 import { useAthleteProfile } from '../../hooks/useUsers';
@@ -25,8 +42,8 @@ export function BadgeListScreen({ navigation, route }: ScreenProps<'BadgeList'>)
           {({ items }) => (
             <>
               <BadgeSummary badges={items} />
-              {[...new Set([...athleteSports, ...items.map(({ sport }) => sport)])].map((sport) => (
-                <SportBadges key={sport} sport={sport} badges={items.filter((badge) => badge.sport === sport)} onSelect={selectBadge} />
+              {groupBadges(items, athleteSports).map((group) => (
+                <BadgeSection key={group.title} {...group} onSelect={selectBadge} />
               ))}
               <GlobalAchievementsCard />
               <BadgeSheet badge={items.find(({ id }) => id === badgeId)} onClose={() => selectBadge()} />
@@ -45,7 +62,9 @@ function BadgeSummary({ badges }: { badges: Badge[] }) {
     <Card gap={spacing.md}>
       <Stat variant="hero" value={unlockedCount} unit={`of ${badges.length} unlocked`} />
       <ProgressBar label="Badges unlocked" fraction={unlockedCount / badges.length} />
-      {unlockedCount === 0 && <Text variant="secondary">The first run, ride or confirmed match unlocks the first one.</Text>}
+      {unlockedCount === 0 && (
+        <Text variant="secondary">The first run, ride or confirmed match unlocks the first one.</Text>
+      )}
       {nextBadge && (
         <>
           <Divider />
@@ -65,13 +84,33 @@ function BadgeSummary({ badges }: { badges: Badge[] }) {
   );
 }
 
-function SportBadges({ sport, badges, onSelect }: { sport: Sport; badges: Badge[]; onSelect: (badge: Badge) => void }) {
+interface BadgeGroup {
+  title: string;
+  sport?: Sport;
+  badges: Badge[];
+}
+
+/** One group for each sport on the profile or with progress, then one for all other sports. */
+function groupBadges(badges: Badge[], athleteSports: Sport[]): BadgeGroup[] {
+  const startedSports = badges.filter(({ progress }) => progress > 0).map(({ sport }) => sport);
+  const sports = [...new Set([...athleteSports, ...startedSports])];
+  return [
+    ...sports.map((sport) => ({
+      title: SPORT_CATALOGUE[sport].label,
+      sport,
+      badges: badges.filter((badge) => badge.sport === sport),
+    })),
+    { title: 'More sports', badges: badges.filter(({ sport }) => !sports.includes(sport)) },
+  ].filter((group) => group.badges.length > 0);
+}
+
+function BadgeSection({ title, sport, badges, onSelect }: BadgeGroup & { onSelect: (badge: Badge) => void }) {
   return (
     <Column gap={spacing.md}>
       <Row gap={spacing.sm}>
-        <SportIcon sport={sport} />
+        {sport && <SportIcon sport={sport} />}
         <Text variant="section" role="heading">
-          {SPORT_CATALOGUE[sport].label}
+          {title}
         </Text>
         <Spacer />
         <Text variant="secondary">{`${listUnlockedBadges(badges).length} of ${badges.length}`}</Text>

@@ -29,7 +29,7 @@ describe('an athlete profile', () => {
   it("shows a pressed bar's week", async () => {
     await renderAthlete();
 
-    await pressControl('From 4 Jan, 20.0 km', 'radio');
+    await pressControl('Last week, 20.0 km', 'radio');
 
     expect(screen.getByText('20.0 km')).toBeOnTheScreen();
   });

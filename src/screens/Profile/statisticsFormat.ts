@@ -1,6 +1,18 @@
-import { formatDistance, formatDuration, formatKilometres, formatPace, formatSpeed, type Sport } from '@outdo/domain';
+import {
+  formatDistance,
+  formatDuration,
+  formatKilometres,
+  formatPace,
+  formatSpeed,
+  type Sport,
+} from '@outdo/domain';
 import { DateTime } from 'luxon';
-import { countMatches, type PersonalBest, type StatisticsPeriod, type StatisticsTotals } from '../../models/statistics.model';
+import {
+  countMatches,
+  type PersonalBest,
+  type StatisticsPeriod,
+  type StatisticsTotals,
+} from '../../models/statistics.model';
 
 export type PeriodUnit = 'weeks' | 'months';
 
@@ -16,15 +28,17 @@ function formatStartDate({ startDate }: StatisticsPeriod, format: string): strin
   return DateTime.fromISO(startDate, { locale: 'en-US' }).toFormat(format);
 }
 
-/** "This week", "From 4 Jan" or "Dec 2026". */
-export function formatPeriod(period: StatisticsPeriod, unit: PeriodUnit, isCurrent: boolean): string {
-  if (unit === 'months') return isCurrent ? 'This month' : formatStartDate(period, 'LLL yyyy');
-  return isCurrent ? 'This week' : `From ${formatStartDate(period, 'd LLL')}`;
+/** "This week", "Last month", "From 4 Jan" or "Dec 2026". `age` is 0 for the current period. */
+export function formatPeriod(period: StatisticsPeriod, unit: PeriodUnit, age: number): string {
+  if (unit === 'months') return ['This month', 'Last month'][age] ?? formatStartDate(period, 'LLL yyyy');
+  return ['This week', 'Last week'][age] ?? `From ${formatStartDate(period, 'd LLL')}`;
 }
 
-/** Returns the month names of the first, the middle and the last period. */
-export function createAxisLabels(periods: StatisticsPeriod[]): string[] {
-  return [periods[0], periods[Math.floor(periods.length / 2)], periods.at(-1)].flatMap((period) => (period ? formatStartDate(period, 'LLL') : []));
+/** Returns the labels of the first, the middle and the last period. */
+export function createAxisLabels(periods: StatisticsPeriod[], unit: PeriodUnit): string[] {
+  return [periods[0], periods[Math.floor(periods.length / 2)], periods.at(-1)].flatMap((period) =>
+    period ? formatStartDate(period, unit === 'weeks' ? 'd LLL' : 'LLL') : [],
+  );
 }
 
 /** "2:38" */
@@ -34,7 +48,10 @@ function formatHours(durationS: number): string {
 }
 
 /** The first figure is the charted one, and takes `label`. */
-export function createActivityFigures({ distanceM, movingS, elevGainM }: StatisticsTotals, label: string): [Figure, ...Figure[]] {
+export function createActivityFigures(
+  { distanceM, movingS, elevGainM }: StatisticsTotals,
+  label: string,
+): [Figure, ...Figure[]] {
   return [
     { value: formatKilometres(distanceM, distanceM < 1_000_000 ? 1 : 0), unit: 'km', label },
     { value: formatHours(movingS), unit: 'h', label: 'Time' },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { addMilliseconds, MINUTE_MS } from '../../../src/common/clock';
 import type { DemoContext, DemoStep } from '../demo-context';
+import { drawDemoPhoto } from '../demo-photos';
 
 interface ScriptLine {
   senderId: string;
@@ -78,6 +79,18 @@ async function seedDirectConversations(demo: DemoContext): Promise<void> {
   }
 }
 
+async function seedPhotoMessage(demo: DemoContext): Promise<void> {
+  const { modules, getAthlete } = demo;
+  const senderId = getAthlete('ana').id;
+  const { id } = await modules.messages.conversations.openConversation(senderId, {
+    userId: getAthlete('maya').id,
+  });
+  const photo = await modules.media.service.storeBuffer(senderId, await drawDemoPhoto('bridge'));
+  await sendScript(demo, id, [
+    { senderId, minutesAgo: 150, text: 'This is the view we get.', mediaId: photo.id },
+  ]);
+}
+
 /** Writes in Maya's scheduled match with the most players. */
 async function seedMatchConversation(demo: DemoContext): Promise<void> {
   const mayaId = demo.getAthlete('maya').id;
@@ -100,5 +113,6 @@ async function seedMatchConversation(demo: DemoContext): Promise<void> {
 
 export const seedStep: DemoStep = async (demo) => {
   await seedDirectConversations(demo);
+  await seedPhotoMessage(demo);
   await seedMatchConversation(demo);
 };

@@ -23,13 +23,28 @@ export function MessageBubble({ row, isSenderShown, onOpenImage }: MessageBubble
   const joinedTopRadius = isFirstInGroup ? radii.card : JOINED_CORNER_RADIUS;
   const isOnAccent = !sender && delivery?.state === 'stored';
   const shape = sender
-    ? { borderTopLeftRadius: joinedTopRadius, borderBottomLeftRadius: JOINED_CORNER_RADIUS, backgroundColor: colors.surfaceRaised }
-    : { borderTopRightRadius: joinedTopRadius, borderBottomRightRadius: JOINED_CORNER_RADIUS, backgroundColor: isOnAccent ? colors.accent : colors.accentSurface };
+    ? {
+        borderTopLeftRadius: joinedTopRadius,
+        borderBottomLeftRadius: JOINED_CORNER_RADIUS,
+        backgroundColor: colors.surfaceRaised,
+      }
+    : {
+        borderTopRightRadius: joinedTopRadius,
+        borderBottomRightRadius: JOINED_CORNER_RADIUS,
+        backgroundColor: isOnAccent ? colors.accent : colors.accentSurface,
+      };
   const hasAvatar = sender !== null && isSenderShown;
-  const captionInset = { marginLeft: spacing.xs + (hasAvatar ? AVATAR_SIZE + spacing.sm : 0), marginRight: spacing.xs };
+  const captionInset = {
+    marginLeft: spacing.xs + (hasAvatar ? AVATAR_SIZE + spacing.sm : 0),
+    marginRight: spacing.xs,
+  };
 
   return (
-    <Column align={sender ? 'flex-start' : 'flex-end'} gap={3} style={{ paddingBottom: isLastInGroup ? spacing.md : 3 }}>
+    <Column
+      align={sender ? 'flex-start' : 'flex-end'}
+      gap={3}
+      style={{ paddingBottom: isLastInGroup ? spacing.md : 3 }}
+    >
       {dayLabel && (
         <Text variant="label" style={styles.dayLabel}>
           {dayLabel}
@@ -41,11 +56,20 @@ export function MessageBubble({ row, isSenderShown, onOpenImage }: MessageBubble
         </Text>
       )}
       <Row align="flex-end" gap={spacing.sm} style={{ maxWidth: hasAvatar ? '90%' : '82%' }}>
-        {hasAvatar && <View style={{ width: AVATAR_SIZE }}>{isLastInGroup && <Avatar user={sender} size={AVATAR_SIZE} />}</View>}
+        {hasAvatar && (
+          <View style={{ width: AVATAR_SIZE }}>
+            {isLastInGroup && <Avatar user={sender} size={AVATAR_SIZE} />}
+          </View>
+        )}
         <View testID="message" style={[styles.bubble, shape, image && { width: IMAGE_WIDTH }]}>
           {image && (
             <Touchable aria-label="Open photo" onPress={() => onOpenImage(row)}>
-              <Image source={image.url} recyclingKey={row.id} alt="" style={[styles.image, { aspectRatio: Math.min(2, Math.max(0.7, image.aspectRatio)) }]} />
+              <Image
+                source={image.url}
+                recyclingKey={row.id}
+                accessibilityLabel="Photo"
+                style={[styles.image, { aspectRatio: Math.min(2, Math.max(0.7, image.aspectRatio)) }]}
+              />
             </Touchable>
           )}
           {text ? (
@@ -56,7 +80,13 @@ export function MessageBubble({ row, isSenderShown, onOpenImage }: MessageBubble
         </View>
       </Row>
       {isLastInGroup && (
-        <View style={captionInset}>{delivery?.state === 'refused' ? <Refusal messageId={row.id} reason={delivery.reason} /> : <Timestamp row={row} />}</View>
+        <View style={captionInset}>
+          {delivery?.state === 'refused' ? (
+            <Refusal messageId={row.id} reason={delivery.reason} />
+          ) : (
+            <Timestamp row={row} />
+          )}
+        </View>
       )}
     </Column>
   );
@@ -72,7 +102,13 @@ function Timestamp({ row: { delivery, sentAt } }: { row: ThreadRow }) {
         {isSending ? 'Sending' : label}
       </Text>
       {isSending && <Icon name="time-outline" size={13} color={colors.textSecondary} />}
-      {receipt && <Icon name={receipt.isRead ? 'checkmark-done' : 'checkmark'} size={14} color={receipt.isRead ? colors.success : colors.textSecondary} />}
+      {receipt && (
+        <Icon
+          name={receipt.isRead ? 'checkmark-done' : 'checkmark'}
+          size={14}
+          color={receipt.isRead ? colors.success : colors.textSecondary}
+        />
+      )}
     </Row>
   );
 }
@@ -81,7 +117,12 @@ function Refusal({ messageId, reason }: { messageId: string; reason: string }) {
   const outbox = useMessageOutbox();
   const requestConfirmation = useConfirmation();
   const deleteMessage = async () => {
-    const isConfirmed = await requestConfirmation({ title: 'Delete this message?', message: 'It was never sent.', confirmLabel: 'Delete', isDestructive: true });
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this message?',
+      message: 'It was never sent.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
     if (isConfirmed) await outbox.removeEntry(messageId);
   };
   return (

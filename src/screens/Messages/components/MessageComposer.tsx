@@ -38,7 +38,11 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
     <Column flex={1} gap={spacing.sm}>
       {image && (
         <Row gap={spacing.md}>
-          <Image source={image.uri} alt="" style={{ width: 56, height: 56, borderRadius: radii.control }} />
+          <Image
+            source={image.uri}
+            accessibilityLabel="Attached photo"
+            style={{ width: 56, height: 56, borderRadius: radii.control }}
+          />
           <Text variant="secondary" style={{ flex: 1 }}>
             Photo attached
           </Text>

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { type NativeScrollEvent, View } from 'react-native';
 import { spacing } from '../../../theme';
 import type { ThreadRow } from '../threadRows';
 import { MessageBubble } from './MessageBubble';
@@ -24,22 +25,38 @@ export function MessageList({ rows, header, onStartReached, ...bubbleProps }: Me
     if (unsentId) listRef.current?.scrollToEnd({ animated: false });
   }, [unsentId]);
 
+  const isNearEndRef = useRef(true);
+  const trackScroll = ({ contentOffset, contentSize, layoutMeasurement: { height } }: NativeScrollEvent) => {
+    isNearEndRef.current = contentSize.height - contentOffset.y - height <= height * FOLLOW_THRESHOLD;
+  };
+  // The keyboard and a growing composer shorten the list, which would cover its last messages.
+  const keepEndVisible = () => {
+    if (isNearEndRef.current) listRef.current?.scrollToEnd({ animated: false });
+  };
+
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      keyExtractor={({ id }) => id}
-      getItemType={({ image }) => (image ? 'image' : 'text')}
-      renderItem={({ item }) => <MessageBubble row={item} {...bubbleProps} />}
-      ListHeaderComponent={header}
-      onStartReached={onStartReached}
-      onStartReachedThreshold={0.2}
-      maintainVisibleContentPosition={{ startRenderingFromBottom: true, autoscrollToBottomThreshold: FOLLOW_THRESHOLD, animateAutoScrollToBottom: false }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      showsVerticalScrollIndicator={false}
-      tabIndex={0}
-      contentContainerStyle={{ paddingHorizontal: spacing.gutter }}
-    />
+    <View style={{ flex: 1 }} onLayout={keepEndVisible}>
+      <FlashList
+        onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={({ image }) => (image ? 'image' : 'text')}
+        renderItem={({ item }) => <MessageBubble row={item} {...bubbleProps} />}
+        ListHeaderComponent={header}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={0.2}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+          animateAutoScrollToBottom: false,
+        }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        showsVerticalScrollIndicator={false}
+        tabIndex={0}
+        contentContainerStyle={{ paddingHorizontal: spacing.gutter }}
+      />
+    </View>
   );
 }

@@ -4,7 +4,13 @@ import { BarChart } from '../../../components/charts';
 import { Card, Chip, MenuSheet, Row } from '../../../components/ui';
 import { countMatches, type SportStatistics, type StatisticsPeriod } from '../../../models/statistics.model';
 import { spacing, sportThemes } from '../../../theme';
-import { createActivityFigures, createAxisLabels, createMatchFigures, formatPeriod, type PeriodUnit } from '../statisticsFormat';
+import {
+  createActivityFigures,
+  createAxisLabels,
+  createMatchFigures,
+  formatPeriod,
+  type PeriodUnit,
+} from '../statisticsFormat';
 import { FigureRow } from './FigureRow';
 
 const UNIT_LABELS: Record<PeriodUnit, string> = { weeks: 'Weeks', months: 'Months' };
@@ -21,32 +27,59 @@ export function ProgressCard({ statistics, sports, onSelectSport }: ProgressCard
   const [unit, setUnit] = useState<PeriodUnit>('weeks');
   const periods = statistics[unit];
   const lastIndex = periods.length - 1;
-  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
+  const [pressedIndex, setPressedIndex] = useState<number | null>(null);
   const [isSportMenuOpen, setIsSportMenuOpen] = useState(false);
 
   const { sport, totals } = statistics;
   const hasActivities = totals.activityCount > 0;
   const createFigures = (period: StatisticsPeriod, index: number) =>
-    (hasActivities ? createActivityFigures : createMatchFigures)(period, formatPeriod(period, unit, index === lastIndex));
+    (hasActivities ? createActivityFigures : createMatchFigures)(
+      period,
+      formatPeriod(period, unit, lastIndex - index),
+    );
   const bars = periods.map((period, index) => {
     const [figure] = createFigures(period, index);
-    return { value: hasActivities ? period.distanceM : countMatches(period), label: `${figure.label}, ${figure.value} ${figure.unit}` };
+    return {
+      value: hasActivities ? period.distanceM : countMatches(period),
+      label: `${figure.label}, ${figure.value} ${figure.unit}`,
+    };
   });
+  // A period that has only just begun is often empty, so the latest one with a record is preselected.
+  const latestActiveIndex = bars.map(({ value }) => value > 0).lastIndexOf(true);
+  const selectedIndex = pressedIndex ?? (latestActiveIndex >= 0 ? latestActiveIndex : lastIndex);
   const selectedPeriod = periods[selectedIndex];
   const selectUnit = (newUnit: PeriodUnit) => {
     setUnit(newUnit);
-    setSelectedIndex(lastIndex);
+    setPressedIndex(null);
   };
 
   return (
     <Card gap={spacing.md} style={{ paddingBottom: spacing.sm }}>
       {selectedPeriod && <FigureRow figures={createFigures(selectedPeriod, selectedIndex)} />}
-      <BarChart bars={bars} axisLabels={createAxisLabels(periods)} selectedIndex={selectedIndex} onSelect={setSelectedIndex} color={sportThemes[sport].color} height={88} />
+      <BarChart
+        bars={bars}
+        axisLabels={createAxisLabels(periods, unit)}
+        selectedIndex={selectedIndex}
+        onSelect={setPressedIndex}
+        color={sportThemes[sport].color}
+        height={88}
+      />
       <Row justify="space-between" isWrapping style={{ marginTop: -spacing.xs }}>
-        <Chip label={SPORT_CATALOGUE[sport].label} accessibilityLabel={`Sport: ${SPORT_CATALOGUE[sport].label}`} sport={sport} hasMenu onPress={() => setIsSportMenuOpen(true)} />
+        <Chip
+          label={SPORT_CATALOGUE[sport].label}
+          accessibilityLabel={`Sport: ${SPORT_CATALOGUE[sport].label}`}
+          sport={sport}
+          hasMenu
+          onPress={() => setIsSportMenuOpen(true)}
+        />
         <Row gap={6}>
           {(['weeks', 'months'] as const).map((option) => (
-            <Chip key={option} label={UNIT_LABELS[option]} isSelected={option === unit} onPress={() => selectUnit(option)} />
+            <Chip
+              key={option}
+              label={UNIT_LABELS[option]}
+              isSelected={option === unit}
+              onPress={() => selectUnit(option)}
+            />
           ))}
         </Row>
       </Row>

@@ -1,5 +1,5 @@
 import { decode } from '@googlemaps/polyline-codec';
-import type { Coordinate } from '@outdo/domain';
+import { type Coordinate, createCheckpoints, isInHiddenZone } from '@outdo/domain';
 
 /** Returns the unbroken lines of an encoded route. A route that is hidden entirely has none. */
 export function decodeRoutes(polyline: string, gapIndexes: number[] = []): Coordinate[][] {
@@ -7,4 +7,19 @@ export function decodeRoutes(polyline: string, gapIndexes: number[] = []): Coord
   return [0, ...gapIndexes]
     .map((startIndex, lineIndex) => points.slice(startIndex, gapIndexes[lineIndex]))
     .filter((line) => line.length > 1);
+}
+
+/** Cuts the hidden zones out of an own route, as other athletes see it. */
+export function removeHiddenParts(routes: Coordinate[][], hiddenZones: Coordinate[]): Coordinate[][] {
+  const lines: Coordinate[][] = [];
+  for (const route of routes) {
+    let line: Coordinate[] = [];
+    lines.push(line);
+    // A simplified route has long straight steps, so it needs points in between.
+    for (const point of createCheckpoints(route)) {
+      if (!isInHiddenZone(point, hiddenZones)) line.push(point);
+      else if (line.length > 0) lines.push((line = []));
+    }
+  }
+  return lines.filter((line) => line.length > 1);
 }

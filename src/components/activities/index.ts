@@ -3,4 +3,7 @@ export * from './ActivityCharts';
 export * from './ActivityMetrics';
 export * from './ActivityRow';
 export * from './BestEffortsCard';
+export * from './CardHeading';
+export * from './RouteThumbnail';
 export * from './SplitsCard';
+export * from './SportFilter';

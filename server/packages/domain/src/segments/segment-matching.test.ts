@@ -137,6 +137,12 @@ it('finds an effort that runs parallel at 30 m', () => {
   ).toEqual([300]);
 });
 
+it('follows a segment through a U-turn', () => {
+  const outAndBack: Waypoint[] = [[0, 0], [500, 0], [100, 0]];
+
+  expect(findTimes(outAndBack, buildTrack({ waypoints: outAndBack, intervalS: 1 }))).toEqual([270]);
+});
+
 it('leaves out waiting at the start and at the finish', () => {
   const wait = { distanceM: 0, durationS: 120 };
 

@@ -11,8 +11,11 @@ import {
 
 export const SEGMENT_TOLERANCE_M = 35;
 const CHECKPOINT_SPACING_M = 20;
-/** A fix farther than this from the next checkpoint cannot be between it and the previous one. */
-const MAX_CHECKPOINT_DISTANCE_M = SEGMENT_TOLERANCE_M + 2 * CHECKPOINT_SPACING_M;
+/**
+ * A fix farther than this from the next checkpoint has left the segment. After a U-turn, the way out
+ * satisfies checkpoints for two tolerances, and the athlete can turn one tolerance late.
+ */
+const MAX_CHECKPOINT_DISTANCE_M = 3 * SEGMENT_TOLERANCE_M + CHECKPOINT_SPACING_M;
 /** Approaches to an end of the segment that differ by less than this are equally close. */
 const GPS_NOISE_M = 5;
 /** The next lap of a loop can start this far before the previous one ends. */

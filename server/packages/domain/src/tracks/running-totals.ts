@@ -1,5 +1,5 @@
 const ELEVATION_REVERSAL_M = 3;
-const SPEED_WINDOW_STEP_COUNT = 5;
+const SPEED_WINDOW_STEP_COUNT = 9;
 
 export interface ElevationTotal {
   gainM: number | null;
@@ -41,7 +41,7 @@ export function addAltitude(total: ElevationTotal, altM: number | null, isAfterG
   return isDescent ? { gainM, isClimbing: false, extremeAltM: altM } : total;
 }
 
-/** The maximum is taken over the median of a few steps, so that a single fast step cannot set it. */
+/** The maximum is taken over the median of a few steps, so that a brief GPS error cannot set it. */
 export function addStepSpeed(total: SpeedTotal, speedMps: number): SpeedTotal {
   const recentSpeedsMps = total.recentSpeedsMps.slice(1 - SPEED_WINDOW_STEP_COUNT);
   recentSpeedsMps.push(speedMps);

@@ -55,6 +55,23 @@ test('an athlete cancels a booking and books the slot again', async ({ openApp }
   await expect(findText(page, "You're booked")).toBeVisible();
 });
 
+test("a booking's open game has its time and shows on the venue's page", async ({ openApp }) => {
+  const { venueId, slot } = await createBookableVenue('Rally Point');
+  const [athlete, opponent] = [await createAthlete('Ana Reis'), await createAthlete('Rui Costa')];
+  await athlete.api.post('/slots/{id}/bookings', { path: { id: slot.id } });
+  const athletePage = await openApp(athlete, '/bookings');
+
+  await pressControl(athletePage, 'Find an opponent for this slot');
+  const responsePromise = athletePage.waitForResponse(
+    (response) => response.url().endsWith('/matches') && response.status() === 201,
+  );
+  await pressControl(athletePage, /^Post /);
+  await responsePromise;
+
+  const opponentPage = await openApp(opponent, `/venues/${venueId}`);
+  await expect(opponentPage.getByTestId(/^public-match-/)).toContainText(/Tomorrow.*18:00/);
+});
+
 test('a manager creates weekly slots, approves a request and removes the booked slot with a reason', async ({
   openApp,
 }) => {

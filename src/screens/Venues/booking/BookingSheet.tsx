@@ -19,7 +19,7 @@ export function BookingSheet({ venue, onClose }: { venue: Venue; onClose: () => 
     action();
   };
   return (
-    <Sheet title={getTitle(booking)} isOpen onClose={onClose}>
+    <Sheet title={getTitle(booking)} isOpen hasLightBackdrop onClose={onClose}>
       {booking ? (
         <>
           <BookingSummary booking={booking}>

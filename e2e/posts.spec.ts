@@ -86,7 +86,7 @@ test('a challenge takes 3 taps from the feed', async ({ openApp }) => {
 
   await pressControl(page, 'Create');
   await pressControl(page, /^New challenge/);
-  await pressControl(page, /^Create challenge/);
+  await pressControl(page, 'Create and invite');
 
   await expect
     .poll(async () => (await author.api.get('/challenges', { query: { scope: 'mine' } })).items)

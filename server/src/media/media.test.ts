@@ -1,4 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { downloadMedia, listStoredFiles, readFixture, uploadMedia } from '../../test/media';
 import { useTestServer } from '../../test/test-server';
 import { createUser, type TestUser } from '../../test/users';
@@ -56,6 +60,29 @@ describe('signed URLs', () => {
 });
 
 describe('deletion', () => {
+  it('removes the temporary file of an interrupted upload', async () => {
+    const temporaryDirectory = await mkdtemp(join(tmpdir(), 'outdo-interrupted-'));
+    vi.stubEnv('TMPDIR', temporaryDirectory);
+    onTestFinished(async () => {
+      vi.unstubAllEnvs();
+      await rm(temporaryDirectory, { recursive: true });
+    });
+    const listTemporaryPaths = () => readdir(temporaryDirectory, { recursive: true });
+    const headers = {
+      authorization: `Bearer ${await server.getAccessToken(await createUser(server))}`,
+      'content-type': 'multipart/form-data; boundary=part',
+    };
+    const upload = request(`${server.url}/media`, { method: 'POST', headers }).on('error', () => undefined);
+    upload.write(
+      '--part\r\nContent-Disposition: form-data; name="file"; filename="video.mp4"\r\n\r\nfirst bytes',
+    );
+    await expect.poll(listTemporaryPaths, { timeout: 10_000 }).toHaveLength(2);
+
+    upload.destroy();
+
+    await expect.poll(listTemporaryPaths, { timeout: 10_000 }).toEqual([]);
+  });
+
   it('removes an upload that is unattached after a day', async () => {
     const { id } = await uploadPhoto();
 

@@ -16,7 +16,7 @@ export function PostAttachment({ post }: { post: Post }) {
     <Inset>
       {match && (
         <Touchable onPress={() => openMatch(match.id)}>
-          <Scoreboard match={match} />
+          <Scoreboard match={match} isFrameless />
         </Touchable>
       )}
       {challenge && <ChallengeAttachment challenge={challenge} />}

@@ -58,3 +58,24 @@ export function buildActivityAnalysis(
     ...overrides,
   };
 }
+
+export function buildSegment(overrides: Partial<ApiSchemas['Segment']> = {}): ApiSchemas['Segment'] {
+  return {
+    id: 'segment-1',
+    name: 'Riverside mile',
+    sport: 'run',
+    polyline: POLYLINE,
+    distanceM: 1600,
+    elevGainM: 12,
+    altitudesM: [4, 10, 16],
+    startLat: 38.7223,
+    startLon: -9.1393,
+    endLat: 38.7313,
+    endLon: -9.1303,
+    athleteCount: 0,
+    recordElapsedS: null,
+    viewerBestElapsedS: null,
+    createdBy: null,
+    ...overrides,
+  };
+}

@@ -5,12 +5,10 @@ import {
   formatSpeed,
   type TrackMetrics,
 } from '@outdo/domain';
-import { useWindowDimensions } from 'react-native';
 import { spacing } from '../../theme';
 import { describeSpeed } from '../../utils/activityFormat';
 import { Card, Row, Stat } from '../ui';
-
-const MIN_LARGE_NUMERAL_WIDTH = 360;
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export type MainMetrics = Pick<TrackMetrics, 'distanceM' | 'movingS' | 'avgSpeedMps' | 'elevGainM'>;
 
@@ -23,8 +21,8 @@ interface ActivityMetricsProps {
 
 /** Distance, moving time, pace or speed, and climb, in one row. */
 export function ActivityMetrics({ sport, metrics, isCompact }: ActivityMetricsProps) {
-  const { width } = useWindowDimensions();
-  const variant = isCompact || width < MIN_LARGE_NUMERAL_WIDTH ? 'cardTitleSmall' : 'cardTitle';
+  const isNarrow = useIsNarrowWindow();
+  const variant = isCompact || isNarrow ? 'cardTitleSmall' : 'cardTitle';
   return (
     <Row justify="space-between" gap={spacing.sm} isWrapping>
       <Stat variant={variant} label="Distance" value={formatKilometres(metrics.distanceM, 2)} unit="km" />

@@ -13,6 +13,7 @@ import { formatDayAndTime } from '../../utils/dates';
 import { VISIBILITY_OPTIONS } from '../profile/VisibilityPicker';
 import { Card, Column, Pill, Row, SportIcon, Stat, Text } from '../ui';
 import { RouteThumbnail } from './RouteThumbnail';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const EXCLUSION_LABELS: Record<ActivityExclusionReason, string> = {
   tooFast: 'Too fast to count',
@@ -42,6 +43,8 @@ interface ActivityRowProps {
 export function ActivityRow({ activity, status, onPress }: ActivityRowProps) {
   const { sport, visibility, exclusionReason } = activity;
   const routes = useMemo(() => activity.routes, [activity]);
+  const isNarrow = useIsNarrowWindow();
+  const numeralVariant = isNarrow ? 'numeral' : 'cardTitleSmall';
   const speed = describeSpeed(sport, activity.avgSpeedMps);
   const { icon: visibilityIcon, title: visibilityTitle } = VISIBILITY_OPTIONS[visibility];
   return (
@@ -58,10 +61,10 @@ export function ActivityRow({ activity, status, onPress }: ActivityRowProps) {
               {formatDayAndTime(activity.startedAt)}
             </Text>
           </Row>
-          <Row isWrapping style={{ columnGap: spacing.md }}>
-            <Stat variant="cardTitleSmall" value={formatKilometres(activity.distanceM, 2)} unit="km" />
-            <Stat variant="cardTitleSmall" value={formatDuration(activity.movingS)} />
-            <Stat variant="cardTitleSmall" value={speed.value} unit={speed.unit} />
+          <Row isWrapping style={{ columnGap: isNarrow ? spacing.sm : spacing.md }}>
+            <Stat variant={numeralVariant} value={formatKilometres(activity.distanceM, 2)} unit="km" />
+            <Stat variant={numeralVariant} value={formatDuration(activity.movingS)} />
+            <Stat variant={numeralVariant} value={speed.value} unit={speed.unit} />
           </Row>
           <Row isWrapping gap={spacing.xs}>
             {status}

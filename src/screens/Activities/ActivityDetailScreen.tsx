@@ -1,6 +1,13 @@
 import type { ChartPoint } from '@outdo/domain';
 import { useMemo, useState } from 'react';
-import { ActivityCharts, ActivityMetrics, BestEffortsCard, CardHeading, ExtraMetricsCard, SplitsCard } from '../../components/activities';
+import {
+  ActivityCharts,
+  ActivityMetrics,
+  BestEffortsCard,
+  CardHeading,
+  ExtraMetricsCard,
+  SplitsCard,
+} from '../../components/activities';
 import { ActivityChallengeResults } from '../../components/challenges';
 import { ReportSheet } from '../../components/posts';
 import {
@@ -56,8 +63,19 @@ export function ActivityDetailScreen({ route, navigation }: ScreenProps<'Activit
   const closeSheet = () => setOpenSheet(null);
   const footer = isOwn && (
     <>
-      <Button label="Share" icon="share-outline" variant="secondary" flex={1} onPress={() => setOpenSheet('share')} />
-      <Button label="Create 3D clip" icon="cube-outline" flex={1.5} onPress={() => navigation.navigate('ClipCreator', { activityId })} />
+      <Button
+        label="Share"
+        icon="share-outline"
+        variant="secondary"
+        flex={1}
+        onPress={() => setOpenSheet('share')}
+      />
+      <Button
+        label="Create 3D clip"
+        icon="cube-outline"
+        flex={1.9}
+        onPress={() => navigation.navigate('ClipCreator', { activityId })}
+      />
     </>
   );
 
@@ -68,7 +86,14 @@ export function ActivityDetailScreen({ route, navigation }: ScreenProps<'Activit
         routes={routes}
         isTrimmed={!isOwn}
         cursor={cursor}
-        headerAction={<IconButton icon="ellipsis-horizontal" label="More" variant="solid" onPress={() => setOpenSheet('menu')} />}
+        headerAction={
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More"
+            variant="solid"
+            onPress={() => setOpenSheet('menu')}
+          />
+        }
         onRefresh={() => Promise.all([activityQuery.refetch(), analysis.refetch(), efforts.refetch()])}
       >
         <ActivityHeading activity={activity} isOwn={isOwn} />
@@ -78,7 +103,12 @@ export function ActivityDetailScreen({ route, navigation }: ScreenProps<'Activit
           {({ comparison, chartPoints, splits, bestEfforts }) => (
             <>
               {comparison && <ComparisonCard activity={activity} comparison={comparison} />}
-              <ActivityCharts sport={sport} chartPoints={chartPoints} cursor={cursor} onCursorChange={setCursor} />
+              <ActivityCharts
+                sport={sport}
+                chartPoints={chartPoints}
+                cursor={cursor}
+                onCursorChange={setCursor}
+              />
               <SplitsCard sport={sport} splits={splits} isTrimmed={!isOwn} />
               <BestEffortsCard sport={sport} bestEfforts={bestEfforts} />
               <SegmentEffortsCard activity={activity} query={efforts} isOwn={isOwn} />
@@ -94,9 +124,20 @@ export function ActivityDetailScreen({ route, navigation }: ScreenProps<'Activit
           </Card>
         ) : null}
       </RouteScrollView>
-      <ActivityMenu activity={activity} isOwn={isOwn} isOpen={openSheet === 'menu'} onClose={closeSheet} onReport={() => setOpenSheet('report')} />
+      <ActivityMenu
+        activity={activity}
+        isOwn={isOwn}
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        onReport={() => setOpenSheet('report')}
+      />
       {openSheet === 'share' && <ActivityShareSheet activity={activity} onClose={closeSheet} />}
-      <ReportSheet targetType="activity" targetId={activityId} isOpen={openSheet === 'report'} onClose={closeSheet} />
+      <ReportSheet
+        targetType="activity"
+        targetId={activityId}
+        isOpen={openSheet === 'report'}
+        onClose={closeSheet}
+      />
     </Screen>
   );
 }

@@ -1,10 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatDistance, getRangeLength, LIMITS, MIN_SEGMENT_DISTANCE_M, type ProcessedTrack } from '@outdo/domain';
+import {
+  formatDistance,
+  getRangeLength,
+  LIMITS,
+  MIN_SEGMENT_DISTANCE_M,
+  type ProcessedTrack,
+} from '@outdo/domain';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { CardHeading } from '../../components/activities';
 import { createEndMarkers, RouteMap } from '../../components/map';
-import { Button, Card, CardsSkeleton, EmptyState, FormError, FormField, Header, Notice, QueryView, Screen, ScrollContent } from '../../components/ui';
+import {
+  Button,
+  Card,
+  CardsSkeleton,
+  EmptyState,
+  FormError,
+  FormField,
+  Header,
+  Notice,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '../../components/ui';
 import { useActivity, useActivityTrack } from '../../hooks/useActivities';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useCreateSegment } from '../../hooks/useSegments';
@@ -54,7 +72,10 @@ interface SegmentFormProps {
 function SegmentForm({ activity, track, onCreated }: SegmentFormProps) {
   const trim = useSegmentTrim(track, activity.hiddenZones);
   const creation = useCreateSegment();
-  const { control, formState, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { name: '' } });
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name: '' },
+  });
   const allowLeaving = useDiscardGuard(formState.isDirty || trim.isChanged);
 
   const submitForm = handleSubmit(async ({ name }) => {
@@ -73,11 +94,30 @@ function SegmentForm({ activity, track, onCreated }: SegmentFormProps) {
   return (
     <Screen
       header={header}
-      footer={<Button label={trim.problem ?? 'Create route'} flex={1} isDisabled={trim.problem !== null} isLoading={creation.isPending} onPress={submitForm} />}
+      footer={
+        <Button
+          label={trim.problem ?? 'Create route'}
+          flex={1}
+          isDisabled={trim.problem !== null}
+          isLoading={creation.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <ScrollContent gap={spacing.md}>
         <FormError error={creation.error} onRetry={submitForm} />
-        <FormField control={control} name="name" label="Name" placeholder="Riverside mile" returnKeyType="done" />
+        <Notice
+          icon="earth"
+          color={colors.warning}
+          message={`Routes are public. Every athlete can see this stretch, even if your ${activity.sport} is private, but not who created it.`}
+        />
+        <FormField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Riverside mile"
+          returnKeyType="done"
+        />
         <RouteMap
           routes={[trim.selection]}
           mutedRoutes={trim.lines}
@@ -85,14 +125,13 @@ function SegmentForm({ activity, track, onCreated }: SegmentFormProps) {
           style={{ height: 220, borderRadius: radii.card }}
         />
         <Card gap={spacing.xs}>
-          <CardHeading title="Trim" detail={`${formatDistance(getRangeLength(trim.range))} selected`} isDetailActive />
+          <CardHeading
+            title="Trim"
+            detail={`${formatDistance(getRangeLength(trim.range))} selected`}
+            isDetailActive
+          />
           <TrimControl trim={trim} />
         </Card>
-        <Notice
-          icon="earth"
-          color={colors.warning}
-          message={`Routes are public. Every athlete can see this stretch, even if your ${activity.sport} is private, but not who created it.`}
-        />
       </ScrollContent>
     </Screen>
   );

@@ -32,7 +32,7 @@ function planOwnActivities({ getAthlete, getLocalDate, random }: DemoContext): P
       userId,
       routeName,
       startedAt: getLocalDate(-7 * weekIndex - daysAgo, hour + random.getFloat(0, 0.5)),
-      speedMps: (3.42 - 0.028 * weekIndex + random.getFloat(-0.02, 0.02)) * speedRatio,
+      speedMps: (3.5 - 0.1 * Math.sqrt(weekIndex) + random.getFloat(-0.02, 0.02)) * speedRatio,
     });
     const isEvenWeek = weekIndex % 2 === 0;
     return [

@@ -7,7 +7,7 @@ import { DEMO_STRETCHES, type DemoRouteName, type DemoWaypoint } from '../demo-r
 const MAX_WAYPOINT_OFFSET_M = 20;
 
 const SEGMENTS: { name: string; creator: string; routeName: DemoRouteName; stretch: DemoWaypoint[] }[] = [
-  { name: 'Riverside mile', creator: 'rui', routeName: 'riverLoop', stretch: DEMO_STRETCHES.riverside },
+  { name: 'Along the docks', creator: 'rui', routeName: 'riverLoop', stretch: DEMO_STRETCHES.riverside },
   { name: 'Avenida climb', creator: 'sara', routeName: 'parkLoop', stretch: DEMO_STRETCHES.avenue },
   { name: 'Top of the park', creator: 'tom', routeName: 'parkLoop', stretch: DEMO_STRETCHES.parkClimb },
   { name: 'Estrela garden lap', creator: 'maya', routeName: 'gardenLaps', stretch: DEMO_STRETCHES.gardenLap },
@@ -24,7 +24,7 @@ const SEGMENTS: { name: string; creator: string; routeName: DemoRouteName; stret
     routeName: 'forestRide',
     stretch: DEMO_STRETCHES.forestClimb,
   },
-  { name: 'Docks time trial', creator: 'eva', routeName: 'riverRide', stretch: DEMO_STRETCHES.docks },
+  { name: 'Riverside time trial', creator: 'eva', routeName: 'riverRide', stretch: DEMO_STRETCHES.docks },
 ];
 
 function findWaypointDistance(samples: TrackSample[], waypoint: DemoWaypoint | undefined): number {

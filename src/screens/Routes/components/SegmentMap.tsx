@@ -2,16 +2,16 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RouteMap } from '../../../components/map';
 import type { MapMarker } from '../../../gateways/map.gateways';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import type { NearbySegment } from '../../../models/segment.model';
 import { spacing, sportThemes } from '../../../theme';
 import { decodeRoutes } from '../../../utils/polyline';
 import { SegmentCard } from './SegmentCard';
 
-const CARD_INSET = 130;
-
 /** The segments as lines with a pin at each start, over the card of the selected one. */
 export function SegmentMap({ segments }: { segments: NearbySegment[] }) {
   const [selectedId, setSelectedId] = useState<string>();
+  const [cardSize, handleCardLayout] = useLayoutSize();
   const allRoutes = useMemo(() => segments.flatMap(({ polyline }) => decodeRoutes(polyline)), [segments]);
   const selected = segments.find(({ id }) => id === selectedId) ?? segments[0];
   if (!selected) return null;
@@ -27,8 +27,15 @@ export function SegmentMap({ segments }: { segments: NearbySegment[] }) {
   }));
   return (
     <View style={{ flex: 1 }}>
-      <RouteMap routes={decodeRoutes(selected.polyline)} mutedRoutes={allRoutes} markers={markers} insets={{ bottom: CARD_INSET }} isInteractive style={{ flex: 1 }} />
-      <View style={styles.card}>
+      <RouteMap
+        routes={decodeRoutes(selected.polyline)}
+        mutedRoutes={allRoutes}
+        markers={markers}
+        insets={{ bottom: cardSize.height + spacing.xl }}
+        isInteractive
+        style={{ flex: 1 }}
+      />
+      <View onLayout={handleCardLayout} style={styles.card}>
         <SegmentCard segment={selected} />
       </View>
     </View>

@@ -25,7 +25,10 @@ export function useSegmentTrim({ samples, metrics }: ProcessedTrack, hiddenZones
   const requestConfirmation = useConfirmation();
   const totalM = Math.floor(metrics.distanceM);
   const lines = useMemo(
-    () => splitAtGaps(samples).map((line) => downsampleLine(line, Math.ceil((MAX_PREVIEW_SAMPLE_COUNT * line.length) / samples.length))),
+    () =>
+      splitAtGaps(samples).map((line) =>
+        downsampleLine(line, Math.ceil((MAX_PREVIEW_SAMPLE_COUNT * line.length) / samples.length)),
+      ),
     [samples],
   );
   const [visibleRange] = useState(() => findLongestVisibleRange(samples, hiddenZones));
@@ -34,7 +37,10 @@ export function useSegmentTrim({ samples, metrics }: ProcessedTrack, hiddenZones
   const [acceptedRange, setAcceptedRange] = useState(initialRange);
   const [isHiddenPartAllowed, setIsHiddenPartAllowed] = useState(false);
 
-  const selection = useMemo(() => sliceSamples(lines.flat(), range.startDistanceM, range.endDistanceM), [lines, range]);
+  const selection = useMemo(
+    () => sliceSamples(lines.flat(), range.startDistanceM, range.endDistanceM),
+    [lines, range],
+  );
   const touchesHiddenZone = ({ startDistanceM, endDistanceM }: SegmentRange) =>
     sliceSamples(samples, startDistanceM, endDistanceM).some((sample) => isInHiddenZone(sample, hiddenZones));
 
@@ -43,9 +49,11 @@ export function useSegmentTrim({ samples, metrics }: ProcessedTrack, hiddenZones
     if (isHiddenPartAllowed || !touchesHiddenZone(candidate)) return true;
     const isConfirmed = await requestConfirmation({
       title: 'Show where you started or finished?',
-      message: 'This part is normally hidden from other athletes. Anyone can see a route, so it could give away where you live.',
+      message:
+        'This part is normally hidden from other athletes. Anyone can see a route, so it could give away where you live.',
       confirmLabel: 'Include it',
       cancelLabel: 'Keep it hidden',
+      isDestructive: true,
     });
     setIsHiddenPartAllowed(isConfirmed);
     return isConfirmed;
@@ -63,7 +71,9 @@ export function useSegmentTrim({ samples, metrics }: ProcessedTrack, hiddenZones
     lines,
     range,
     selection,
-    isChanged: acceptedRange.startDistanceM !== initialRange.startDistanceM || acceptedRange.endDistanceM !== initialRange.endDistanceM,
+    isChanged:
+      acceptedRange.startDistanceM !== initialRange.startDistanceM ||
+      acceptedRange.endDistanceM !== initialRange.endDistanceM,
     problem: findProblem(range, hasPositionJump(selection)),
     previewRange: setRange,
     commitRange,
@@ -73,6 +83,7 @@ export function useSegmentTrim({ samples, metrics }: ProcessedTrack, hiddenZones
 
 function findProblem(range: SegmentRange, hasGap: boolean): string | null {
   if (getRangeLength(range) < MIN_SEGMENT_DISTANCE_M) return `Pick at least ${MIN_SEGMENT_DISTANCE_M} m`;
-  if (getRangeLength(range) > MAX_SEGMENT_DISTANCE_M) return `Pick at most ${MAX_SEGMENT_DISTANCE_M / 1000} km`;
+  if (getRangeLength(range) > MAX_SEGMENT_DISTANCE_M)
+    return `Pick at most ${MAX_SEGMENT_DISTANCE_M / 1000} km`;
   return hasGap ? 'Pick a stretch without a gap' : null;
 }

@@ -5,7 +5,6 @@ import { expect, fillField, findText, openLink, pressControl, test } from '../su
 import {
   advanceReplay,
   holdToFinish,
-  recordRun,
   setLocationAccess,
   startCountdown,
   startRecording,
@@ -74,7 +73,7 @@ test('a long ride in progress', async ({ openApp }) => {
   await captureScreen(page, 'record-long-ride');
 });
 
-test('a saved run', async ({ openApp }) => {
+test('a run that counts in a challenge', async ({ openApp }) => {
   const athlete = await createAthlete('Ana Reis');
   const today = DateTime.now().setZone('Europe/Lisbon');
   const [startDate, endDate] = [today.toFormat('yyyy-MM-dd'), today.plus({ days: 6 }).toFormat('yyyy-MM-dd')];
@@ -90,7 +89,13 @@ test('a saved run', async ({ openApp }) => {
     },
   });
   const page = await openApp(athlete);
-  await recordRun(page, { ...ROUTE, title: 'Avenida loop' });
+  await startRecording(page, ROUTE);
+  await advanceReplay(page, 1752);
+  await expect(page.getByRole('progressbar', { name: 'Progress in 20K week' })).toBeVisible();
+  await captureScreen(page, 'record-live-challenge');
+  await advanceReplay(page, ROUTE.durationS);
+  await holdToFinish(page);
+  await pressControl(page, 'Save run');
   const badgeCard = page.getByText(/badges unlocked/i);
   await badgeCard.waitFor();
   await badgeCard.waitFor({ state: 'hidden' });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { uploadRun } from './support/activities';
 import { createAthlete, setServerClockOffset } from './support/api';
-import { createChallenge, findViewerRow } from './support/challenges';
+import { createChallenge, findDaytimeCityId, findViewerRow } from './support/challenges';
 import { expect, fillField, findText, openLink, pressControl, test } from './support/fixtures';
 import { playMatch } from './support/matches';
 import { completeOnboarding, signUpOnScreen } from './support/onboarding';
@@ -37,7 +37,10 @@ test('a recorded run shows on the leaderboards of both participants', async ({ o
 
 test('three athletes go from the invitation to the final result, and run it again', async ({ openApp }) => {
   test.slow();
-  const [maya, rui] = await Promise.all([createAthlete('Maya Lopes'), createAthlete('Rui Quintela')]);
+  const [maya, rui] = await Promise.all([
+    createAthlete('Maya Lopes', { cityId: findDaytimeCityId() }),
+    createAthlete('Rui Quintela'),
+  ]);
   const mayaPage = await openApp(maya);
   const ruiPage = await openApp(rui);
 

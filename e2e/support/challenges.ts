@@ -4,6 +4,8 @@ import type { ApiSchemas } from '../../src/services/api.types';
 import type { TestAthlete } from './api';
 
 const MIDDAY_HOUR = 12;
+const TOKYO_CITY_ID = 1850147;
+const NEW_YORK_CITY_ID = 5128581;
 
 /**
  * Returns a time zone in which it is about midday now, so that the last hours belong to a challenge
@@ -45,4 +47,9 @@ export async function createChallenge(
 
 export function findViewerRow(page: Page): Locator {
   return page.getByTestId('viewer-row').filter({ visible: true });
+}
+
+/** Returns a city that is not near midnight now, for a challenge that takes its time zone from its creator. */
+export function findDaytimeCityId(): number {
+  return new Date().getUTCHours() < MIDDAY_HOUR ? TOKYO_CITY_ID : NEW_YORK_CITY_ID;
 }

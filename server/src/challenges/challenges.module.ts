@@ -35,17 +35,31 @@ export function createChallengesModule(context: Context, modules: Dependencies) 
   const scoring = new ScoringService(context, leaderboards, notifications);
   const deadlines = new DeadlinesService(context, scoring, notifications);
   const memberships = new MembershipsService(context, scoring, notifications);
-  const service = new ChallengesService(context, { leaderboards, memberships, scoring, deadlines, notifications });
+  const service = new ChallengesService(context, {
+    leaderboards,
+    memberships,
+    scoring,
+    deadlines,
+    notifications,
+  });
   const reads = new ChallengeReadsService(context, leaderboards);
 
   context.realtime.addTopicGuard('challenge', (userId, id) => reads.canViewChallenge(userId, id));
-  modules.users.service.onUserDeactivated.addHandler((transaction, { userId }) => service.removeUser(transaction, userId));
+  modules.users.service.onUserDeactivated.addHandler((transaction, { userId }) =>
+    service.removeUser(transaction, userId),
+  );
   modules.follows.service.onUserBlocked.addHandler((transaction, { blockerId, blockedId }) =>
     memberships.removeInvitationsBetween(transaction, [blockerId, blockedId]),
   );
-  modules.activities.service.onActivitiesChanged.addHandler((transaction, event) => scoring.handleActivitiesChanged(transaction, event));
-  modules.matches.service.onMatchCounted.addHandler((transaction, event) => scoring.handleMatchCounted(transaction, event));
-  modules.matches.service.onMatchSettled.addHandler((transaction, event) => deadlines.handleMatchSettled(transaction, event));
+  modules.activities.service.onActivitiesChanged.addHandler((transaction, event) =>
+    scoring.handleActivitiesChanged(transaction, event),
+  );
+  modules.matches.service.onMatchCounted.addHandler((transaction, event) =>
+    scoring.handleMatchCounted(transaction, event),
+  );
+  modules.matches.service.onMatchSettled.addHandler((transaction, event) =>
+    deadlines.handleMatchSettled(transaction, event),
+  );
 
   const routes = [
     ...createChallengeRoutes(service, reads),
@@ -53,5 +67,5 @@ export function createChallengesModule(context: Context, modules: Dependencies) 
     ...createProgressRoutes(new ProgressService(context, reads)),
     createInvitePageRoute(new InvitePageService(context)),
   ];
-  return { service, reads, memberships, deadlines, routes };
+  return { service, reads, memberships, routes };
 }

@@ -9,7 +9,12 @@ import { assertChallengeNotEnded, getJoinedChallenge, lockOwnedChallenge } from 
 import { getLeaderboardKey } from './challenge-keys';
 import type { ChallengeNotificationsService } from './challenge-notifications.service';
 import { assertValidRules, RULE_FIELDS } from './challenge-rules';
-import { deleteChallenge, insertChallenge, transferOwnership, updateChallenge } from './challenges.repository';
+import {
+  deleteChallenge,
+  insertChallenge,
+  transferOwnership,
+  updateChallenge,
+} from './challenges.repository';
 import type { DeadlinesService } from './deadlines.service';
 import type { ChallengeChanges, NewChallenge } from './dto/challenge.dto';
 import type { Challenge } from './entities/challenge.entity';
@@ -42,7 +47,9 @@ export class ChallengesService {
       const city = (await findOwnProfile(transaction, ownerId))?.city;
       const rules = { ...fields, targetValue, timeZone: fields.timeZone ?? city?.timeZone ?? 'UTC' };
       assertValidRules(rules, now);
-      const previousIds = previousChallengeId ? await listPreviousParticipantIds(transaction, ownerId, previousChallengeId) : [];
+      const previousIds = previousChallengeId
+        ? await listPreviousParticipantIds(transaction, ownerId, previousChallengeId)
+        : [];
 
       const challenge = await insertChallenge(transaction, {
         ...rules,
@@ -104,7 +111,10 @@ export class ChallengesService {
   private async applyRuleChanges(transaction: Transaction, edited: Challenge): Promise<void> {
     const now = this.context.clock.getCurrentDate();
     if (now >= edited.startsAt) {
-      throw new ConflictError('challenge_started', `${RULE_FIELDS.join(', ')} cannot change after startsAt ${edited.startsAt.toISOString()}`);
+      throw new ConflictError(
+        'challenge_started',
+        `${RULE_FIELDS.join(', ')} cannot change after startsAt ${edited.startsAt.toISOString()}`,
+      );
     }
     assertValidRules(edited, now);
     const window = calculateChallengeWindow(edited, edited.timeZone);
@@ -115,12 +125,17 @@ export class ChallengesService {
   }
 
   private async removeChallenge(transaction: Transaction, challengeId: string): Promise<void> {
+    await this.services.memberships.withdrawInvitations(transaction, challengeId);
     await deleteChallenge(transaction, challengeId);
     await this.services.leaderboards.removeLeaderboard(transaction, getLeaderboardKey(challengeId));
   }
 }
 
-async function listPreviousParticipantIds(transaction: Transaction, userId: string, challengeId: string): Promise<string[]> {
+async function listPreviousParticipantIds(
+  transaction: Transaction,
+  userId: string,
+  challengeId: string,
+): Promise<string[]> {
   await getJoinedChallenge(transaction, userId, challengeId);
   return listReinvitableIds(transaction, { challengeId, userId });
 }

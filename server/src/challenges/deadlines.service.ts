@@ -3,10 +3,14 @@ import { addMilliseconds, HOUR_MS } from '../common/clock';
 import type { Context } from '../common/context';
 import type { Transaction } from '../common/database';
 import type { Job } from '../common/job-queue';
-import { TransactionHook } from '../common/transaction-hook';
 import type { MatchEvent } from '../matches/matches.service';
 import type { ChallengeNotificationsService } from './challenge-notifications.service';
-import { listAffectedChallenges, lockChallenge, type SourceScope, updateChallenge } from './challenges.repository';
+import {
+  listAffectedChallenges,
+  lockChallenge,
+  type SourceScope,
+  updateChallenge,
+} from './challenges.repository';
 import type { Challenge } from './entities/challenge.entity';
 import { markWinners } from './members.repository';
 import type { ScoringService } from './scoring.service';
@@ -29,8 +33,6 @@ interface DeadlinePayload {
 }
 
 export class DeadlinesService {
-  /** Runs once for each challenge, when its winners are announced. */
-  readonly onChallengeFinalized = new TransactionHook<{ challenge: Challenge; winnerIds: string[] }>();
   private readonly deadlineJob: Job<DeadlinePayload>;
 
   constructor(
@@ -47,7 +49,8 @@ export class DeadlinesService {
     for (const deadline of Object.keys(DEADLINE_GETTERS) as Deadline[]) {
       const payload = createPayload(challenge, deadline);
       const dueDate = new Date(payload.dueTimeMs);
-      if (dueDate > this.context.clock.getCurrentDate()) await this.deadlineJob.enqueue(transaction, payload, dueDate);
+      if (dueDate > this.context.clock.getCurrentDate())
+        await this.deadlineJob.enqueue(transaction, payload, dueDate);
     }
   }
 
@@ -64,16 +67,24 @@ export class DeadlinesService {
     }
   }
 
-  private async handleDeadline(transaction: Transaction, { challengeId, deadline, dueTimeMs }: DeadlinePayload): Promise<void> {
+  private async handleDeadline(
+    transaction: Transaction,
+    { challengeId, deadline, dueTimeMs }: DeadlinePayload,
+  ): Promise<void> {
     const challenge = await lockChallenge(transaction, challengeId);
-    if (!challenge || challenge.finalizedAt || DEADLINE_GETTERS[deadline](challenge).getTime() !== dueTimeMs) return;
+    if (!challenge || challenge.finalizedAt || DEADLINE_GETTERS[deadline](challenge).getTime() !== dueTimeMs)
+      return;
 
     // After an outage, a reminder about an ended challenge is no longer sent.
     const hasEnded = this.context.clock.getCurrentDate() >= challenge.endsAt;
     const isOneDayLong = challenge.startDate === challenge.endDate;
     if (deadline === 'start' && !hasEnded) await this.notifications.notifyStarted(transaction, challenge);
-    if (deadline === 'lastDay' && !hasEnded && !isOneDayLong) await this.notifications.notifyDayLeft(transaction, challenge);
-    if (deadline === 'confirmation' || (deadline === 'submission' && !(await isAwaitingResult(transaction, challenge)))) {
+    if (deadline === 'lastDay' && !hasEnded && !isOneDayLong)
+      await this.notifications.notifyDayLeft(transaction, challenge);
+    if (
+      deadline === 'confirmation' ||
+      (deadline === 'submission' && !(await isAwaitingResult(transaction, challenge)))
+    ) {
       await this.finalizeChallenge(transaction, challenge);
     }
     this.scoring.emitUpdate(transaction, challengeId);
@@ -83,7 +94,6 @@ export class DeadlinesService {
     await updateChallenge(transaction, challenge.id, { finalizedAt: this.context.clock.getCurrentDate() });
     const winners = await markWinners(transaction, challenge.id);
     await this.notifications.notifyFinalResult(transaction, challenge, winners);
-    await this.onChallengeFinalized.runHandlers(transaction, { challenge, winnerIds: winners.map(({ userId }) => userId) });
   }
 }
 

@@ -11,8 +11,13 @@ import type { Challenge } from './entities/challenge.entity';
 
 export type MemberKey = Pick<ChallengeMember, 'challengeId' | 'userId'>;
 
-export function findMember(executor: Executor, { challengeId, userId }: MemberKey): Promise<ChallengeMember | undefined> {
-  return executor.queryFirst(sql`SELECT * FROM challenge_members WHERE challenge_id = ${challengeId} AND user_id = ${userId}`);
+export function findMember(
+  executor: Executor,
+  { challengeId, userId }: MemberKey,
+): Promise<ChallengeMember | undefined> {
+  return executor.queryFirst(
+    sql`SELECT * FROM challenge_members WHERE challenge_id = ${challengeId} AND user_id = ${userId}`,
+  );
 }
 
 export async function saveMemberStatus(
@@ -28,7 +33,11 @@ export async function saveMemberStatus(
 }
 
 /** Changes nothing for a participant, an invitee or a removed athlete. */
-export async function insertCodeHolder(transaction: Transaction, { challengeId, userId }: MemberKey, now: Date): Promise<void> {
+export async function insertCodeHolder(
+  transaction: Transaction,
+  { challengeId, userId }: MemberKey,
+  now: Date,
+): Promise<void> {
   await transaction.execute(sql`
     INSERT INTO challenge_members AS m (challenge_id, user_id, status, status_changed_at)
     VALUES (${challengeId}, ${userId}, 'codeHolder', ${now})
@@ -55,17 +64,29 @@ export async function insertInvitations(
   return rows.map(({ userId }) => userId);
 }
 
-export async function deleteMember(transaction: Transaction, { challengeId, userId }: MemberKey): Promise<void> {
-  await transaction.execute(sql`DELETE FROM challenge_members WHERE challenge_id = ${challengeId} AND user_id = ${userId}`);
+export async function deleteMember(
+  transaction: Transaction,
+  { challengeId, userId }: MemberKey,
+): Promise<void> {
+  await transaction.execute(
+    sql`DELETE FROM challenge_members WHERE challenge_id = ${challengeId} AND user_id = ${userId}`,
+  );
 }
 
-export function deleteCodeHolders(transaction: Transaction, challengeId: string): Promise<MemberKey[]> {
+export function deleteMembersByStatus(
+  transaction: Transaction,
+  challengeId: string,
+  status: MemberStatus,
+): Promise<MemberKey[]> {
   return transaction.queryRows(sql`
-    DELETE FROM challenge_members WHERE challenge_id = ${challengeId} AND status = 'codeHolder' RETURNING challenge_id, user_id`);
+    DELETE FROM challenge_members WHERE challenge_id = ${challengeId} AND status = ${status} RETURNING challenge_id, user_id`);
 }
 
 /** Deletes each unanswered invitation from one of the two users to the other. */
-export function deleteInvitationsBetween(transaction: Transaction, userIds: [string, string]): Promise<MemberKey[]> {
+export function deleteInvitationsBetween(
+  transaction: Transaction,
+  userIds: [string, string],
+): Promise<MemberKey[]> {
   return transaction.queryRows(sql`
     DELETE FROM challenge_members WHERE status = 'invited' AND user_id = ANY (${userIds}) AND inviter_id = ANY (${userIds})
     RETURNING challenge_id, user_id`);
@@ -75,7 +96,11 @@ export async function deleteUserMemberships(transaction: Transaction, userId: st
   await transaction.execute(sql`DELETE FROM challenge_members WHERE user_id = ${userId}`);
 }
 
-export async function updateMuting(executor: Executor, { challengeId, userId }: MemberKey, isMuted: boolean): Promise<void> {
+export async function updateMuting(
+  executor: Executor,
+  { challengeId, userId }: MemberKey,
+  isMuted: boolean,
+): Promise<void> {
   await executor.execute(sql`
     UPDATE challenge_members SET is_muted = ${isMuted} WHERE challenge_id = ${challengeId} AND user_id = ${userId}`);
 }
@@ -107,7 +132,10 @@ export async function listParticipantIds(
 }
 
 /** Lists the other participants, in the order in which they joined, up to the limit of one invitation request. */
-export async function listReinvitableIds(executor: Executor, { challengeId, userId }: MemberKey): Promise<string[]> {
+export async function listReinvitableIds(
+  executor: Executor,
+  { challengeId, userId }: MemberKey,
+): Promise<string[]> {
   const rows = await executor.queryRows<MemberKey>(sql`
     SELECT user_id FROM challenge_members WHERE challenge_id = ${challengeId} AND status = 'joined' AND user_id <> ${userId}
     ORDER BY status_changed_at, user_id LIMIT ${LIMITS.inviteeCount}`);

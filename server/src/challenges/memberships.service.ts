@@ -3,15 +3,20 @@ import type { Context } from '../common/context';
 import type { Transaction } from '../common/database';
 import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '../common/errors';
 import { lockUsers } from '../users/users.repository';
-import { assertChallengeNotEnded, getJoinedChallenge, getVisibleChallenge, lockOwnedChallenge } from './challenge-access';
+import {
+  assertChallengeNotEnded,
+  getJoinedChallenge,
+  getVisibleChallenge,
+  lockOwnedChallenge,
+} from './challenge-access';
 import { getLeaderboardKey } from './challenge-keys';
 import type { ChallengeNotificationsService } from './challenge-notifications.service';
 import { claimOwnership, findChallengeByCode, transferOwnership } from './challenges.repository';
 import type { Challenge } from './entities/challenge.entity';
 import {
-  deleteCodeHolders,
   deleteInvitationsBetween,
   deleteMember,
+  deleteMembersByStatus,
   findMember,
   insertCodeHolder,
   insertInvitations,
@@ -46,7 +51,10 @@ export class MembershipsService {
       if (challenge.viewerStatus === 'joined') return;
       assertChallengeNotEnded(challenge, this.context.clock.getCurrentDate());
       if (challenge.viewerStatus === 'removed') {
-        throw new ForbiddenError('challenge_member_removed', `user ${userId} was removed from challenge ${challengeId}`);
+        throw new ForbiddenError(
+          'challenge_member_removed',
+          `user ${userId} was removed from challenge ${challengeId}`,
+        );
       }
 
       await this.addParticipant(transaction, challenge, userId);
@@ -85,8 +93,14 @@ export class MembershipsService {
     return this.context.database.runTransaction(async (transaction) => {
       await lockUsers(transaction, [userId]);
       const challenge = await getVisibleChallenge(transaction, userId, challengeId, 'KEY SHARE');
-      if (challenge.viewerStatus !== 'invited') throw new NotFoundError('invitation to challenge', challengeId);
-      await saveMemberStatus(transaction, { challengeId, userId }, 'declined', this.context.clock.getCurrentDate());
+      if (challenge.viewerStatus !== 'invited')
+        throw new NotFoundError('invitation to challenge', challengeId);
+      await saveMemberStatus(
+        transaction,
+        { challengeId, userId },
+        'declined',
+        this.context.clock.getCurrentDate(),
+      );
       await this.endInvitation(transaction, { challengeId, userId });
     });
   }
@@ -107,7 +121,10 @@ export class MembershipsService {
       }
       if (status !== 'joined') throw new NotFoundError('participant', userId);
       if ((await listParticipantIds(transaction, challengeId)).length <= 2) {
-        throw new ConflictError('challenge_too_small', `challenge ${challengeId} must have more than 2 participants`);
+        throw new ConflictError(
+          'challenge_too_small',
+          `challenge ${challengeId} must have more than 2 participants`,
+        );
       }
       await saveMemberStatus(transaction, member, 'removed', now);
       await this.removeParticipantEntry(transaction, challenge, userId);
@@ -122,36 +139,73 @@ export class MembershipsService {
 
   /** The caller holds the user's lock. */
   async addParticipant(transaction: Transaction, challenge: Challenge, userId: string): Promise<void> {
-    await saveMemberStatus(transaction, { challengeId: challenge.id, userId }, 'joined', this.context.clock.getCurrentDate());
+    await saveMemberStatus(
+      transaction,
+      { challengeId: challenge.id, userId },
+      'joined',
+      this.context.clock.getCurrentDate(),
+    );
     await this.scoring.recalculateEntry(transaction, challenge, userId);
   }
 
   /** Returns the number of new invitations. */
-  async addInvitations(transaction: Transaction, challenge: Challenge, inviterId: string, userIds: string[]): Promise<number> {
-    const invitedIds = await insertInvitations(transaction, challenge, inviterId, userIds, this.context.clock.getCurrentDate());
+  async addInvitations(
+    transaction: Transaction,
+    challenge: Challenge,
+    inviterId: string,
+    userIds: string[],
+  ): Promise<number> {
+    const invitedIds = await insertInvitations(
+      transaction,
+      challenge,
+      inviterId,
+      userIds,
+      this.context.clock.getCurrentDate(),
+    );
     await this.notifications.notifyInvited(transaction, challenge, inviterId, invitedIds);
     return invitedIds.length;
   }
 
   async removeCodeHolders(transaction: Transaction, challenge: Challenge): Promise<void> {
-    const codeHolders = await deleteCodeHolders(transaction, challenge.id);
-    if (challenge.access === 'invite') codeHolders.forEach((member) => this.unsubscribeMember(transaction, member));
+    const codeHolders = await deleteMembersByStatus(transaction, challenge.id, 'codeHolder');
+    if (challenge.access === 'invite')
+      codeHolders.forEach((member) => this.unsubscribeMember(transaction, member));
+  }
+
+  async withdrawInvitations(transaction: Transaction, challengeId: string): Promise<void> {
+    for (const member of await deleteMembersByStatus(transaction, challengeId, 'invited')) {
+      await this.endInvitation(transaction, member);
+    }
   }
 
   async removeInvitationsBetween(transaction: Transaction, userIds: [string, string]): Promise<void> {
-    for (const member of await deleteInvitationsBetween(transaction, userIds)) this.unsubscribeMember(transaction, member);
+    for (const member of await deleteInvitationsBetween(transaction, userIds))
+      this.unsubscribeMember(transaction, member);
   }
 
-  private async addCodeHolder(transaction: Transaction, userId: string, text: string): Promise<string | undefined> {
+  private async addCodeHolder(
+    transaction: Transaction,
+    userId: string,
+    text: string,
+  ): Promise<string | undefined> {
     const inviteCode = parseInviteCode(text);
     const challenge = inviteCode ? await findChallengeByCode(transaction, userId, inviteCode) : undefined;
     if (!challenge) return undefined;
-    await insertCodeHolder(transaction, { challengeId: challenge.id, userId }, this.context.clock.getCurrentDate());
+    await insertCodeHolder(
+      transaction,
+      { challengeId: challenge.id, userId },
+      this.context.clock.getCurrentDate(),
+    );
     return challenge.id;
   }
 
-  private async removeParticipantEntry(transaction: Transaction, challenge: Challenge, userId: string): Promise<void> {
-    if (challenge.access === 'invite') this.unsubscribeMember(transaction, { challengeId: challenge.id, userId });
+  private async removeParticipantEntry(
+    transaction: Transaction,
+    challenge: Challenge,
+    userId: string,
+  ): Promise<void> {
+    if (challenge.access === 'invite')
+      this.unsubscribeMember(transaction, { challengeId: challenge.id, userId });
     await this.scoring.removeEntry(transaction, challenge, userId);
   }
 

@@ -127,6 +127,13 @@ describe('an invitation', () => {
     expect(listSentMessages(server, invitee.email)).toEqual([]);
   });
 
+  it('is not emailed after the challenge is cancelled', async () => {
+    await sendRequest(owner, 'delete');
+    await server.advanceClock(HOUR_MS);
+
+    expect(listSentMessages(server, invitee.email)).toEqual([]);
+  });
+
   it('notifies the inviter once when accepted twice at once', async () => {
     await Promise.all([sendRequest(invitee, 'post', '/join'), sendRequest(invitee, 'post', '/join')]);
 

@@ -45,7 +45,10 @@ export const EXCLUSION_MESSAGES: Record<ChallengeExclusionReason, string> = {
 };
 
 /** Splits a value into its numeral and its unit, for a `Stat`. */
-export function splitChallengeValue(type: ChallengeType, value: number | null): { value: string; unit?: string } {
+export function splitChallengeValue(
+  type: ChallengeType,
+  value: number | null,
+): { value: string; unit?: string } {
   if (type === 'distanceTotal') return { value: formatKilometres(value ?? 0), unit: 'km' };
   if (type === 'bestTime') return { value: value === null ? '–:––' : formatDuration(value) };
   return { value: String(value ?? 0), unit: value === 1 ? 'win' : 'wins' };
@@ -58,7 +61,9 @@ export function formatGap(type: ChallengeType, gap: number): string {
 
 /** "68.4 of 100 km" or "7 of 10" */
 export function describeGoalProgress(type: ChallengeType, value: number, goal: number): string {
-  return type === 'matchWins' ? `${value} of ${goal}` : `${formatKilometres(value)} of ${formatDistance(goal)}`;
+  return type === 'matchWins'
+    ? `${value} of ${goal}`
+    : `${formatKilometres(value)} of ${formatDistance(goal)}`;
 }
 
 /** "run", "ride" or "win" */
@@ -67,7 +72,13 @@ export function getSourceNoun({ type, sport }: { type: ChallengeType; sport: Spo
 }
 
 /** "248 runners" */
-export function describeParticipants({ sport, participantCount }: { sport: Sport; participantCount: number }): string {
+export function describeParticipants({
+  sport,
+  participantCount,
+}: {
+  sport: Sport;
+  participantCount: number;
+}): string {
   return formatCount(participantCount, SPORT_CATALOGUE[sport].athleteNoun);
 }
 
@@ -75,12 +86,15 @@ export function formatCalendarDate(date: string, format = 'd LLL'): string {
   return DateTime.fromISO(date, { locale: 'en-US' }).toFormat(format);
 }
 
-/** "1–31 Jan", "25 Jan – 7 Feb", or with the years when they differ. */
+/** "1–31 Jan" or "25 Jan – 7 Feb", followed by the year of the end if that is not the current one. */
 export function formatDateRange({ startDate, endDate }: ChallengeDates): string {
-  if (startDate === endDate) return formatCalendarDate(endDate);
-  if (startDate.slice(0, 7) === endDate.slice(0, 7)) return `${formatCalendarDate(startDate, 'd')}–${formatCalendarDate(endDate)}`;
-  const format = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'd LLL' : 'd LLL yyyy';
-  return `${formatCalendarDate(startDate, format)} – ${formatCalendarDate(endDate, format)}`;
+  const endsThisYear = DateTime.fromISO(endDate).hasSame(DateTime.now(), 'year');
+  const endText = formatCalendarDate(endDate, endsThisYear ? 'd LLL' : 'd LLL yyyy');
+  if (startDate === endDate) return endText;
+  const isOneMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  return isOneMonth
+    ? `${formatCalendarDate(startDate, 'd')}–${endText}`
+    : `${formatCalendarDate(startDate)} – ${endText}`;
 }
 
 /** "Europe/Lisbon" becomes "Lisbon time". */
@@ -102,7 +116,8 @@ export function describeTiming({ state, isFinal, startsAt, endsAt }: ChallengeTi
   return isFinal ? 'Final' : 'Provisional';
 }
 
-function formatTimeUntil(instant: Date | string): string {
+/** "9 days", "5 h" or "12 min" */
+export function formatTimeUntil(instant: Date | string): string {
   const hours = (new Date(instant).getTime() - Date.now()) / HOUR_MS;
   if (hours < 1) return `${Math.max(1, Math.floor(hours * 60))} min`;
   return hours < 24 ? `${Math.floor(hours)} h` : formatCount(Math.ceil(hours / 24), 'day');

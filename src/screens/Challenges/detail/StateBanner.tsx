@@ -1,6 +1,7 @@
 import { getConfirmationDeadline, getSubmissionDeadline } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Duration } from 'luxon';
+import { formatTimeUntil } from '../../../components/challenges/challengeText';
 import { Avatar, Card, Icon, ListCard, ListRow, Notice, Row, Stat, Text } from '../../../components/ui';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import type { ChallengeDetail } from '../../../models/challenge.model';
@@ -70,7 +71,7 @@ function describeProvisionalState(challenge: ChallengeDetail): string {
   const ending =
     challenge.membership === 'invited' ? "It's too late to accept: this challenge has ended." : "Time's up.";
   if (challenge.type === 'matchWins') {
-    return `${ending} Results can still be confirmed. Final by: ${formatDayAndTime(getConfirmationDeadline(challenge))}.`;
+    return `${ending} Results can still be confirmed. Final within ${formatTimeUntil(getConfirmationDeadline(challenge))}.`;
   }
-  return `${ending} Late uploads can still change the standings. Final: ${formatDayAndTime(getSubmissionDeadline(challenge))}.`;
+  return `${ending} Late uploads can still change the standings. Final in ${formatTimeUntil(getSubmissionDeadline(challenge))}.`;
 }

@@ -33,7 +33,7 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }) {
       ) : (
         <Row gap={spacing.md} justify="space-between">
           <Text variant="secondary">
-            {`${describeChallengeTarget(challenge)} · ${formatDateRange(challenge)} · ${describeParticipants(challenge)}`}
+            {`${describeChallengeTarget(challenge)} · ${formatDateRange(challenge)}\n${describeParticipants(challenge)}`}
           </Text>
           <AvatarStack users={challenge.leaders} />
         </Row>

@@ -9,7 +9,7 @@ import { Pill, Row, Touchable } from '../ui';
 
 const ROUTE_HEIGHT = 196;
 const SHORT_ROUTE_HEIGHT = 130;
-const TITLE_INSETS = { bottom: spacing.sm };
+const TITLE_INSETS = { bottom: spacing.lg };
 
 /** @param isShort For a card that also shows photos. */
 export function ActivityAttachment({ activity, isShort }: { activity: ActivitySummary; isShort: boolean }) {

@@ -73,7 +73,7 @@ export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?: () => 
             label: 'Delete post',
             icon: 'trash-outline',
             isDestructive: true,
-            onPress: confirmDeletion,
+            onPress: () => void confirmDeletion(),
           },
           !isOwn && { label: 'View profile', icon: 'person-outline', onPress: () => openAthlete(author.id) },
           !isOwn && { label: 'Report post', icon: 'flag-outline', onPress: () => setIsReportOpen(true) },
@@ -81,7 +81,7 @@ export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?: () => 
             label: 'Block athlete',
             icon: 'ban-outline',
             isDestructive: true,
-            onPress: () => blockAthlete(author, onRemoved),
+            onPress: () => void blockAthlete(author, onRemoved),
           },
         ]}
       />

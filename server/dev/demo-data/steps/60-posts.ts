@@ -35,7 +35,7 @@ const POSTS: PlannedPost[] = [
     ageHours: 2,
     text: '',
     attachment: ['match', 'tennis'],
-    comments: [['tom', 'Rematch next week.']],
+    comments: [['tom', "Good win. I'm next."]],
   },
   {
     handle: 'sara',

@@ -66,7 +66,7 @@ export function CommentRow({ comment, postAuthorId }: { comment: Comment; postAu
             label: 'Delete comment',
             icon: 'trash-outline',
             isDestructive: true,
-            onPress: confirmDeletion,
+            onPress: () => void confirmDeletion(),
           },
         ]}
       />

@@ -30,11 +30,6 @@ export function DraftFiles({ files }: { files: DraftFile[] }) {
         <SectionHeader title="Photos and videos" />
         <Text variant="secondary">{`${files.length} of ${LIMITS.postMediaCount}`}</Text>
       </Row>
-      <Row isWrapping style={{ margin: -spacing.xs }}>
-        {files.map((draftFile, index) => (
-          <DraftFileTile key={draftFile.key} draftFile={draftFile} label={labels[index] ?? ''} />
-        ))}
-      </Row>
       {failureMessage && (
         <Notice
           icon="cloud-offline-outline"
@@ -61,6 +56,11 @@ export function DraftFiles({ files }: { files: DraftFile[] }) {
             />
           ),
       )}
+      <Row isWrapping style={{ margin: -spacing.xs }}>
+        {files.map((draftFile, index) => (
+          <DraftFileTile key={draftFile.key} draftFile={draftFile} label={labels[index] ?? ''} />
+        ))}
+      </Row>
     </Column>
   );
 }

@@ -1,8 +1,8 @@
-import type { StorageGateway } from '../../src/gateways/storage.gateway';
+import type { ListableStorageGateway } from '../../src/gateways/storage.gateway';
 
 export interface FakeOptions {
   /** Outlives a reload in the browser preview, and is in memory under Jest. */
-  storage: StorageGateway;
+  storage: ListableStorageGateway;
   /** False under Jest, which has no DOM. */
   isBrowser: boolean;
 }

@@ -9,7 +9,7 @@ import type {
   Unsubscribe,
 } from '../../src/gateways/device.gateways';
 import type { PushGateway, PushMessage } from '../../src/gateways/push.gateway';
-import type { StorageGateway } from '../../src/gateways/storage.gateway';
+import type { ListableStorageGateway } from '../../src/gateways/storage.gateway';
 
 export function listenTo<Value>(
   observable: Observable<Value>,
@@ -19,8 +19,9 @@ export function listenTo<Value>(
   return () => subscription.unsubscribe();
 }
 
-export class MemoryStorage implements StorageGateway {
+export class MemoryStorage implements ListableStorageGateway {
   readonly items = new Map<string, string>();
+  getAllKeys = () => Promise.resolve([...this.items.keys()]);
   getItem = (key: string) => Promise.resolve(this.items.get(key) ?? null);
   setItem = (key: string, value: string) => Promise.resolve(void this.items.set(key, value));
   removeItem = (key: string) => Promise.resolve(void this.items.delete(key));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Chip, ChipGroup, Field, Text } from '../../src/components/ui';
 import { createAuthService } from '../../src/services/auth.service';
 import { createHttpClient } from '../../src/services/httpClient';
-import { writeSession } from '../../src/store/session.store';
+import { PROFILE_KEY, writeSession } from '../../src/store/session.store';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demoAccounts';
 import type { PanelProps } from './PanelProps';
 
@@ -20,14 +20,16 @@ export function AccountPanel({ gateways }: PanelProps) {
     const response = await fetch(`${gateways.server.url}/dev/outbox`);
     setSentMessages(((await response.json()) as typeof sentMessages).slice(0, LISTED_MESSAGE_COUNT));
   };
-  const emitPush = () =>
+  const emitPush = async () => {
+    const { id } = JSON.parse((await gateways.storage.getItem(PROFILE_KEY)) ?? '{}') as { id?: string };
     gateways.scriptedPush.emitMessage({
       category: 'badge',
       type: 'badgeUnlocked',
       title: 'Badge unlocked: 10 km',
       body: 'Run 10 km in total.',
-      path: '/profile',
+      path: `/athletes/${id}/badges/run-totalDistanceM-10000`,
     });
+  };
 
   return (
     <>

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Context, Dependencies } from './common/context';
 import { Database } from './common/database';
 import { createErrorHandler } from './common/error-handler';
@@ -18,6 +18,7 @@ import { Realtime } from './common/realtime';
 import type { Route } from './common/route';
 import { createRouter } from './common/router';
 import { Signer } from './common/signer';
+import { createSocketPool } from './common/socket-pool';
 import { createDataSource } from './data-source';
 import { createModules, type Modules } from './modules';
 
@@ -73,8 +74,7 @@ export class App {
 
     // A large video on a slow connection outlasts Node's default request timeout of 5 minutes.
     const httpServer = createServer({ requestTimeout: 30 * 60_000, keepAliveTimeout: 65_000 }, handler);
-    this.socketPool = new pg.Pool({ connectionString: config.DATABASE_URL, max: 4 });
-    this.socketPool.on('error', (error) => logger.error({ err: error }, 'socket pool connection failed'));
+    this.socketPool = createSocketPool(config.DATABASE_URL, logger);
     realtime.attach(httpServer, this.socketPool, authenticate);
 
     await once(httpServer.listen(config.PORT, config.HOST), 'listening');

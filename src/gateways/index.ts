@@ -12,14 +12,14 @@ import type { MediaGateways } from './media.gateways';
 import type { PushGateway, PushSource } from './push.gateway';
 import type { RecordingGateways } from './recording.gateways';
 import type { ServerGateway } from './server.gateway';
-import type { StorageGateway } from './storage.gateway';
+import type { ListableStorageGateway, StorageGateway } from './storage.gateway';
 import type { WatchGateways } from './watch.gateways';
 
 /** Everything outside the JavaScript runtime. An entry point passes it to `App`. */
 export interface Gateways
   extends ViewGateways, RecordingGateways, MapGateways, MediaGateways, ClipGateways, WatchGateways {
   server: ServerGateway;
-  storage: StorageGateway;
+  storage: ListableStorageGateway;
   secureStorage: StorageGateway;
   network: NetworkGateway;
   links: LinkGateway;

@@ -48,14 +48,3 @@ export function useAthleteProfile(userId: string) {
     queryFn: () => users.getAthleteProfile(userId),
   });
 }
-
-export function useDeleteAccount() {
-  const { session } = useAppContext();
-  const users = useService(createUsersService);
-  return useApiMutation({
-    mutationFn: users.deleteAccount,
-    onSuccess: () => session.signOut(),
-    invalidatedKeys: [],
-    hasInlineError: true,
-  });
-}

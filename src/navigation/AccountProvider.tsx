@@ -20,7 +20,9 @@ export function AccountProvider({
   const { gateways, session } = useAppContext();
   const currentUser = useMemo(() => plainToInstance(CurrentUser, profile), [profile]);
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(gateways.storage, profile.id));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(gateways.storage, profile.id, () => session.isSignedIn(profile.id)),
+  );
   const [account] = useState(() => {
     const credentials = session.createCredentials(profile.id);
     return {

@@ -44,10 +44,17 @@ function serializeNewestQueries(client: PersistedClient): string {
 export function createPersistOptions(
   storage: StorageGateway,
   userId: string,
+  isSignedIn: () => boolean,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
+  const accountStorage: StorageGateway = {
+    getItem: (key) => storage.getItem(key),
+    // Writes are throttled, so one can follow the sign-out that removed the cache.
+    setItem: (key, value) => (isSignedIn() ? storage.setItem(key, value) : Promise.resolve()),
+    removeItem: (key) => storage.removeItem(key),
+  };
   return {
     persister: createAsyncStoragePersister({
-      storage,
+      storage: accountStorage,
       key: getQueryCacheKey(userId),
       serialize: serializeNewestQueries,
     }),

@@ -7,7 +7,7 @@ import type { Credentials } from '../services/httpClient';
 import { getQueryCacheKey } from '../services/queryClient';
 
 const TOKENS_KEY = 'session.tokens';
-const PROFILE_KEY = 'session.profile';
+export const PROFILE_KEY = 'session.profile';
 
 type AuthResult = ApiSchemas['AuthResult'];
 type Tokens = Omit<AuthResult, 'user'>;
@@ -75,6 +75,18 @@ export class SessionStore {
       storage.removeItem(getQueryCacheKey(session.user.id)),
       localNotifications.cancelAllReminders(),
     ]);
+  }
+
+  /** Signs out, and removes everything that the device stores for the account. */
+  async eraseAccount(userId: string): Promise<void> {
+    await this.signOut();
+    const { storage } = this.gateways;
+    const accountKeys = (await storage.getAllKeys()).filter((key) => key.endsWith(`.${userId}`));
+    await Promise.all(accountKeys.map((key) => storage.removeItem(key)));
+  }
+
+  isSignedIn(userId: string): boolean {
+    return this.findSession(userId) !== undefined;
   }
 
   /** The credentials work only while this user is signed in, so a late request never runs as another. */

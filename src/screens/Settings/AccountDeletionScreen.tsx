@@ -12,7 +12,7 @@ import {
 } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useConfirmation } from '../../hooks/useAppContext';
-import { useDeleteAccount } from '../../hooks/useUsers';
+import { useDeleteAccount } from '../../hooks/useDeleteAccount';
 
 export function AccountDeletionScreen() {
   const { hasPassword } = useCurrentUser();

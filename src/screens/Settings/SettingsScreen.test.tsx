@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { buildOwnProfile } from '../../../test/builders/users';
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildOwnProfile, VIEWER_ID } from '../../../test/builders/users';
 import { createSignedInDevice, fillField, pressControl, renderScreen } from '../../../test/renderApp';
 import { ApiError } from '../../services/ApiError';
 
@@ -17,19 +17,29 @@ it('shows the default visibility that was saved', async () => {
 });
 
 describe('account deletion', () => {
-  async function submitDeletion(handleDeletion: () => void): Promise<void> {
+  async function submitDeletion(handleDeletion: () => void) {
     const device = await createSignedInDevice();
+    await device.gateways.storage.setItem(`draft.${VIEWER_ID}`, 'text');
     device.server.handle('delete', '/me', handleDeletion);
     await renderScreen(device, 'AccountDeletion');
     await fillField('Password', 'secret password');
     await pressControl('Delete my account');
     await pressControl('Delete for good');
+    return device;
   }
 
   it('returns to the welcome screen', async () => {
     await submitDeletion(() => undefined);
 
     expect(await screen.findByRole('button', { name: 'Create an account' })).toBeOnTheScreen();
+  });
+
+  it("removes the account's data from the device", async () => {
+    const { gateways } = await submitDeletion(() => undefined);
+
+    await waitFor(async () =>
+      expect((await gateways.storage.getAllKeys()).filter((key) => key.includes(VIEWER_ID))).toEqual([]),
+    );
   });
 
   it('explains a wrong password', async () => {

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.glassBorder,
-    backgroundColor: colors.surfaceSelected,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: `0px 8px 24px ${colors.scrim}`,
   },
   message: { flex: 1, paddingVertical: 10, paddingRight: spacing.xs, pointerEvents: 'none' },

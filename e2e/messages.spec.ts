@@ -17,6 +17,9 @@ function listBubbleTexts(page: Page): Promise<(string | null)[]> {
     );
 }
 
+const buildLapTexts = (lapCount: number) =>
+  Array.from({ length: lapCount }, (_, index) => `Lap ${index + 1}`);
+
 async function createConversation() {
   const [ana, rui] = [await createAthlete('Ana Reis'), await createAthlete('Rui Costa')];
   const conversationId = await sendMessages(rui, ana, ['Hi']);
@@ -98,11 +101,7 @@ test('a long thread opens at its end, follows new messages and scrolls back to i
   openApp,
 }) => {
   const { ana, rui, path } = await createConversation();
-  await sendMessages(
-    rui,
-    ana,
-    Array.from({ length: 50 }, (_, index) => `Lap ${index + 1}`),
-  );
+  await sendMessages(rui, ana, buildLapTexts(50));
   const page = await openApp(ana, path);
   await expect(findText(page, 'Lap 50')).toBeInViewport();
 
@@ -120,11 +119,7 @@ test('the last message stays in view when the thread gets shorter, as under a ke
   openApp,
 }) => {
   const { ana, rui, path } = await createConversation();
-  await sendMessages(
-    rui,
-    ana,
-    Array.from({ length: 18 }, (_, index) => `Lap ${index + 1}`),
-  );
+  await sendMessages(rui, ana, buildLapTexts(18));
   const page = await openApp(ana, path);
   await expect(findText(page, 'Lap 18')).toBeInViewport();
 

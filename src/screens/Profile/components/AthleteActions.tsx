@@ -10,7 +10,14 @@ export function SocialActions({ athlete }: { athlete: AthleteProfile }) {
   return (
     <Row gap={spacing.sm}>
       <FollowButton athlete={athlete} flex={1} />
-      <Button label="Message" icon="chatbubble-outline" variant="secondary" isSmall flex={1} onPress={() => navigation.navigate('Conversation', { userId: athlete.id })} />
+      <Button
+        label="Message"
+        icon="chatbubble-outline"
+        variant="secondary"
+        isSmall
+        flex={1}
+        onPress={() => navigation.navigate('Conversation', { userId: athlete.id })}
+      />
     </Row>
   );
 }
@@ -21,8 +28,18 @@ export function CompetitionActions({ athlete: { id, displayName, avatarUrl } }: 
   const opponent = { id, displayName, avatarUrl };
   return (
     <>
-      <Button label="Challenge" icon="trophy-outline" variant="secondary" flex={1} onPress={() => navigation.navigate('ChallengeForm', { opponent })} />
-      <Button label="Invite to play" icon="flash" flex={1.15} onPress={() => navigation.navigate('MatchForm', { opponent })} />
+      <Button
+        label="Challenge"
+        variant="secondary"
+        flex={1}
+        onPress={() => navigation.navigate('ChallengeForm', { opponent })}
+      />
+      <Button
+        label="Invite to play"
+        icon="flash"
+        flex={1.45}
+        onPress={() => navigation.navigate('MatchForm', { opponent })}
+      />
     </>
   );
 }

@@ -16,13 +16,23 @@ export function ProfileHeader({ athlete }: { athlete: AthleteProfile }) {
       <Row gap={14}>
         <Avatar user={athlete} size={80} ringColor={colors.accent} />
         <Column flex={1} gap={2}>
-          <Text variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'cardTitleSmall' : 'title'} role="heading">
+          <Text
+            variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'cardTitleSmall' : 'title'}
+            role="heading"
+          >
             {displayName}
           </Text>
           <Row isWrapping style={{ columnGap: spacing.sm }}>
             {cityName ? <Text variant="secondary">{cityName}</Text> : null}
-            <FollowCount userId={id} relation="followers" count={followerCount} noun={followerCount === 1 ? 'follower' : 'followers'} />
-            <FollowCount userId={id} relation="following" count={followingCount} noun="following" />
+            <Row gap={spacing.sm} isWrapping style={{ flexShrink: 1 }}>
+              <FollowCount
+                userId={id}
+                relation="followers"
+                count={followerCount}
+                noun={followerCount === 1 ? 'follower' : 'followers'}
+              />
+              <FollowCount userId={id} relation="following" count={followingCount} noun="following" />
+            </Row>
           </Row>
         </Column>
       </Row>
@@ -67,7 +77,12 @@ function SportPills({ athlete }: { athlete: AthleteProfile }) {
   return (
     <Row isWrapping gap={6}>
       {athlete.sports.map(({ sport }) => (
-        <Pill key={sport} sport={sport} color={sportThemes[sport].color} label={[SPORT_CATALOGUE[sport].label, getDetail(sport)].filter(Boolean).join(' · ')} />
+        <Pill
+          key={sport}
+          sport={sport}
+          color={sportThemes[sport].color}
+          label={[SPORT_CATALOGUE[sport].label, getDetail(sport)].filter(Boolean).join(' · ')}
+        />
       ))}
     </Row>
   );

@@ -2,7 +2,16 @@ import type { Sport } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Card, CardsSkeleton, Column, EmptyState, ListCard, ListRow, QueryView, ScrollContent } from '../../../components/ui';
+import {
+  Card,
+  CardsSkeleton,
+  Column,
+  EmptyState,
+  ListCard,
+  ListRow,
+  QueryView,
+  ScrollContent,
+} from '../../../components/ui';
 import { useUserStatistics } from '../../../hooks/useUserStatistics';
 import { spacing } from '../../../theme';
 import { BadgesPreview } from './BadgesPreview';
@@ -16,16 +25,25 @@ export function ProgressTab({ athlete, isOwn, header }: ProfileTabProps) {
   const query = useUserStatistics(athlete.id);
   const [selectedSport, setSelectedSport] = useState<Sport>();
   // The profile's sports come first, in their order.
-  const sports = [...new Set([...athlete.sports, ...(query.data?.sports ?? [])].map(({ sport }) => sport))].filter((sport) => query.data?.findSport(sport));
+  const sports = [
+    ...new Set([...athlete.sports, ...(query.data?.sports ?? [])].map(({ sport }) => sport)),
+  ].filter((sport) => query.data?.findSport(sport));
   const sport = sports.find((candidate) => candidate === selectedSport) ?? sports[0];
   const statistics = sport && query.data?.findSport(sport);
 
   return (
     <ScrollContent gap={0} onRefresh={() => queryClient.invalidateQueries()}>
-      {header}
+      {/* The list tabs have no top padding, and the header must not move between tabs. */}
+      <Column style={{ marginTop: -spacing.xs }}>{header}</Column>
       <Column gap={spacing.xl}>
         <QueryView query={query} skeleton={<CardsSkeleton heights={[250]} />} isCompact>
-          {() => (statistics ? <ProgressCard statistics={statistics} sports={sports} onSelectSport={setSelectedSport} /> : athlete.canViewRecords && <EmptyProgress isOwn={isOwn} firstName={athlete.firstName} />)}
+          {() =>
+            statistics ? (
+              <ProgressCard statistics={statistics} sports={sports} onSelectSport={setSelectedSport} />
+            ) : (
+              athlete.canViewRecords && <EmptyProgress isOwn={isOwn} firstName={athlete.firstName} />
+            )
+          }
         </QueryView>
         {athlete.canViewRecords ? <BadgesPreview athlete={athlete} /> : <HiddenRecords athlete={athlete} />}
         <ProfileLinks userId={athlete.id} isOwn={isOwn} firstName={athlete.firstName} />
@@ -43,8 +61,14 @@ function EmptyProgress({ isOwn, firstName }: { isOwn: boolean; firstName: string
         isCompact
         icon="stats-chart"
         title={isOwn ? 'Your progress starts here' : 'Nothing to chart yet'}
-        message={isOwn ? 'Each run, ride and match adds to your weeks.' : `${firstName} hasn't shared an activity or a result.`}
-        action={isOwn ? { label: 'Record an activity', onPress: () => navigation.navigate('Record') } : undefined}
+        message={
+          isOwn
+            ? 'Each run, ride and match adds to your weeks.'
+            : `${firstName} hasn't shared an activity or a result.`
+        }
+        action={
+          isOwn ? { label: 'Record an activity', onPress: () => navigation.navigate('Record') } : undefined
+        }
       />
     </Card>
   );
@@ -55,14 +79,28 @@ function ProfileLinks({ userId, isOwn, firstName }: { userId: string; isOwn: boo
   if (!isOwn) {
     return (
       <ListCard>
-        <ListRow icon="swap-horizontal" title="Head to head" subtitle={`Your record against ${firstName}`} onPress={() => navigation.navigate('HeadToHead', { userId })} />
+        <ListRow
+          icon="swap-horizontal"
+          title="Head to head"
+          subtitle={`Your record against ${firstName}`}
+          onPress={() => navigation.navigate('HeadToHead', { userId })}
+        />
       </ListCard>
     );
   }
   return (
     <ListCard>
-      <ListRow icon="calendar-outline" title="My bookings" onPress={() => navigation.navigate('BookingList')} />
-      <ListRow icon="flash-outline" title="Playing profile" subtitle="Levels and free times" onPress={() => navigation.navigate('PlayingProfile')} />
+      <ListRow
+        icon="calendar-outline"
+        title="My bookings"
+        onPress={() => navigation.navigate('BookingList')}
+      />
+      <ListRow
+        icon="flash-outline"
+        title="Playing profile"
+        subtitle="Levels and free times"
+        onPress={() => navigation.navigate('PlayingProfile')}
+      />
     </ListCard>
   );
 }

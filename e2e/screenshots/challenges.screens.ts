@@ -88,6 +88,13 @@ test('an active challenge', async ({ openApp }) => {
   await openLink(page, `/challenges/${await findChallengeId(maya, 'Distance duel')}`);
   await expect(page.getByTestId('head-to-head')).toBeVisible();
   await capture(page, 'head-to-head');
+  await pressControl(page, 'More');
+  await pressControl(page, 'Edit');
+  await capture(page, 'form-edit-started');
+
+  await openLink(page, `/athletes/${(await signInAthlete('sara@outdo.test')).id}`);
+  await pressControl(page, 'Challenge');
+  await capture(page, 'form-opponent');
 });
 
 test('a challenge before joining, before its start and after its end', async ({ openApp }) => {
@@ -109,7 +116,6 @@ test('a challenge before joining, before its start and after its end', async ({ 
   await capture(page, 'members-invited');
   await pressControl(page, 'Invite athletes');
   await pressControl(page, 'Rui Costa', 'checkbox');
-  await scrollTo(page, 'Long weekend');
   await capture(page, 'invite');
 
   await openLink(page, `/challenges/${await findChallengeId(maya, 'Fastest 5K')}`);
@@ -159,6 +165,11 @@ test('leaderboards of 0, 1 and 2 entries, with ties and long names', async ({ op
   }
   await expect(findText(page, '4 runners')).toBeVisible();
   await capture(page, 'leaderboard-ties');
+
+  await openLink(page, `/activities/${(await uploadRun(owner, { distanceM: 4500 })).id}`);
+  await scrollTo(page, 'Your challenges');
+  await capture(page, 'activity-impact');
+  await pressControl(page, 'Back');
   await owner.api.delete('/challenges/{id}', { path });
   await expect(findText(page, 'Not available')).toBeVisible();
   await capture(page, 'cancelled');

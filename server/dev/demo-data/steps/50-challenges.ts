@@ -25,7 +25,7 @@ function planOwnChallenges({ getAthlete, listAthletesOfSport }: DemoContext): De
       sport: 'run',
       type: 'distanceTotal',
       access: 'invite',
-      dayOffsets: [-11, 1],
+      dayOffsets: [-5, 1],
       participants: getAthletes('rui'),
     },
     {
@@ -35,7 +35,7 @@ function planOwnChallenges({ getAthlete, listAthletesOfSport }: DemoContext): De
       type: 'matchWins',
       targetValue: 10,
       access: 'public',
-      dayOffsets: [-60, 20],
+      dayOffsets: [-14, 16],
       participants: listAthletesOfSport('tennis').slice(0, 24),
     },
     {
@@ -116,7 +116,7 @@ async function seedLatestRuns(demo: DemoContext): Promise<void> {
   for (const challenge of items) {
     for (const { id } of demo.listAthletesOfSport('run')) await memberships.setMuted(id, challenge.id, false);
   }
-  for (const handle of ['ines', 'eva', 'noah']) {
+  for (const handle of ['rui', 'ines', 'eva', 'noah']) {
     const startedAt = addMilliseconds(demo.now, -HOUR_MS);
     await uploadDemoActivity(demo, demo.getAthlete(handle).id, { routeName: 'riverLoop', startedAt });
   }

@@ -56,20 +56,20 @@ export function ChallengeMenu({ challenge }: { challenge: ChallengeDetail }) {
           isOwner && {
             label: 'Replace the code',
             icon: 'key-outline',
-            onPress: actions.confirmCodeReplacement,
+            onPress: () => void actions.confirmCodeReplacement(),
           },
           !hasEnded && {
             label: 'Leave challenge',
             icon: 'exit-outline',
             isDestructive: true,
-            onPress: actions.confirmLeaving,
+            onPress: () => void actions.confirmLeaving(),
           },
           isOwner &&
             !hasEnded && {
               label: 'Cancel challenge',
               icon: 'trash-outline',
               isDestructive: true,
-              onPress: actions.confirmCancellation,
+              onPress: () => void actions.confirmCancellation(),
             },
         ]}
       />

@@ -1,4 +1,5 @@
 import { getFirstName, summarizeChallengeRules } from '@outdo/domain';
+import { useWindowDimensions } from 'react-native';
 import { useOpenChallenge } from '../../../components/challenges/useOpenChallenge';
 import { Avatar, Button, Card, Column, IconButton, ListRow, Row } from '../../../components/ui';
 import { useToast } from '../../../hooks/useAppContext';
@@ -7,10 +8,11 @@ import type { Challenge } from '../../../models/challenge.model';
 import { colors, spacing, withOpacity } from '../../../theme';
 
 /** Below this width, the answers move under the text. */
-const MIN_TEXT_WIDTH = 185;
+const MIN_TEXT_WIDTH = 195;
 
 export function InvitationCard({ challenge }: { challenge: Challenge }) {
   const openChallenge = useOpenChallenge();
+  const { fontScale } = useWindowDimensions();
   const showToast = useToast();
   const join = useJoinChallenge(challenge.id);
   const decline = useDeclineChallenge(challenge.id);
@@ -27,7 +29,7 @@ export function InvitationCard({ challenge }: { challenge: Challenge }) {
   return (
     <Card padding={0} borderColor={withOpacity(colors.accent, 0.5)} style={{ paddingHorizontal: spacing.md }}>
       <Row isWrapping justify="flex-end" style={{ columnGap: spacing.xs }}>
-        <Column style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH }}>
+        <Column style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
           <ListRow
             leading={<Avatar user={challenge.inviter} />}
             title={describeInvitation(challenge)}

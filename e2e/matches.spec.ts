@@ -67,7 +67,7 @@ test('an invitee proposes another time, which the organiser accepts', async ({ o
 
   await pressControl(ruiPage, 'Another time');
   await fillField(ruiPage, 'Time', '21:17');
-  await pressControl(ruiPage, /^Propose .*21:17/);
+  await pressControl(ruiPage, 'Propose this time');
   await pressControl(anaPage, 'Accept new time');
 
   await expect(findText(ruiPage, 'Everyone is in')).toBeVisible();

@@ -100,9 +100,15 @@ test('score entry in each format', async ({ openApp }) => {
   await captureAfterText(page, 'Set 2 can’t end 7–4', 'score-sets-impossible');
   await fillSets(page, 'Daniel Okafor', [
     [6, 4],
-    [7, 5],
+    [5, 7],
   ]);
-  await captureAfterText(page, 'You win 2–0', 'score-sets');
+  await captureAfterText(page, 'Enter the next set', 'score-sets-undecided');
+  await fillSets(page, 'Daniel Okafor', [
+    [6, 4],
+    [5, 7],
+    [7, 6],
+  ]);
+  await captureAfterText(page, 'You win 2–1', 'score-sets');
   await pressControl(page, 'Walkover', 'checkbox');
   await captureAfterText(page, 'Choose who won', 'score-walkover');
 
@@ -129,7 +135,7 @@ test('score entry in each format', async ({ openApp }) => {
   await openScoreEntry([[carmen], [daniel]], { sport: 'ride', format: 'distance' });
   await fillField(page, 'Distance, Daniel Okafor', '1,000');
   await fillField(page, 'Distance, You', '42,5');
-  await captureAfterText(page, 'Do you mean', 'score-distance');
+  await captureAfterText(page, 'Which do you mean?', 'score-distance');
 });
 
 test('result states', async ({ openApp }) => {
@@ -151,7 +157,7 @@ test('result states', async ({ openApp }) => {
     path: { id: fiveSets.id },
     body: { reason: 'The third set was mine, 12–10.' },
   });
-  await captureAfterText(page, 'Correct the score', 'result-disputed');
+  await captureMatch(fiveSets, 'Correct the score', 'result-disputed');
 
   const race = await createMatch([[carmen], [daniel], [elisa]], { sport: 'run' });
   await captureMatch(

@@ -2,6 +2,7 @@ import {
   formatDuration,
   formatKilometres,
   getFirstName,
+  isRaceFormat,
   type MatchFormat,
   type MatchMode,
   type MatchOutcome,
@@ -9,9 +10,12 @@ import {
   SET_FORMAT_CATALOGUE,
   type Sport,
 } from '@outdo/domain';
-import type { Match, MatchTeam } from '../models/match.model';
-import type { UserSummary } from '../models/user.model';
+import type { ApiSchemas } from '../services/api.types';
 import { formatDay, formatTime, toDateTime } from './dates';
+
+type MatchJson = ApiSchemas['Match'];
+type UserSummary = ApiSchemas['UserSummary'];
+type Team = Pick<ApiSchemas['MatchTeam'], 'members'> & { name?: string | null };
 
 const FORMER_ATHLETE = 'Former athlete';
 const EVENING_START_HOUR = 18;
@@ -47,7 +51,7 @@ export function getShortName(user: UserSummary | null | undefined, viewerId?: st
 }
 
 /** "Sara Melo", "You & Ana", "Tom + 4", or the team's own name. */
-export function describeTeam({ name, members }: MatchTeam, viewerId: string): string {
+export function describeTeam({ name, members }: Team, viewerId: string): string {
   const isViewer = (user: UserSummary | null) => Number(user?.id === viewerId);
   const users = members.map(({ user }) => user).sort((left, right) => isViewer(right) - isViewer(left));
   const [firstUser] = users;
@@ -57,13 +61,11 @@ export function describeTeam({ name, members }: MatchTeam, viewerId: string): st
   return `${getShortName(firstUser, viewerId)} + ${users.length - 1}`;
 }
 
-/** Names everyone who plays against the team, or returns an empty string while nobody does. */
-export function describeOpponents(match: Match, teamIndex: number, viewerId: string): string {
-  const opposingTeams = match.listOpposingTeams(teamIndex);
+/** Names one team, or several as one group. Returns an empty string for none. */
+export function describeOpponents(opposingTeams: Team[], viewerId: string): string {
   const [firstTeam] = opposingTeams;
   if (firstTeam && opposingTeams.length === 1) return describeTeam(firstTeam, viewerId);
-  const members = opposingTeams.flatMap((team) => team.members);
-  return describeTeam({ name: null, memberIds: [], result: null, members }, viewerId);
+  return describeTeam({ members: opposingTeams.flatMap(({ members }) => members) }, viewerId);
 }
 
 export function describeSetCount(maxSetCount: number): string {
@@ -85,7 +87,7 @@ export function describeTeamSize(format: MatchFormat, teamSize: number): string 
 }
 
 /** "Riverside Padel · Court 2", or an empty string. */
-export function describeLocation({ venue, locationName }: Pick<Match, 'venue' | 'locationName'>): string {
+export function describeLocation({ venue, locationName }: Pick<MatchJson, 'venue' | 'locationName'>): string {
   return [venue?.name, locationName].filter(Boolean).join(' · ');
 }
 
@@ -95,19 +97,25 @@ export function getRaceDistanceUnit(sport: Sport): 'm' | 'km' {
 }
 
 /** Formats a team's total, with the unit of a distance. */
-export function formatScoreTotal({ format, sport }: Pick<Match, 'format' | 'sport'>, total: number): string {
+export function formatScoreTotal(
+  { format, sport }: Pick<MatchJson, 'format' | 'sport'>,
+  total: number,
+): string {
   if (format === 'time') return formatDuration(total);
   if (format !== 'distance') return String(total);
   return getRaceDistanceUnit(sport) === 'm' ? `${total} m` : `${Number(formatKilometres(total, 3))} km`;
 }
 
 /** The score from one team's side: "6–4 6–3", "2–2", "25:30". */
-export function formatScoreLine(match: Match, teamIndex: number): string {
+export function formatScoreLine(
+  match: Pick<MatchJson, 'sport' | 'format' | 'score' | 'outcome'>,
+  teamIndex: number,
+): string {
   const own = match.score[teamIndex];
   const other = match.score[teamIndex === 0 ? 1 : 0];
   if (match.outcome === 'walkover') return 'Walkover';
   if (!own || !other || own.periods.length === 0) return 'Did not finish';
-  if (match.isRace) return formatScoreTotal(match, own.total);
+  if (isRaceFormat(match.format)) return formatScoreTotal(match, own.total);
   if (match.format !== 'sets') return `${own.total}–${other.total}`;
   return own.periods.map((games, setIndex) => `${games}–${other.periods[setIndex]}`).join(' ');
 }

@@ -11,6 +11,8 @@ import { RESULT_COLORS } from '../opponents/resultColors';
 import { Column, Row, SportIcon, Text, Touchable } from '../ui';
 import { TeamAvatar } from './TeamAvatar';
 
+/** A single space in the condensed type is too narrow to tell two sets apart. */
+const SET_SEPARATOR_PATTERN = /(\d) (\d)/g;
 const RESULT_LABELS: Record<MatchResult, string> = { win: 'Won', draw: 'Draw', loss: 'Lost' };
 
 interface MatchRowProps {
@@ -25,8 +27,9 @@ export function MatchRow({ match, userId, trailing }: MatchRowProps) {
   const viewerId = useAccount().userId;
   const openMatch = useOpenMatch();
   const teamIndex = Math.max(0, match.findTeamIndex(userId ?? viewerId));
-  const opponents = match.listOpposingTeams(teamIndex).flatMap(({ members }) => members);
-  const title = describeOpponents(match, teamIndex, viewerId) || 'Open game';
+  const opposingTeams = match.listOpposingTeams(teamIndex);
+  const opponents = opposingTeams.flatMap(({ members }) => members);
+  const title = describeOpponents(opposingTeams, viewerId) || 'Open game';
   const details = match.playedAt
     ? [formatDay(match.playedAt), match.mode === 'friendly' && 'Friendly']
     : [formatMatchDate(match.scheduledAt), !trailing && describeLocation(match)];
@@ -65,7 +68,7 @@ export function MatchRow({ match, userId, trailing }: MatchRowProps) {
         {!trailing && match.state === 'confirmed' && (
           <Column align="flex-end" style={{ maxWidth: '42%' }}>
             <Text variant="numeral" align="right" maxFontSizeMultiplier={1.2}>
-              {formatScoreLine(match, teamIndex)}
+              {formatScoreLine(match, teamIndex).replace(SET_SEPARATOR_PATTERN, '$1   $2')}
             </Text>
             <Text
               variant="caption"

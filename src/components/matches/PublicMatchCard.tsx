@@ -14,6 +14,7 @@ export function PublicMatchCard({ match }: { match: Match }) {
   const openDetail = () => openMatch(match.id);
   const { teams, vacancyAction } = useJoinMatch(match, openDetail);
   const isFreeAt = useIsFreeAt();
+  const hasFormatChoice = match.format === 'sets' || match.isRace;
   const hasLevelRange = match.minLevel !== null || match.maxLevel !== null;
   return (
     <Card gap={spacing.md} testID={`public-match-${match.id}`}>
@@ -40,7 +41,7 @@ export function PublicMatchCard({ match }: { match: Match }) {
       <Row isWrapping gap={6}>
         <ModePill mode={match.mode} />
         <Pill
-          label={hasLevelRange ? formatLevelRange(match) : describeFormat(match)}
+          label={hasLevelRange || !hasFormatChoice ? formatLevelRange(match) : describeFormat(match)}
           color={colors.textSecondary}
         />
         {match.participantCapacity > 2 && <VacancyPill vacancyCount={match.vacancyCount} />}

@@ -1,4 +1,4 @@
-import { findScoreError, SPORT_CATALOGUE } from '@outdo/domain';
+import { calculateScoreTotals, findScoreError, SPORT_CATALOGUE } from '@outdo/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
@@ -8,6 +8,7 @@ import {
   FormError,
   Header,
   Notice,
+  Row,
   Screen,
   ScrollContent,
   Text,
@@ -19,7 +20,7 @@ import { useMatchMutation } from '../../hooks/useMatches';
 import type { Match } from '../../models/match.model';
 import type { ScreenProps } from '../../routes';
 import { colors, spacing } from '../../theme';
-import { describeFormat } from '../../utils/matchText';
+import { describeFormat, OUTCOME_LABELS } from '../../utils/matchText';
 import { MatchLoader } from './MatchLoader';
 import { OutcomeFields } from './score/OutcomeFields';
 import { createScoreDraft, type ScoreDraft, toScoreSubmission } from './score/scoreDraft';
@@ -78,6 +79,8 @@ function ScoreForm({ match }: { match: Match }) {
   }
 
   const ScoreEditor = SCORE_EDITORS[match.format];
+  const [firstTotal, secondTotal] = calculateScoreTotals(match, periods);
+  const isStoppedAtLevelSets = error?.code === 'undecided' && firstTotal === secondTotal;
   const isCorrection = match.state === 'disputed';
   return (
     <Screen
@@ -86,12 +89,23 @@ function ScoreForm({ match }: { match: Match }) {
       footer={
         <Column flex={1} gap={spacing.sm}>
           <FormError error={submit.error} />
-          <Button
-            label={missingStep ?? (isCorrection ? 'Send corrected score' : 'Send score')}
-            isDisabled={missingStep !== undefined}
-            isLoading={submit.isPending}
-            onPress={() => submit.mutate()}
-          />
+          <Row gap={10}>
+            {isStoppedAtLevelSets && (
+              <Button
+                label={OUTCOME_LABELS.unfinished}
+                variant="secondary"
+                flex={1}
+                onPress={() => changeDraft({ outcome: 'unfinished' })}
+              />
+            )}
+            <Button
+              flex={1}
+              label={missingStep ?? (isCorrection ? 'Send corrected score' : 'Send score')}
+              isDisabled={missingStep !== undefined}
+              isLoading={submit.isPending}
+              onPress={() => submit.mutate()}
+            />
+          </Row>
         </Column>
       }
     >

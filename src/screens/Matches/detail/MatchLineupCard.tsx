@@ -57,10 +57,11 @@ export function MatchLineupCard({ match }: { match: Match }) {
           title="Invite a player"
           excludedIds={match.participantIds}
           maxCount={1}
-          onDone={([invitee]) => {
-            if (invitee) invite.mutate({ userId: invitee.id, teamIndex: invitedTeamIndex });
-            setInvitedTeamIndex(undefined);
-          }}
+          value={[]}
+          onChange={([invitee]) =>
+            invitee && invite.mutate({ userId: invitee.id, teamIndex: invitedTeamIndex })
+          }
+          onClose={() => setInvitedTeamIndex(undefined)}
         />
       )}
     </Card>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, FormError, Sheet } from '../../../components/ui';
 import { useMatchMutation } from '../../../hooks/useMatches';
 import type { Match } from '../../../models/match.model';
-import { formatMatchDate } from '../../../utils/matchText';
+
 import { DateField } from '../form/DateField';
 import { useSuggestedDates } from '../form/useSuggestedDates';
 
@@ -22,7 +22,7 @@ export function ProposeTimeSheet({ match, onClose }: { match: Match; onClose: ()
       <DateField value={date} onChange={setPickedDate} suggestions={{ ...suggestions, dates }} />
       <FormError error={propose.error} />
       <Button
-        label={isValid ? `Propose ${formatMatchDate(date)}` : 'Pick another time ahead'}
+        label={isValid ? 'Propose this time' : 'Pick a different, future time'}
         isDisabled={!isValid}
         isLoading={propose.isPending}
         onPress={() => propose.mutate()}

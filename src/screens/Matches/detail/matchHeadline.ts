@@ -38,13 +38,14 @@ export function formatTimeLeft(deadline: Date): string {
 function describeScheduledStatus(match: Match, viewerId: string): string {
   const organiserName = getMemberName(match, match.organiserId, viewerId);
   const invitees = match.members.filter(({ hasAccepted }) => !hasAccepted);
+  if (match.allowsAction('answerProposal')) return 'Can you make the new time?';
   if (match.hasInvitationFor(viewerId)) return `${organiserName} invited you to play`;
   if (match.hasStarted())
     return match.allowsAction('submitResult') ? 'Played it? Enter the score.' : 'This game has started';
   if (!match.isViewerParticipant) return `Open game, posted by ${organiserName}`;
   if (match.vacancyCount > 0) return `Waiting for ${formatCount(match.vacancyCount, 'more player')}`;
   if (invitees.length === 0) return 'Everyone is in. Game on.';
-  return `Waiting for ${describeTeam({ name: null, memberIds: [], result: null, members: invitees }, viewerId)} to accept`;
+  return `Waiting for ${describeTeam({ members: invitees }, viewerId)} to accept`;
 }
 
 function describeResult(match: Match, viewerId: string): string {
@@ -71,7 +72,7 @@ export function getMatchHeadline(match: Match, viewerId: string): MatchHeadline 
     case 'submitted':
       return {
         title: 'Score sent',
-        subtitle: `Waiting for ${describeOpponents(match, match.viewerTeamIndex ?? 0, viewerId)} to confirm`,
+        subtitle: `Waiting for ${describeOpponents(match.listOpposingTeams(match.viewerTeamIndex ?? 0), viewerId)} to confirm`,
       };
     case 'disputed':
       return { title: 'Score disputed', subtitle: submission };

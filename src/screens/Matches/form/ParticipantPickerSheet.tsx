@@ -1,42 +1,39 @@
-import { useState } from 'react';
 import { AthletePicker } from '../../../components/athletes';
 import { Button, Sheet } from '../../../components/ui';
 import { useRecentOpponents } from '../../../hooks/useMatches';
 import type { UserSummary } from '../../../models/user.model';
 
+const RECENT_OPPONENT_COUNT = 5;
+
 interface ParticipantPickerSheetProps {
   title: string;
-  initialUsers?: UserSummary[];
+  value: UserSummary[];
   excludedIds: string[];
   maxCount: number;
-  /** Runs with the selection once it is complete, or when the sheet is closed. */
-  onDone: (users: UserSummary[]) => void;
+  onChange: (users: UserSummary[]) => void;
+  /** Also runs once `maxCount` athletes are picked. */
+  onClose: () => void;
 }
 
 /** Open for as long as it is mounted. */
 export function ParticipantPickerSheet({
   title,
-  initialUsers = [],
-  excludedIds,
-  maxCount,
-  onDone,
+  onChange,
+  onClose,
+  ...pickerProps
 }: ParticipantPickerSheetProps) {
-  const [users, setUsers] = useState(initialUsers);
-  const recentUsers =
-    useRecentOpponents()
-      .data?.items.slice(0, 5)
-      .map(({ user }) => user) ?? [];
-  const changeUsers = (nextUsers: UserSummary[]) =>
-    nextUsers.length === maxCount ? onDone(nextUsers) : setUsers(nextUsers);
+  const recentOpponents = useRecentOpponents().data?.items.slice(0, RECENT_OPPONENT_COUNT) ?? [];
+  const changeUsers = (users: UserSummary[]) => {
+    onChange(users);
+    if (users.length === pickerProps.maxCount) onClose();
+  };
   return (
-    <Sheet title={title} isOpen isTall onClose={() => onDone(users)}>
-      {users.length > 0 && <Button label="Done" isSmall onPress={() => onDone(users)} />}
+    <Sheet title={title} isOpen isTall onClose={onClose}>
+      {pickerProps.value.length > 0 && <Button label="Done" isSmall onPress={onClose} />}
       <AthletePicker
-        value={users}
+        {...pickerProps}
         onChange={changeUsers}
-        excludedIds={excludedIds}
-        maxCount={maxCount}
-        extraGroup={{ title: 'Recent opponents', users: recentUsers }}
+        extraGroup={{ title: 'Recent opponents', users: recentOpponents.map(({ user }) => user) }}
       />
     </Sheet>
   );

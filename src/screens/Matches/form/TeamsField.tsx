@@ -66,15 +66,13 @@ export function TeamsField({ draft, onChange }: { draft: MatchDraft; onChange: C
       {editedSide && (
         <ParticipantPickerSheet
           title={editedSide === 'teammates' ? 'On your side' : 'Against you'}
-          initialUsers={draft[editedSide]}
+          value={draft[editedSide]}
           excludedIds={[organiser, ...draft[editedSide === 'teammates' ? 'opponents' : 'teammates']].map(
             ({ id }) => id,
           )}
           maxCount={editedSide === 'teammates' ? draft.teamSize - 1 : getMaxOpponentCount(draft)}
-          onDone={(users) => {
-            onChange({ [editedSide]: users });
-            setEditedSide(undefined);
-          }}
+          onChange={(users) => onChange({ [editedSide]: users })}
+          onClose={() => setEditedSide(undefined)}
         />
       )}
     </Field>

@@ -1,40 +1,18 @@
-import {
-  describeSetRule,
-  getSetRule,
-  listSetWinners,
-  MATCH_LIMITS,
-  type MatchFormat,
-  type ScoreError,
-} from '@outdo/domain';
-import { type ComponentType, useState } from 'react';
+import { describeSetRule, getSetRule, listSetWinners, MATCH_LIMITS, type MatchFormat } from '@outdo/domain';
+import type { ComponentType } from 'react';
 import { Keyboard } from 'react-native';
-import { TeamAvatar } from '../../../components/matches';
-import { Button, Card, Row, Text, TextField } from '../../../components/ui';
-import { useAccount } from '../../../hooks/useAccount';
-import type { Match } from '../../../models/match.model';
-import { fontFamilies, spacing } from '../../../theme';
-import { describeTeam, getRaceDistanceUnit } from '../../../utils/matchText';
+import { Button } from '../../../components/ui';
 import { PeriodCard } from './PeriodCard';
+import { RaceEditor } from './RaceEditor';
 import {
   EVEN_ROUND,
   isBlankPeriod,
   listVisibleSets,
-  parseRaceText,
   type PeriodDraft,
-  type ScoreDraft,
+  replaceItem,
+  type ScoreEditorProps,
   toScoreSubmission,
 } from './scoreDraft';
-
-interface ScoreEditorProps {
-  match: Match;
-  draft: ScoreDraft;
-  error: ScoreError | undefined;
-  onChange: (changes: Partial<ScoreDraft>) => void;
-}
-
-function replaceItem<Item>(items: Item[], index: number, item: Item): Item[] {
-  return items.map((current, currentIndex) => (currentIndex === index ? item : current));
-}
 
 function findLeaderIndex([firstValue, secondValue]: PeriodDraft): number | null {
   if ((firstValue ?? 0) === (secondValue ?? 0)) return null;
@@ -126,56 +104,6 @@ function RoundsEditor({ match, draft: { periods }, onChange }: ScoreEditorProps)
           onPress={() => onChange({ periods: [...periods, EVEN_ROUND] })}
         />
       )}
-    </>
-  );
-}
-
-function RaceEditor({ match, draft: { raceTexts }, onChange }: ScoreEditorProps) {
-  const { userId } = useAccount();
-  const [focusedTeamIndex, setFocusedTeamIndex] = useState<number>();
-  const isTime = match.format === 'time';
-  const unit = getRaceDistanceUnit(match.sport);
-  return (
-    <>
-      {match.teams.map((team, teamIndex) => {
-        if (team.members.length === 0) return null;
-        const teamName = describeTeam(team, userId);
-        const text = raceTexts[teamIndex] ?? '';
-        return (
-          <Card key={teamIndex} gap={spacing.md} padding={14}>
-            <Row gap={spacing.md}>
-              <TeamAvatar members={team.members} size={32} />
-              <Text variant="bodyStrong" numberOfLines={1}>
-                {teamName}
-              </Text>
-            </Row>
-            <TextField
-              label={`${isTime ? 'Time' : 'Distance'}, ${teamName}`}
-              isLabelHidden
-              value={text}
-              placeholder={isTime ? 'mm:ss' : '0'}
-              keyboardType={isTime ? 'numbers-and-punctuation' : 'decimal-pad'}
-              autoCorrect={false}
-              maxLength={10}
-              error={focusedTeamIndex === teamIndex ? undefined : parseRaceText(match, text).error}
-              trailing={
-                isTime ? null : (
-                  <Text variant="numeral" style={{ paddingRight: spacing.lg }}>
-                    {unit}
-                  </Text>
-                )
-              }
-              style={{ fontFamily: fontFamilies.display, fontSize: 38, paddingVertical: spacing.sm }}
-              onFocus={() => setFocusedTeamIndex(teamIndex)}
-              onBlur={() => setFocusedTeamIndex(undefined)}
-              onChangeText={(typedText) =>
-                onChange({ raceTexts: replaceItem(raceTexts, teamIndex, typedText) })
-              }
-            />
-          </Card>
-        );
-      })}
-      <Text variant="secondary">Leave it empty for anyone who didn’t finish.</Text>
     </>
   );
 }

@@ -1,12 +1,12 @@
 import {
   findScoreError,
-  formatDistance,
   formatDuration,
   type MatchOutcome,
   MAX_PERIOD_VALUES,
   parseDuration,
   parseTypedDistance,
   type PeriodTable,
+  type ScoreError,
   type ScoreSubmission,
 } from '@outdo/domain';
 import type { Match } from '../../../models/match.model';
@@ -24,7 +24,14 @@ export interface ScoreDraft {
   raceTexts: string[];
 }
 
-export const BLANK_PERIOD: PeriodDraft = [null, null];
+export interface ScoreEditorProps {
+  match: Match;
+  draft: ScoreDraft;
+  error: ScoreError | undefined;
+  onChange: (changes: Partial<ScoreDraft>) => void;
+}
+
+const BLANK_PERIOD: PeriodDraft = [null, null];
 export const EVEN_ROUND: PeriodDraft = [10, 10];
 const TEAM_INDEXES = [0, 1];
 
@@ -34,12 +41,13 @@ const INITIAL_PERIODS: Partial<Record<Match['format'], PeriodDraft[]>> = {
   rounds: [EVEN_ROUND],
 };
 
-function formatRaceValue(match: Match, value: number | undefined): string {
+/** Returns text that `parseRaceText` parses back into `value`. */
+export function formatRaceValue(match: Match, value: number | undefined): string {
   if (!value) return '';
   if (match.format === 'time') return formatDuration(value);
-  // Whole metres avoid a reading such as "5.125", which would be ambiguous when parsed again.
   if (getRaceDistanceUnit(match.sport) === 'm') return String(value);
-  return value % 10 === 0 ? String(value / 1000) : `${value} m`;
+  // Exactly 3 decimals, as in "5.125", could also be read as a thousands separator.
+  return value % 10 === 0 ? String(value / 1000) : (value / 1000).toFixed(4);
 }
 
 /** Starts from the submitted score when there is one to correct. */
@@ -56,7 +64,10 @@ export function createScoreDraft(match: Match): ScoreDraft {
 }
 
 /** Blank text has neither a value nor an error: that team did not finish. */
-export function parseRaceText(match: Match, text: string): { value?: number; error?: string } {
+export function parseRaceText(
+  match: Match,
+  text: string,
+): { value?: number; error?: string; candidatesM?: number[] } {
   if (text.trim() === '') return {};
   if (match.format === 'time') {
     const value = parseDuration(text);
@@ -65,14 +76,17 @@ export function parseRaceText(match: Match, text: string): { value?: number; err
   const isInMetres = getRaceDistanceUnit(match.sport) === 'm' && !/[km]/i.test(text);
   const distance = parseTypedDistance(isInMetres ? `${text} m` : text);
   if (distance.status === 'ambiguous') {
-    const [smallerM, largerM] = distance.candidatesM;
-    return { error: `Do you mean ${smallerM} m or ${formatDistance(largerM)}? Type it that way.` };
+    return { error: 'Which do you mean?', candidatesM: distance.candidatesM };
   }
   const isValid =
     distance.status === 'valid' && distance.distanceM > 0 && distance.distanceM <= MAX_PERIOD_VALUES.distance;
   return isValid
     ? { value: distance.distanceM }
     : { error: `Type a distance like ${isInMetres ? '1500' : '5.5'}.` };
+}
+
+export function replaceItem<Item>(items: Item[], index: number, item: Item): Item[] {
+  return items.map((current, currentIndex) => (currentIndex === index ? item : current));
 }
 
 export function isBlankPeriod(period: PeriodDraft): boolean {

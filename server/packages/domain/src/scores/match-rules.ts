@@ -57,6 +57,8 @@ export function listLevelsInRange({ minLevel, maxLevel }: LevelRange): Level[] {
 
 export function formatLevelRange(range: LevelRange): string {
   const levels = listLevelsInRange(range);
+  const [lowestLevel = 'beginner'] = levels;
   if (levels.length === LEVELS.length) return 'Any level';
-  return levels.map((level, index) => (index === 0 ? LEVEL_LABELS[level] : level)).join(' or ');
+  if (levels.length === 1) return LEVEL_LABELS[lowestLevel];
+  return lowestLevel === 'beginner' ? 'Up to intermediate' : 'Intermediate+';
 }

@@ -75,3 +75,30 @@ test("an athlete's hidden records show once they approve the follow request", as
   await pressControl(page, 'Results', 'tab');
   await expect(page.getByRole('button', { name: /Tom Berg.*Won/ })).toBeVisible();
 });
+
+test('an athlete is reported from their profile', async ({ openApp }) => {
+  const [viewer, athlete] = [await createAthlete('Ana Reis'), await createAthlete('Rui Costa')];
+  const page = await openApp(viewer, `/athletes/${athlete.id}`);
+
+  await pressControl(page, 'More options');
+  await pressControl(page, 'Report');
+  await pressControl(page, 'Harassment or hate', 'radio');
+  await pressControl(page, 'Send report');
+
+  await expect(findText(page, "We'll review your report.")).toBeVisible();
+});
+
+for (const [controlName, expectedText] of [
+  ['Challenge', 'Gets your challenge straight away'],
+  ['Invite to play', 'Competitive'],
+  ['Head to head Your record against Rui', "You haven't played yet"],
+] as const) {
+  test(`"${controlName}" on a profile opens its screen`, async ({ openApp }) => {
+    const [viewer, athlete] = [await createAthlete('Ana Reis'), await createAthlete('Rui Costa')];
+    const page = await openApp(viewer, `/athletes/${athlete.id}`);
+
+    await pressControl(page, controlName);
+
+    await expect(findText(page, expectedText)).toBeVisible();
+  });
+}

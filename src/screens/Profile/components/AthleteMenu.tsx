@@ -30,6 +30,7 @@ export function AthleteMenu({ athlete }: { athlete: AthleteProfile }) {
             icon: 'person-remove-outline',
             onPress: () => void removeFollower(athlete),
           },
+          { label: 'Report', icon: 'flag-outline', onPress: () => setIsReportOpen(true) },
           {
             label: 'Block',
             icon: 'ban-outline',

@@ -32,6 +32,11 @@ export interface CandidateRow extends CompetitorRow {
   cityDistanceM: number | null;
 }
 
+export interface NearbyCity {
+  id: number;
+  distanceM: number;
+}
+
 export interface CandidateScan extends Pick<OpponentSearch, 'sport' | 'level' | 'availabilityMask'> {
   viewerId: string;
   cityId: number;
@@ -66,16 +71,25 @@ export function listCityCandidates(executor: Executor, scan: CandidateScan): Pro
     FROM (${selectClosestCandidates(scan, sql`${scan.cityId}`)}) c`);
 }
 
-export function listNearbyCandidates(executor: Executor, scan: CandidateScan): Promise<CandidateRow[]> {
+export function listNearbyCities(executor: Executor, cityId: number): Promise<NearbyCity[]> {
   return executor.queryRows(sql`
-    WITH home AS MATERIALIZED (SELECT ll_to_earth(lat, lon) AS location FROM cities WHERE id = ${scan.cityId}),
-      city AS MATERIALIZED (
-        SELECT id, earth_distance(home.location, ll_to_earth(lat, lon)) AS distance_m FROM home, cities
-        WHERE earth_box(home.location, ${NEARBY_CITY_RADIUS_M}) @> ll_to_earth(lat, lon) AND id <> ${scan.cityId})
-    SELECT ${selectCompetitorColumns(scan.viewerId)}, city.distance_m AS city_distance_m
-    FROM city CROSS JOIN LATERAL (${selectClosestCandidates(scan, raw('city.id'))}) c
-    WHERE city.distance_m <= ${NEARBY_CITY_RADIUS_M}
-    ORDER BY abs(c.strength - ${scan.strength}), city.distance_m, c.user_id LIMIT ${2 * CANDIDATE_SCAN_LIMIT}`);
+    WITH home AS MATERIALIZED (SELECT ll_to_earth(lat, lon) AS location FROM cities WHERE id = ${cityId})
+    SELECT id, distance_m FROM home, cities, earth_distance(home.location, ll_to_earth(lat, lon)) AS distance_m
+    WHERE earth_box(home.location, ${NEARBY_CITY_RADIUS_M}) @> ll_to_earth(lat, lon)
+      AND distance_m <= ${NEARBY_CITY_RADIUS_M} AND id <> ${cityId}`);
+}
+
+export function listNearbyCandidates(
+  executor: Executor,
+  scan: CandidateScan,
+  cities: NearbyCity[],
+): Promise<CandidateRow[]> {
+  return executor.queryRows(sql`
+    SELECT ${selectCompetitorColumns(scan.viewerId)}, city."distanceM" AS city_distance_m
+    FROM json_to_recordset(${JSON.stringify(cities)}) AS city (id integer, "distanceM" double precision)
+    CROSS JOIN LATERAL (${selectClosestCandidates(scan, raw('city.id'))}) c
+    ORDER BY abs(c.strength - ${scan.strength}), city."distanceM", c.user_id
+    LIMIT ${raw(String(2 * CANDIDATE_SCAN_LIMIT))}`);
 }
 
 /**

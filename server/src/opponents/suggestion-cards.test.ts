@@ -9,7 +9,7 @@ import {
   listSuggestedIds,
 } from '../../test/opponents';
 import { useTestServer } from '../../test/test-server';
-import { CITY_IDS, createUser, followUser, type TestUser } from '../../test/users';
+import { blockUser, CITY_IDS, createUser, followUser, type TestUser } from '../../test/users';
 import { DAY_MS } from '../common/clock';
 
 const server = useTestServer();
@@ -69,6 +69,26 @@ describe('a card', () => {
       lastActiveAt: null,
     });
     expect((await listReasons(viewer, player))?.join()).not.toContain('you follow');
+  });
+
+  it('leaves out a result against an athlete whom the viewer blocked', async () => {
+    const { viewer, player } = await createPair();
+    const blocked = await createUser(server);
+    await playMatch(server, player, blocked);
+
+    await blockUser(server, viewer, blocked);
+
+    expect(await findSuggestion(server, viewer, player)).toMatchObject({ recentResults: [] });
+  });
+
+  it("shows only a private athlete's results against the viewer", async () => {
+    const { viewer, player: other } = await createPair();
+    const player = await createPlayer(server, { defaultVisibility: 'private', isOpenToPlay: true });
+
+    await playMatch(server, player, other);
+    await playMatch(server, viewer, player);
+
+    expect(await findSuggestion(server, viewer, player)).toMatchObject({ recentResults: ['loss'] });
   });
 
   it('counts a followed athlete once, however often they played', async () => {

@@ -2,18 +2,28 @@ import type { MatchResult, Sport } from '@outdo/domain';
 import sql from 'sql-template-tag';
 import type { Executor } from '../common/database';
 import { isRecordVisibleTo } from '../common/visibility.sql';
-import { isResultVisibleTo } from '../matches/match.sql';
 import type { UserSummaryRow } from '../users/user.sql';
+
+export interface RecentResultRow {
+  result: MatchResult;
+  /** The opponents in this match whom the viewer follows. */
+  followedOpponentIds: string[] | null;
+}
 
 export interface SuggestionDetailsRow extends UserSummaryRow {
   cityName: string;
-  recentResults: MatchResult[];
+  /** The last five rated matches that the viewer may see, oldest first. */
+  recentResults: RecentResultRow[];
   lastPlayedAt: Date | null;
-  followedOpponentCount: number;
   commonFolloweeCount: number;
 }
 
-/** Loads what the cards show beyond the search table, from records that the viewer may see. */
+/**
+ * Loads what the cards show beyond the search table, from records that the viewer may see.
+ *
+ * A rated match is always confirmed and verified, so `isResultVisibleTo` reduces to its test of the
+ * participants. Making that test here, in the pass that finds followed opponents, halves the lookups.
+ */
 export function listSuggestionDetails(
   executor: Executor,
   viewerId: string,
@@ -21,23 +31,31 @@ export function listSuggestionDetails(
   userIds: string[],
 ): Promise<SuggestionDetailsRow[]> {
   // `IS TRUE` makes PostgreSQL hash the viewer's followees once, instead of joining them for every athlete.
+  // The subquery around `userIds` hides their number, which lets PostgreSQL reuse one plan.
   const followeeIds = sql`(SELECT followee_id FROM follows WHERE follower_id = ${viewerId})`;
   return executor.queryRows(sql`
     SELECT u.id, u.display_name, u.avatar_media_id, (SELECT name FROM cities WHERE id = u.city_id) AS city_name,
-      coalesce(recent.results, '{}') AS recent_results, recent.last_played_at,
-      (SELECT count(DISTINCT opponent.user_id)
-        FROM unnest(recent.match_ids, recent.team_indexes) AS own (match_id, team_index)
-        JOIN match_participants opponent ON opponent.match_id = own.match_id AND opponent.team_index <> own.team_index
-        WHERE (opponent.user_id IN ${followeeIds}) IS TRUE) AS followed_opponent_count,
-      CASE WHEN ${isRecordVisibleTo(viewerId, 'u', 'u.default_visibility')} THEN
-        (SELECT count(*) FROM follows f WHERE f.follower_id = u.id AND (f.followee_id IN ${followeeIds}) IS TRUE)
-        ELSE 0 END AS common_followee_count
-    FROM users u CROSS JOIN LATERAL (
-      SELECT array_agg(result ORDER BY id) AS results, max(played_at) AS last_played_at,
-        array_agg(match_id) AS match_ids, array_agg(team_index) AS team_indexes
-      FROM (SELECT * FROM rating_changes change
+      coalesce(recent.results, '[]') AS recent_results, recent.last_played_at,
+      (SELECT count(*) FROM follows f
+        WHERE u.has_visible_records AND f.follower_id = u.id AND (f.followee_id IN ${followeeIds}) IS TRUE
+      ) AS common_followee_count
+    FROM (
+      SELECT id, display_name, avatar_media_id, city_id,
+        ${isRecordVisibleTo(viewerId, 'users', 'users.default_visibility')} IS TRUE AS has_visible_records
+      FROM users WHERE id = ANY (ARRAY(SELECT unnest(${userIds}::uuid[]))) OFFSET 0) u
+    CROSS JOIN LATERAL (
+      SELECT json_agg(json_build_object('result', result, 'followedOpponentIds', followed_opponent_ids) ORDER BY id) AS results,
+        max(played_at) AS last_played_at
+      FROM (
+        SELECT change.id, change.result, change.played_at, others.followed_opponent_ids
+        FROM rating_changes change CROSS JOIN LATERAL (
+          SELECT bool_or(other.id = ${viewerId}) AS includes_viewer,
+            bool_and(${isRecordVisibleTo(viewerId, 'other', 'other.default_visibility')} IS TRUE) AS are_visible,
+            array_agg(other.id) FILTER (WHERE p.team_index <> change.team_index AND other.id IN ${followeeIds})
+              AS followed_opponent_ids
+          FROM match_participants p JOIN users other ON other.id = p.user_id
+          WHERE p.match_id = change.match_id AND p.user_id <> u.id) others
         WHERE change.user_id = u.id AND change.sport = ${sport}
-          AND (SELECT ${isResultVisibleTo(viewerId, 'm')} FROM matches m WHERE m.id = change.match_id)
-        ORDER BY change.id DESC LIMIT 5) last_five) recent
-    WHERE u.id = ANY (${userIds})`);
+          AND (others.includes_viewer OR (u.has_visible_records AND others.are_visible IS NOT FALSE))
+        ORDER BY change.id DESC LIMIT 5) last_five) recent`);
 }

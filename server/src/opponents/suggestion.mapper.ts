@@ -43,7 +43,8 @@ export function toSuggestion(sources: SuggestionSources, mediaUrls: MediaUrls): 
       sharedAvailabilityMask,
       hasRatedMatch: viewer.matchCount + candidate.matchCount > 0,
       hasAvailabilityFilter: search.availabilityMask !== undefined,
-      followedOpponentCount: details.followedOpponentCount,
+      followedOpponentCount: new Set(details.recentResults.flatMap((row) => row.followedOpponentIds ?? []))
+        .size,
       commonFolloweeCount: details.commonFolloweeCount,
       cityName: details.cityName,
       cityDistanceM: candidate.cityDistanceM,
@@ -54,7 +55,7 @@ export function toSuggestion(sources: SuggestionSources, mediaUrls: MediaUrls): 
     rating: candidate.rating,
     isRatingProvisional: isProvisionalRating(candidate),
     training: candidate.training,
-    recentResults: details.recentResults,
+    recentResults: details.recentResults.map(({ result }) => result),
     record,
     lastActiveAt: isActivitySport(sport) ? candidate.lastActiveAt : details.lastPlayedAt,
     sharedAvailabilityMask,

@@ -6,6 +6,8 @@ import {
   findViewer,
   listCityCandidates,
   listNearbyCandidates,
+  listNearbyCities,
+  type NearbyCity,
   type ViewerRow,
 } from './candidate-reads.repository';
 import type { OpponentSearch, Suggestion, SuggestionPage } from './dto/opponent.dto';
@@ -24,6 +26,9 @@ interface OrderedCandidate {
 }
 
 export class SuggestionsService {
+  /** The list of cities is fixed, so an entry never expires. */
+  private readonly nearbyCitiesByCityId = new Map<number, NearbyCity[]>();
+
   constructor(private readonly context: Context) {}
 
   async listSuggestions(viewerId: string, search: OpponentSearch): Promise<SuggestionPage> {
@@ -63,7 +68,15 @@ export class SuggestionsService {
 
     const cityCandidates = orderRows(await listCityCandidates(database, scan));
     if (search.area === 'city' || cityCandidates.length > PAGE_SIZE) return cityCandidates;
-    return [...cityCandidates, ...orderRows(await listNearbyCandidates(database, scan))];
+    const nearbyCities = await this.getNearbyCities(viewer.cityId);
+    return [...cityCandidates, ...orderRows(await listNearbyCandidates(database, scan, nearbyCities))];
+  }
+
+  private async getNearbyCities(cityId: number): Promise<NearbyCity[]> {
+    const cities =
+      this.nearbyCitiesByCityId.get(cityId) ?? (await listNearbyCities(this.context.database, cityId));
+    this.nearbyCitiesByCityId.set(cityId, cities);
+    return cities;
   }
 
   private async loadSuggestions(
@@ -94,6 +107,6 @@ function compareKeys(left: OrderKey, right: OrderKey): number {
   return (
     Number(leftIsOtherCity) - Number(rightIsOtherCity) ||
     leftSortKey - rightSortKey ||
-    leftUserId.localeCompare(rightUserId)
+    Number(leftUserId > rightUserId) - Number(leftUserId < rightUserId)
   );
 }

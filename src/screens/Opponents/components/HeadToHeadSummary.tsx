@@ -89,7 +89,7 @@ export function RatingComparison({
         <View style={[barStyle, { flex: 1 - winProbability, backgroundColor: colors.opponent }]} />
       </Row>
       <Text variant="secondary" align="center">
-        {`Your chance of winning the next one: ${formatWinProbability(winProbability)}`}
+        {`Your chance of winning: ${formatWinProbability(winProbability)}`}
       </Text>
     </Card>
   );

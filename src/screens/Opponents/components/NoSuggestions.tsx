@@ -7,14 +7,14 @@ import { useOpponentSearch } from '../../../hooks/useOpponentSearch';
 import { DEFAULT_FILTERS } from '../../../store/opponentSearch.store';
 import { sportThemes } from '../../../theme';
 import { hasNarrowingFilter } from '../opponentFilters';
-import { useIsShortScreen } from '../useIsShortScreen';
+import { useScreenSize } from '../useScreenSize';
 import type { SuggestionQueue } from '../useSuggestionQueue';
 
 /** Says why no suggestion is left, and offers the other ways to get a game. */
 export function NoSuggestions({ queue }: { queue: SuggestionQueue }) {
   const navigation = useNavigation();
   const inviteFriend = useInviteFriend();
-  const isShortScreen = useIsShortScreen();
+  const isShortScreen = useScreenSize().isShort;
   const cityName = useCurrentUser().city?.name ?? 'your city';
   const { sport, filters, setFilters } = useOpponentSearch();
   const { includesNearbyCities } = filters;

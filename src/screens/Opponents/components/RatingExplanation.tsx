@@ -19,7 +19,7 @@ export function RatingExplanation() {
         <ListRow
           icon="hourglass-outline"
           title="Provisional at first"
-          subtitle="It swings widely until you have played about a dozen matches, then it settles."
+          subtitle="It swings widely for your first 15 or so even matches, then it settles."
         />
       </ListCard>
     </Section>

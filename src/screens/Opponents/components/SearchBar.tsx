@@ -8,9 +8,18 @@ import { useOpponentSearch } from '../../../hooks/useOpponentSearch';
 import { DEFAULT_FILTERS } from '../../../store/opponentSearch.store';
 import { colors, spacing } from '../../../theme';
 import { describeFilters } from '../opponentFilters';
+import { useScreenSize } from '../useScreenSize';
+
+/** The chip offers the layout that is not shown. */
+const LAYOUT_TOGGLES = {
+  cards: { icon: 'list', label: 'List' },
+  list: { icon: 'albums-outline', label: 'Cards' },
+} as const;
 
 export function SearchBar() {
   const { sport, setSport, layout, toggleLayout, filters, setFilters } = useOpponentSearch();
+  const { isNarrow } = useScreenSize();
+  const layoutToggle = LAYOUT_TOGGLES[layout];
   const filterDescription = describeFilters(filters);
 
   return (
@@ -25,8 +34,8 @@ export function SearchBar() {
         <PublicMatchesChip sport={sport} />
         <Row justify="flex-end" style={{ flexGrow: 1 }}>
           <Chip
-            icon={layout === 'cards' ? 'list' : 'albums-outline'}
-            label={layout === 'cards' ? 'List' : 'Cards'}
+            icon={isNarrow ? undefined : layoutToggle.icon}
+            label={layoutToggle.label}
             onPress={toggleLayout}
           />
         </Row>
@@ -48,6 +57,7 @@ function PublicMatchesChip({ sport }: { sport: Sport }) {
   const navigation = useNavigation();
   const { data, hasNextPage } = usePublicMatches({ sport });
   const matchCount = data?.items.length ?? 0;
-  const label = matchCount > 0 ? `Open games · ${matchCount}${hasNextPage ? '+' : ''}` : 'Open games';
+  const title = useScreenSize().isNarrow ? 'Games' : 'Open games';
+  const label = matchCount > 0 ? `${title} · ${matchCount}${hasNextPage ? '+' : ''}` : title;
   return <Chip label={label} onPress={() => navigation.navigate('PublicMatchList', { sport })} />;
 }

@@ -14,7 +14,7 @@ import {
 import { useOpenAthlete } from '../../../hooks/useOpenAthlete';
 import { heights, radii, spacing, sportThemes } from '../../../theme';
 import { describeSuggestion } from '../suggestionText';
-import { useIsShortScreen } from '../useIsShortScreen';
+import { useScreenSize } from '../useScreenSize';
 import type { SuggestionProps } from './SuggestionActions';
 import { EvennessPill, SuggestionReasons, SuggestionStats } from './SuggestionFacts';
 
@@ -26,7 +26,7 @@ export function SuggestionCard(props: SuggestionProps) {
   const { sport, suggestion } = props;
   const { user } = suggestion;
   const openAthlete = useOpenAthlete();
-  const isCompact = useIsShortScreen();
+  const isCompact = useScreenSize().isShort;
   const [shortNameVariant, longNameVariant] = isCompact
     ? (['cardTitle', 'cardTitleSmall'] as const)
     : (['hero', 'cardTitle'] as const);
@@ -67,9 +67,24 @@ export function SuggestionCard(props: SuggestionProps) {
 }
 
 export function SuggestionCardSkeleton() {
+  const { isShort } = useScreenSize();
+  const avatarSize = isShort ? 52 : 96;
   return (
     <Skeleton>
-      <SkeletonBlock height={useIsShortScreen() ? 230 : 410} radius={radii.deckCard} />
+      <Card padding={20} gap={isShort ? spacing.sm : 20} style={styles.card}>
+        <SkeletonBlock width={avatarSize} height={avatarSize} radius={radii.full} />
+        <SkeletonBlock width="55%" height={34} radius={radii.control} />
+        {!isShort && (
+          <Row justify="space-between">
+            {[0, 1, 2].map((index) => (
+              <SkeletonBlock key={index} width="28%" height={46} radius={radii.control} />
+            ))}
+          </Row>
+        )}
+        {(['70%', '85%', '60%'] as const).map((width) => (
+          <SkeletonBlock key={width} width={width} height={18} />
+        ))}
+      </Card>
       <SkeletonBlock height={heights.button} radius={radii.control} />
     </Skeleton>
   );

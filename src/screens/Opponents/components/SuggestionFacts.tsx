@@ -4,6 +4,7 @@ import {
   formatSpeed,
   isActivitySport,
   LEVEL_LABELS,
+  type MatchResult,
   type ReasonType,
 } from '@outdo/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -13,6 +14,8 @@ import { countRecordMatches } from '../../../models/opponent.model';
 import { colors, spacing, sportThemes } from '../../../theme';
 import { EVENNESS_LABELS, formatRecordAgainstViewer } from '../suggestionText';
 import type { SuggestionProps } from './SuggestionActions';
+
+const RESULT_SLOT_COUNT = 5;
 
 const REASON_ICONS: Record<ReasonType, IconName> = {
   winChance: 'git-compare-outline',
@@ -65,10 +68,10 @@ export function SuggestionStats({ sport, suggestion, isCompact }: SuggestionProp
           hitSlop={spacing.sm}
           onPress={() => navigation.dispatch(StackActions.push('HeadToHead', { userId: user.id, sport }))}
         >
-          <Stat value={formatRecordAgainstViewer(record)} label="Against you ›" variant={variant} />
+          <Stat value={formatRecordAgainstViewer(record)} label="Vs you ›" variant={variant} />
         </Touchable>
       ) : (
-        <Stat value="0–0" label="Against you" variant={variant} color={colors.textSecondary} />
+        <Stat value="0–0" label="Vs you" variant={variant} color={colors.textSecondary} />
       )}
       {training ? (
         <Stat
@@ -78,7 +81,7 @@ export function SuggestionStats({ sport, suggestion, isCompact }: SuggestionProp
           variant={variant}
         />
       ) : (
-        <RecentResults results={recentResults} />
+        <RecentResults results={recentResults} badgeSize={isCompact ? 17 : 19} />
       )}
     </Row>
   );
@@ -98,9 +101,7 @@ function getStrengthStat({ sport, suggestion }: SuggestionProps): {
     : { value: formatSpeed(training.speedMps), unit: 'km/h', label: 'Recent speed' };
 }
 
-const RESULT_SLOT_COUNT = 5;
-
-function RecentResults({ results }: { results: SuggestionProps['suggestion']['recentResults'] }) {
+function RecentResults({ results, badgeSize }: { results: MatchResult[]; badgeSize: number }) {
   return (
     <Column
       accessible
@@ -110,7 +111,7 @@ function RecentResults({ results }: { results: SuggestionProps['suggestion']['re
     >
       <Row gap={3}>
         {Array.from({ length: RESULT_SLOT_COUNT }, (_, index) => (
-          <ResultBadge key={index} result={results[index]} size={19} />
+          <ResultBadge key={index} result={results[index]} size={badgeSize} />
         ))}
       </Row>
       <Text variant="label">Last five</Text>

@@ -21,7 +21,8 @@ export function SuggestionResults({ search }: { search: OpponentSearch }) {
 
   function renderResults() {
     if (!topSuggestion) {
-      const isLoadingMore = query.isFetching && query.isStale && queue.hasHiddenSuggestions;
+      // After the last skip, the refetch can bring in athletes from further away in strength.
+      const isLoadingMore = query.isFetching && lastDismissal !== undefined;
       return (
         <ScrollContent onRefresh={query.refetch}>
           <QueryView

@@ -2,7 +2,7 @@ import { getFirstName, SKIP_DURATION_DAYS } from '@outdo/domain';
 import { StyleSheet, View } from 'react-native';
 import { Button, Row, Text } from '../../../components/ui';
 import { heights, spacing } from '../../../theme';
-import { useIsShortScreen } from '../useIsShortScreen';
+import { useScreenSize } from '../useScreenSize';
 import type { Dismissal } from '../useSuggestionQueue';
 
 interface UndoBarProps {
@@ -13,7 +13,7 @@ interface UndoBarProps {
 }
 
 export function UndoBar({ dismissal, hasSwipeHint, onUndo }: UndoBarProps) {
-  const isShortScreen = useIsShortScreen();
+  const isShortScreen = useScreenSize().isShort;
   if (!dismissal) {
     if (!hasSwipeHint) return null;
     if (isShortScreen) return <View style={{ height: spacing.lg }} />;

@@ -27,7 +27,7 @@ test('acceptance 6: an approved 6-4 6-3 confirms the match and gives the winner 
     [6, 3],
   ]);
   await pressControl(anaPage, 'Send score');
-  await pressControl(ruiPage, 'Check score');
+  await pressControl(ruiPage, 'Review');
   await expect(findText(ruiPage, 'Is this the score?')).toBeVisible();
   await pressControl(ruiPage, 'Confirm score');
 
@@ -135,4 +135,47 @@ test('a match that was just played goes from the form straight to its score', as
   await pressControl(page, 'Send score');
 
   await expect(findText(page, 'Waiting for Rui Costa to confirm')).toBeVisible();
+});
+
+test('the organiser of a public match removes one athlete and invites another', async ({ openApp }) => {
+  const [ana, rui, eva] = await Promise.all([
+    createAthlete('Ana Reis'),
+    createAthlete('Rui Costa'),
+    createAthlete('Eva Lind'),
+  ]);
+  await ana.api.put('/users/{id}/follow', { path: { id: eva.id } });
+  const { id } = await createMatch([[ana], [rui]], { access: 'public' });
+  const page = await openApp(ana, `/matches/${id}`);
+
+  await pressControl(page, 'Rui Costa, invited');
+  await pressControl(page, /Remove from the match/);
+  await pressControl(page, 'Remove');
+  await pressControl(page, 'Invite on side 2');
+  await pressControl(page, 'Eva Lind', 'checkbox');
+
+  await expect(findText(page, 'Waiting for Eva Lind to accept')).toBeVisible();
+});
+
+test('an edited location reaches the other athlete live', async ({ openApp }) => {
+  const [ana, rui] = await Promise.all([createAthlete('Ana Reis'), createAthlete('Rui Costa')]);
+  const { id } = await createMatch([[ana], [rui]]);
+  const anaPage = await openApp(ana, `/matches/${id}`);
+  const ruiPage = await openApp(rui, `/matches/${id}`);
+
+  await pressControl(anaPage, 'More');
+  await pressControl(anaPage, /Change time or place/);
+  await fillField(anaPage, 'Location', 'Court 5');
+  await pressControl(anaPage, 'Save changes');
+
+  await expect(findText(ruiPage, 'Court 5')).toBeVisible();
+});
+
+test("the message button opens the match's conversation", async ({ openApp }) => {
+  const [ana, rui] = await Promise.all([createAthlete('Ana Reis'), createAthlete('Rui Costa')]);
+  const { id } = await createMatch([[ana], [rui]]);
+  const page = await openApp(rui, `/matches/${id}`);
+
+  await pressControl(page, 'Message the players');
+
+  await expect(page.getByRole('button', { name: 'Add a photo' })).toBeVisible();
 });

@@ -24,7 +24,7 @@ test('match lists and details', async ({ openApp }) => {
   const maya = await signInAthlete('maya@outdo.test');
   const page = await openApp(maya, '/compete/matches');
   await captureAfterText(page, 'Needs your answer', 'list');
-  await pressControl(page, 'Check score');
+  await pressControl(page, 'Review');
   await captureAfterText(page, 'Your rating', 'approval');
   await pressControl(page, 'That’s not right');
   await captureAfterText(page, 'Dispute score', 'dispute-sheet');
@@ -81,6 +81,9 @@ test('public matches and the match form', async ({ openApp }) => {
   await pressControl(page, 'Sara Melo', 'checkbox');
   await captureAfterText(page, 'Send invitation', 'form-invitation');
   await page.getByLabel('Note', { exact: true }).scrollIntoViewIfNeeded();
+  await pressControl(page, /Choose a venue/);
+  await pressControl(page, /Jacaranda Tennis Club/, 'radio');
+  await expect(page.getByRole('button', { name: 'Remove venue' })).toBeVisible();
   await captureScreen(page, 'matches/form-details');
 });
 

@@ -87,6 +87,7 @@ export class MatchSchedulingService {
         await updateMatch(transaction, matchId, NO_PROPOSAL);
         return [{ type: 'matchProposalDeclined', actorId: userId, userIds: proposerIds }];
       }
+      this.assertDateInRange(match.proposedScheduledAt, { isPastAllowed: false });
       return [
         await rescheduleMatch(transaction, match, match.proposedScheduledAt, [userId, ...proposerIds]),
         { type: 'matchProposalAccepted', actorId: userId, userIds: proposerIds },

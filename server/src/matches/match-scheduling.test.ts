@@ -227,6 +227,15 @@ describe('a time proposal', () => {
     });
   });
 
+  it('cannot be accepted once its time has passed', async () => {
+    server.setDate(LATER_DATE);
+
+    expect(await attemptMatchAction(server, ana, match, 'proposal/accept')).toEqual({
+      status: 400,
+      code: 'match_date_in_past',
+    });
+  });
+
   it('cannot be accepted by the proposer', async () => {
     expect(await attemptMatchAction(server, rui, match, 'proposal/accept')).toMatchObject({ status: 403 });
   });

@@ -44,8 +44,10 @@ export function useMatchCommands(match: Match) {
     matches.removeParticipant(match.id, removedId),
   );
 
-  const runIfConfirmed = async (confirmation: Confirmation, runCommand: () => void) => {
-    if (await requestConfirmation({ ...confirmation, isDestructive: true })) runCommand();
+  const runIfConfirmed = (confirmation: Confirmation, runCommand: () => void) => {
+    void requestConfirmation({ ...confirmation, isDestructive: true }).then(
+      (isConfirmed) => isConfirmed && runCommand(),
+    );
   };
 
   return {
@@ -96,7 +98,7 @@ export function useMatchCommands(match: Match) {
         () => remove.mutate(id),
       ),
     shareLink: () =>
-      share.shareText(
+      void share.shareText(
         `${SPORT_CATALOGUE[match.sport].label} · ${formatMatchDate(match.scheduledAt)}. Join the game on Outdo: ${match.shareUrl}`,
       ),
     openScoreEntry: () => navigation.dispatch(StackActions.push('ScoreEntry', { matchId: match.id })),

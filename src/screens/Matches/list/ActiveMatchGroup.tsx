@@ -86,7 +86,7 @@ function AnswerButton({ match }: { match: Match }) {
     );
   }
   const label = match.allowsAction('confirm')
-    ? 'Check score'
+    ? 'Review'
     : match.state === 'disputed'
       ? 'Disputed'
       : 'New time';

@@ -30,6 +30,7 @@ import { convertPhoto, detectPhotoFormat } from './photo-converter';
 import { convertVideo } from './video-converter';
 
 export const UNATTACHED_MEDIA_LIFETIME_MS = DAY_MS;
+const COPY_CHUNK_BYTES = 1024 * 1024;
 const CONTENT_TYPES: Record<MediaType, string> = { photo: 'image/jpeg', video: 'video/mp4' };
 
 export interface StoredFile {
@@ -127,7 +128,10 @@ export class MediaService {
       await this.expireUploadJob.enqueue(transaction, { mediaId: media.id }, expiresAt);
     });
     for (const { variant, path } of files) {
-      await this.storage.saveFile(getStorageKey(media.id, variant), createReadStream(path));
+      await this.storage.saveFile(
+        getStorageKey(media.id, variant),
+        createReadStream(path, { highWaterMark: COPY_CHUNK_BYTES }),
+      );
     }
     return toMedia(media, mediaUrls);
   }

@@ -33,7 +33,8 @@ export async function listVisibleMatches(
   matchIds: string[],
 ): Promise<MatchRow[]> {
   if (matchIds.length === 0) return [];
+  // The subquery hides the array's length, for which PostgreSQL would plan the statement on every call.
   return executor.queryRows(sql`
     SELECT ${selectMatchColumns(viewerId, 'm')} FROM matches m
-    WHERE m.id = ANY (${matchIds}) AND ${isResultVisibleTo(viewerId, 'm')}`);
+    WHERE m.id = ANY (ARRAY(SELECT unnest(${matchIds}::uuid[]))) AND ${isResultVisibleTo(viewerId, 'm')}`);
 }

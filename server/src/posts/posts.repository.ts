@@ -101,14 +101,15 @@ export function listFeedCandidates(
     ORDER BY candidate.created_at DESC, candidate.id DESC LIMIT ${keyLimit}`);
 }
 
-/** Returns the newest of the candidates that the viewer's feed may show. */
+/** Returns the newest candidates that the feed may show. OFFSET 0 keeps PostgreSQL from scanning `users`. */
 export function listFeedPosts(
   executor: Executor,
   viewerId: string,
   candidateIds: string[],
 ): Promise<PostRow[]> {
   return executor.queryRows(sql`
-    SELECT ${selectPostColumns(viewerId)} FROM posts p JOIN users author ON author.id = p.author_id
+    SELECT ${selectPostColumns(viewerId)} FROM posts p
+    CROSS JOIN LATERAL (SELECT * FROM users WHERE id = p.author_id OFFSET 0) author
     WHERE p.id = ANY (${candidateIds}) AND ${isInFeedOf(viewerId)}
     ORDER BY p.created_at DESC, p.id DESC LIMIT ${PAGE_QUERY_LIMIT}`);
 }

@@ -153,9 +153,9 @@ test('leaderboards of 0, 1 and 2 entries, with ties and long names', async ({ op
   await expect(findText(page, "You're in the lead")).toBeVisible();
   await capture(page, 'leaderboard-1');
 
-  await uploadRun(rival, { distanceM: 12_000 });
+  await uploadRun(rival, { distanceM: 9000 });
   await rival.api.post('/challenges/{id}/join', { path, body: {} });
-  await expect(findText(page, '4 km to pass Maria')).toBeVisible();
+  await expect(findText(page, '1 km to pass Maria')).toBeVisible();
   await capture(page, 'leaderboard-2');
 
   for (const name of ['佐藤 健二郎', 'عبد الرحمن بن محمد 🏃']) {
@@ -166,7 +166,7 @@ test('leaderboards of 0, 1 and 2 entries, with ties and long names', async ({ op
   await expect(findText(page, '4 runners')).toBeVisible();
   await capture(page, 'leaderboard-ties');
 
-  await openLink(page, `/activities/${(await uploadRun(owner, { distanceM: 4500 })).id}`);
+  await openLink(page, `/activities/${(await uploadRun(owner, { distanceM: 1500 })).id}`);
   await scrollTo(page, 'Your challenges');
   await capture(page, 'activity-impact');
   await pressControl(page, 'Back');

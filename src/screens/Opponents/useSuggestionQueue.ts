@@ -46,13 +46,13 @@ export function useSuggestionQueue(search: OpponentSearch) {
     lastDismissal,
     hasHiddenSuggestions: dismissals.length > 0 || Boolean(query.data?.firstPage.skippedCount),
 
-    dismissSuggestion(suggestion: OpponentSuggestion, action: Dismissal['action']): void {
+    dismissSuggestion: (suggestion: OpponentSuggestion, action: Dismissal['action']) => {
       setDismissals((current) => [...current, { suggestion, action }]);
       setRestoredSuggestions((current) => current.filter(({ user }) => user.id !== suggestion.user.id));
       if (action === 'skip') skipMutation.mutate(suggestion.user.id);
     },
 
-    undoLastDismissal(): void {
+    undoLastDismissal: () => {
       if (!lastDismissal) return;
       const { suggestion, action } = lastDismissal;
       removeDismissal(suggestion.user.id);
@@ -60,7 +60,7 @@ export function useSuggestionQueue(search: OpponentSearch) {
       if (action === 'skip') undoMutation.mutate(suggestion.user.id);
     },
 
-    resetDismissals(): void {
+    resetDismissals: () => {
       resetMutation.mutate(search.sport, { onSuccess: () => setDismissals([]) });
     },
   };

@@ -7,7 +7,8 @@ import type { Logger } from 'pino';
  * second would use up the pool.
  */
 export function createSocketPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: 4 });
+  // One client listens, so every message is published on the other and arrives in order.
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: 2 });
   const acquiredClients = new Set<pg.PoolClient>();
   const logError = (error: Error) => logger.error({ err: error }, 'socket pool connection failed');
 

@@ -1,5 +1,0 @@
-import type { FakeOptions } from './FakeOptions';
-
-export function createClipFakes(_options: FakeOptions) {
-  return {};
-}

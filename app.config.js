@@ -2,6 +2,7 @@ const { clipPlugins } = require('./config/clip');
 const { mapPlugins } = require('./config/map');
 const { mediaPlugins } = require('./config/media');
 const { recordingPermissions, recordingPlugins } = require('./config/recording');
+const { withoutUnusedCapabilities } = require('./config/capabilities');
 const { watchPlugins } = require('./config/watch');
 
 const BACKGROUND_COLOR = '#0B0B12';
@@ -37,6 +38,8 @@ module.exports = {
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
+    // The first plugin edits the native files last.
+    withoutUnusedCapabilities,
     'expo-font',
     [
       'expo-splash-screen',

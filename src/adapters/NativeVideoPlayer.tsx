@@ -16,7 +16,7 @@ export function NativeVideoPlayer({ uri, label, mode = 'player', style, onError 
   return (
     <VideoView
       player={player}
-      aria-label={label}
+      accessibilityLabel={label}
       nativeControls={!isPoster}
       contentFit={isPoster ? 'cover' : 'contain'}
       // Android's default surface ignores the rounded corners of a card.

@@ -1,13 +1,14 @@
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 import { localNotificationAdapter } from './localNotification.adapter';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(() => ({ status: 'granted', granted: true })),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(() => Promise.resolve()),
   getAllScheduledNotificationsAsync: () => [{ identifier: 'matches:old' }, { identifier: 'bookings:kept' }],
   cancelScheduledNotificationAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -21,7 +22,19 @@ const buildReminder = (offsetMs: number) => ({
   date: new Date(Date.now() + offsetMs),
 });
 
-beforeEach(() => jest.clearAllMocks());
+const ANDROID_INITIAL_PERMISSION = { status: 'denied', granted: false, canAskAgain: true };
+
+function setPermission(permission: { granted: boolean }): void {
+  jest
+    .mocked(Notifications.getPermissionsAsync)
+    .mockResolvedValue(permission as Notifications.NotificationPermissionsStatus);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+  setPermission({ granted: true });
+});
 
 it("cancels only the group's earlier reminders", async () => {
   await localNotificationAdapter.replaceReminders('matches', []);
@@ -45,4 +58,22 @@ it('asks for no permission when every reminder is in the past', async () => {
   await localNotificationAdapter.replaceReminders('matches', [buildReminder(-1)]);
 
   expect(Notifications.getPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('shows no permission prompt from the background', async () => {
+  setPermission(ANDROID_INITIAL_PERMISSION);
+  AppState.currentState = 'background';
+
+  await localNotificationAdapter.showNotification(buildReminder(0));
+
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('prompts once for a permission that Android reports as denied before the first prompt', async () => {
+  setPermission(ANDROID_INITIAL_PERMISSION);
+
+  await localNotificationAdapter.replaceReminders('matches', [buildReminder(60_000)]);
+  await localNotificationAdapter.replaceReminders('bookings', [buildReminder(60_000)]);
+
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });

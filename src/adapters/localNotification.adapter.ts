@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 import type { LocalNotification, LocalNotificationGateway } from '../gateways/device.gateways';
 
 const CHANNEL_ID = 'outdo';
@@ -13,6 +14,9 @@ Notifications.setNotificationHandler({
     }),
 });
 
+/** Shared by concurrent callers, and limits the prompt to one for each launch. */
+let permissionRequest: Promise<Notifications.NotificationPermissionsStatus> | undefined;
+
 async function requestPermission(): Promise<boolean> {
   // Android 13 shows the permission prompt only once a channel exists. iOS ignores the call.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -20,8 +24,11 @@ async function requestPermission(): Promise<boolean> {
     importance: Notifications.AndroidImportance.HIGH,
   });
   const permission = await Notifications.getPermissionsAsync();
-  if (permission.status !== Notifications.PermissionStatus.UNDETERMINED) return permission.granted;
-  return (await Notifications.requestPermissionsAsync()).granted;
+  // Android 13 reports the status `denied` before the first prompt, so `canAskAgain` decides.
+  const canPrompt = permission.canAskAgain && AppState.currentState === 'active';
+  if (permission.granted || !canPrompt) return permission.granted;
+  await (permissionRequest ??= Notifications.requestPermissionsAsync());
+  return (await Notifications.getPermissionsAsync()).granted;
 }
 
 const toContent = ({ title, body, path }: LocalNotification) => ({ title, body, data: { path } });

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { MapContent, MapMarker, MapType } from '../../gateways/map.gateways';
 import { useGateways } from '../../hooks/useAppContext';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { RouteDrawing } from './RouteDrawing';
 
 /** The map reports no tile error, so this long without a load counts as a failure. */
@@ -20,12 +21,14 @@ interface RouteMapProps extends MapContent {
 export function RouteMap({ mapType = 'standard', isInteractive = false, style, ...content }: RouteMapProps) {
   const { MapView } = useGateways();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    if (status !== 'loading') return;
+    // A map renders no tiles while the phone is locked, as it often is when a recording starts.
+    if (status !== 'loading' || !isAppActive) return;
     const timer = setTimeout(() => setStatus('failed'), MAP_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [status]);
+  }, [status, isAppActive]);
 
   return (
     <View style={[{ overflow: 'hidden' }, style]}>

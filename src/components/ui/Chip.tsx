@@ -1,6 +1,7 @@
 import type { Sport } from '@outdo/domain';
 import type { PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
+// On Android, a sheet's drag gesture blocks React Native's own horizontal ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { colors, heights, radii, spacing } from '../../theme';
 import { Icon, type IconName, SportIcon } from './Icon';

@@ -19,6 +19,7 @@ export function ProgressBar({ fraction, label, color = colors.accent, height = 6
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
   return (
     <Track
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

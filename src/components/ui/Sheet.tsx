@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { colors, radii, spacing } from '../../theme';
@@ -35,13 +35,22 @@ function PresentedSheet({ title, onClose, isTall, hasLightBackdrop, children }: 
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
 
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    // The sheet rises above the keyboard only for its own fields, so an open keyboard would cover it.
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
   useAndroidBackButton(onClose);
+
+  // An unmounted modal slides out and then calls `onDismiss`, which must not close a sheet opened since.
+  const handleDismiss = () => {
+    if (modalRef.current) onClose();
+  };
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       stackBehavior="push"
       accessible={false}
       accessibilityRole="none"

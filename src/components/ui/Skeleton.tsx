@@ -10,7 +10,12 @@ export function Skeleton({ children }: PropsWithChildren) {
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[{ gap: spacing.md }, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[{ gap: spacing.md }, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );

@@ -5,9 +5,12 @@ import { Column, Field, ListCard, ListRow, SearchField, Sheet, Text } from '../.
 
 const MAX_LISTED_COUNT = 30;
 
+// On Hermes, `localeCompare` creates a native collator for each comparison.
+const collator = new Intl.Collator('en');
+
 const COUNTRIES = Object.entries(countries)
   .map(([code, { name, phone }]) => ({ code, name, callingCode: `+${phone[0]}` }))
-  .sort((left, right) => left.name.localeCompare(right.name));
+  .sort((left, right) => collator.compare(left.name, right.name));
 
 export function CountryPicker({ value, onChange }: { value: string; onChange: (code: string) => void }) {
   const [isOpen, setIsOpen] = useState(false);

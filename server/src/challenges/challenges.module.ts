@@ -33,7 +33,7 @@ export function createChallengesModule(context: Context, modules: Dependencies) 
   const leaderboards = modules.leaderboards.service;
   const notifications = new ChallengeNotificationsService(context, modules.notifications.service);
   const scoring = new ScoringService(context, leaderboards, notifications);
-  const deadlines = new DeadlinesService(context, scoring, notifications);
+  const deadlines = new DeadlinesService(context, scoring, notifications, modules.matches.results);
   const memberships = new MembershipsService(context, scoring, notifications);
   const service = new ChallengesService(context, {
     leaderboards,

@@ -33,6 +33,10 @@ export async function deleteChallenge(transaction: Transaction, challengeId: str
   await transaction.execute(sql`DELETE FROM challenges WHERE id = ${challengeId}`);
 }
 
+export function findChallenge(executor: Executor, challengeId: string): Promise<Challenge | undefined> {
+  return executor.queryFirst(sql`SELECT * FROM challenges WHERE id = ${challengeId}`);
+}
+
 export function lockChallenge(transaction: Transaction, challengeId: string): Promise<Challenge | undefined> {
   return transaction.queryFirst(sql`SELECT * FROM challenges WHERE id = ${challengeId} FOR UPDATE`);
 }
@@ -104,6 +108,12 @@ export function transferOwnership(transaction: Transaction, ownerId: string): Pr
     RETURNING c.*`);
 }
 
-export async function claimOwnership(transaction: Transaction, challengeId: string, userId: string): Promise<void> {
-  await transaction.execute(sql`UPDATE challenges SET owner_id = ${userId} WHERE id = ${challengeId} AND owner_id IS NULL`);
+export async function claimOwnership(
+  transaction: Transaction,
+  challengeId: string,
+  userId: string,
+): Promise<void> {
+  await transaction.execute(
+    sql`UPDATE challenges SET owner_id = ${userId} WHERE id = ${challengeId} AND owner_id IS NULL`,
+  );
 }

@@ -3,9 +3,11 @@ import { addMilliseconds, HOUR_MS } from '../common/clock';
 import type { Context } from '../common/context';
 import type { Transaction } from '../common/database';
 import type { Job } from '../common/job-queue';
+import type { MatchResultsService } from '../matches/match-results.service';
 import type { MatchEvent } from '../matches/matches.service';
 import type { ChallengeNotificationsService } from './challenge-notifications.service';
 import {
+  findChallenge,
   listAffectedChallenges,
   lockChallenge,
   type SourceScope,
@@ -14,7 +16,7 @@ import {
 import type { Challenge } from './entities/challenge.entity';
 import { markWinners } from './members.repository';
 import type { ScoringService } from './scoring.service';
-import { hasUnconfirmedMatch } from './sources.repository';
+import { listUnconfirmedMatchIds } from './sources.repository';
 
 const DEADLINE_GETTERS = {
   start: ({ startsAt }: Challenge) => startsAt,
@@ -39,10 +41,12 @@ export class DeadlinesService {
     private readonly context: Context,
     private readonly scoring: ScoringService,
     private readonly notifications: ChallengeNotificationsService,
+    private readonly matchResults: MatchResultsService,
   ) {
-    this.deadlineJob = context.jobs.defineJob('handle-challenge-deadline', (payload) =>
-      context.database.runTransaction((transaction) => this.handleDeadline(transaction, payload)),
-    );
+    this.deadlineJob = context.jobs.defineJob('handle-challenge-deadline', async (payload) => {
+      if (payload.deadline === 'confirmation') await this.applyMatchDeadlines(payload.challengeId);
+      await context.database.runTransaction((transaction) => this.handleDeadline(transaction, payload));
+    });
   }
 
   async scheduleDeadlines(transaction: Transaction, challenge: Challenge): Promise<void> {
@@ -65,6 +69,15 @@ export class DeadlinesService {
         if (isWaiting) await this.deadlineJob.enqueue(transaction, createPayload(challenge, 'submission'));
       }
     }
+  }
+
+  /** After an outage, due jobs run in any order, so an overdue auto-confirmation may still be waiting. */
+  private async applyMatchDeadlines(challengeId: string): Promise<void> {
+    const { database } = this.context;
+    const challenge = await findChallenge(database, challengeId);
+    if (!challenge || challenge.finalizedAt) return;
+    for (const matchId of await listUnconfirmedMatchIds(database, challenge))
+      await this.matchResults.applyDeadline(matchId);
   }
 
   private async handleDeadline(
@@ -102,5 +115,5 @@ function createPayload(challenge: Challenge, deadline: Deadline): DeadlinePayloa
 }
 
 async function isAwaitingResult(transaction: Transaction, challenge: Challenge): Promise<boolean> {
-  return challenge.type === 'matchWins' && (await hasUnconfirmedMatch(transaction, challenge));
+  return (await listUnconfirmedMatchIds(transaction, challenge)).length > 0;
 }

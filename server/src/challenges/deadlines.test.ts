@@ -2,17 +2,18 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { uploadActivity } from '../../test/activities';
 import {
   advancePastEnd,
+  CHALLENGE_END_DATE,
   createChallenge,
   getChallenge,
   getOwnValue,
   listExclusionReasons,
   type TestChallenge,
 } from '../../test/challenges';
-import { playMatch, runMatchAction } from '../../test/matches';
+import { buildResult, createMatch, playMatch, runMatchAction } from '../../test/matches';
 import { listNotifications } from '../../test/notifications';
 import { useTestServer } from '../../test/test-server';
 import { createUser, type TestUser } from '../../test/users';
-import { DAY_MS } from '../common/clock';
+import { addMilliseconds, DAY_MS } from '../common/clock';
 
 const server = useTestServer();
 const LAST_DAY_START = '2027-01-21T10:00:00Z';
@@ -151,6 +152,34 @@ describe('the end of a match-wins challenge', () => {
     await advancePastEnd(server, 96);
 
     expect(await readChallenge()).toMatchObject({ isFinal: true, winnerCount: 0 });
+  });
+
+  it('counts a result that was submitted in time and corrected after a late dispute', async () => {
+    const match = await submitLateResult();
+    await advancePastEnd(server, 30);
+    await runMatchAction(server, rival, match, 'dispute');
+
+    await runMatchAction(server, user, match, 'result', buildResult());
+    await runMatchAction(server, rival, match, 'confirm');
+    await server.runDueJobs();
+
+    expect(await readChallenge()).toMatchObject({ isFinal: true, isWinner: true });
+  });
+
+  it('counts an overdue auto-confirmation when the last deadline runs first after an outage', async () => {
+    challenge = await createChallenge(server, [user, rival], { sport: 'tennis', type: 'matchWins' });
+    const match = await createMatch(server, [[user], [rival]]);
+    await runMatchAction(server, rival, match, 'accept');
+    await runMatchAction(server, user, match, 'result', buildResult());
+    const dueDate = addMilliseconds(CHALLENGE_END_DATE, 4 * DAY_MS);
+    server.setDate(dueDate);
+
+    await server.app.context.jobs.runJob({
+      type: 'handle-challenge-deadline',
+      payload: { challengeId: challenge.id, deadline: 'confirmation', dueTimeMs: dueDate.getTime() },
+    });
+
+    expect(await readChallenge()).toMatchObject({ isFinal: true, isWinner: true });
   });
 
   it('excludes a result that was submitted over a day after the end', async () => {

@@ -34,7 +34,9 @@ export async function evaluateSources(
   }
   const sources: EvaluatedSource[] = [];
   for (const activity of await listActivitySources(executor, challenge, userId, filter)) {
-    sources.push(toEvaluatedSource(activity, activity.distanceM, await evaluateActivity(executor, challenge, activity)));
+    sources.push(
+      toEvaluatedSource(activity, activity.distanceM, await evaluateActivity(executor, challenge, activity)),
+    );
   }
   return sources;
 }
@@ -43,7 +45,11 @@ export function filterCountedSources(sources: EvaluatedSource[]): CountedSource[
   return sources.flatMap(({ id, occurredAt, value }) => (value === null ? [] : [{ id, occurredAt, value }]));
 }
 
-async function evaluateActivity(executor: Executor, challenge: Challenge, activity: ActivitySourceRow): Promise<Verdict> {
+async function evaluateActivity(
+  executor: Executor,
+  challenge: Challenge,
+  activity: ActivitySourceRow,
+): Promise<Verdict> {
   const isFinal = challenge.finalizedAt !== null;
   const visibilityReason = findVisibilityReason(challenge, activity);
   if (isFinal && activity.storedValue !== null) return visibilityReason ?? activity.storedValue;
@@ -63,7 +69,10 @@ async function evaluateActivity(executor: Executor, challenge: Challenge, activi
   return (track && findFastestEffort(track, requiredDistanceM)) ?? 'unreliableTime';
 }
 
-function findVisibilityReason({ access }: Challenge, { visibility }: ActivitySourceRow): ChallengeExclusionReason | null {
+function findVisibilityReason(
+  { access }: Challenge,
+  { visibility }: ActivitySourceRow,
+): ChallengeExclusionReason | null {
   if (visibility === 'private') return 'private';
   return visibility === 'followers' && access === 'public' ? 'followersOnly' : null;
 }
@@ -72,7 +81,7 @@ function evaluateMatch(challenge: Challenge, match: MatchSourceRow): Verdict {
   if (match.storedValue !== null) return match.storedValue;
   if (match.mode === 'friendly') return 'friendly';
   if (match.result === 'loss' || match.result === 'draw') return match.result;
-  if (match.submittedAt >= getSubmissionDeadline(challenge)) return 'tooLate';
+  if (match.firstSubmittedAt >= getSubmissionDeadline(challenge)) return 'tooLate';
   if (challenge.finalizedAt) return 'resultsFinal';
   if (match.state !== 'confirmed') return 'unconfirmed';
   if (!match.isVerified) return 'unaccepted';
@@ -81,6 +90,9 @@ function evaluateMatch(challenge: Challenge, match: MatchSourceRow): Verdict {
 
 function toEvaluatedSource(row: SourceRow, distanceM: number | null, verdict: Verdict): EvaluatedSource {
   const { id, title, occurredAt, rankBefore, rankAfter } = row;
-  const outcome = typeof verdict === 'number' ? { value: verdict, exclusionReason: null } : { value: null, exclusionReason: verdict };
+  const outcome =
+    typeof verdict === 'number'
+      ? { value: verdict, exclusionReason: null }
+      : { value: null, exclusionReason: verdict };
   return { id, title, occurredAt, distanceM, rankBefore, rankAfter, ...outcome };
 }

@@ -26,10 +26,11 @@ export interface SourceRow {
   rankAfter: number | null;
 }
 
-export type ActivitySourceRow = SourceRow & Pick<Activity, 'distanceM' | 'visibility' | 'exclusionReason' | 'createdAt'>;
+export type ActivitySourceRow = SourceRow &
+  Pick<Activity, 'distanceM' | 'visibility' | 'exclusionReason' | 'createdAt'>;
 export type MatchSourceRow = SourceRow &
   Pick<Match, 'mode' | 'state' | 'isVerified'> &
-  Pick<MatchParticipant, 'result'> & { submittedAt: Date };
+  Pick<MatchParticipant, 'result'> & { firstSubmittedAt: Date };
 
 export function listActivitySources(
   executor: Executor,
@@ -54,7 +55,7 @@ export function listMatchSources(
   filter: SourceFilter,
 ): Promise<MatchSourceRow[]> {
   return executor.queryRows(sql`
-    SELECT s.id, s.played_at AS occurred_at, s.mode, s.state, s.is_verified, s.submitted_at, own.result,
+    SELECT s.id, s.played_at AS occurred_at, s.mode, s.state, s.is_verified, s.first_submitted_at, own.result,
       k.value AS stored_value, k.rank_before, k.rank_after,
       coalesce((SELECT string_agg(u.display_name, ', ' ORDER BY other.id)
         FROM match_participants other JOIN users u ON u.id = other.user_id
@@ -64,16 +65,17 @@ export function listMatchSources(
       ${selectWindowRows(challenge, 's.played_at', filter)}`);
 }
 
-/** True when a participant's competitive result was submitted in time and can still be confirmed. */
-export async function hasUnconfirmedMatch(executor: Executor, challenge: Challenge): Promise<boolean> {
-  const row = await executor.queryFirst(sql`
-    SELECT FROM challenge_members m
+/** Lists the participants' competitive results that were submitted in time and can still be confirmed. */
+export async function listUnconfirmedMatchIds(executor: Executor, challenge: Challenge): Promise<string[]> {
+  if (challenge.type !== 'matchWins') return [];
+  const rows = await executor.queryRows<{ id: string }>(sql`
+    SELECT DISTINCT s.id FROM challenge_members m
     JOIN match_participants p ON p.user_id = m.user_id AND p.history_date IS NULL JOIN matches s ON s.id = p.match_id
     WHERE m.challenge_id = ${challenge.id} AND m.status = 'joined'
       AND s.sport = ${challenge.sport} AND s.mode = 'competitive' AND s.state IN ('submitted', 'disputed')
       AND s.played_at >= ${challenge.startsAt} AND s.played_at < ${challenge.endsAt}
-      AND s.submitted_at < ${getSubmissionDeadline(challenge)} LIMIT 1`);
-  return row !== undefined;
+      AND s.first_submitted_at < ${getSubmissionDeadline(challenge)}`);
+  return rows.map(({ id }) => id);
 }
 
 /** Returns undefined unless the source is the user's own. */
@@ -95,7 +97,11 @@ function joinContribution(challenge: Challenge, userId: string): Sql {
   return sql`LEFT JOIN challenge_contributions k ON k.challenge_id = ${challenge.id} AND k.user_id = ${userId} AND k.source_id = s.id`;
 }
 
-function selectWindowRows(challenge: Challenge, timeColumn: string, { sourceId, cursor, limit }: SourceFilter): Sql {
+function selectWindowRows(
+  challenge: Challenge,
+  timeColumn: string,
+  { sourceId, cursor, limit }: SourceFilter,
+): Sql {
   const time = raw(timeColumn);
   return sql`AND ${time} >= ${challenge.startsAt} AND ${time} < ${challenge.endsAt}
     ${sourceId ? sql`AND s.id = ${sourceId}` : empty}

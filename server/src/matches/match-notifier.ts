@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import type { Transaction } from '../common/database';
 import type { NotificationsService } from '../notifications/notifications.service';
 import { findUser } from '../users/users.repository';
-import { getMatchPath, listUserIds } from './match-state';
+import { findParticipant, getMatchPath, listUserIds } from './match-state';
 import type { MatchRow } from './match.sql';
 
 export function formatMatchDate(date: Date, timeZone: string): string {
@@ -98,6 +98,18 @@ export class MatchNotifier {
       body: createBody(match),
       isEmailedWhenUnread: requiresAnswer,
     });
+  }
+
+  /** A new state ends every earlier request, and so does a user's removal. No reminder email follows. */
+  async withdrawObsoleteRequests(
+    transaction: Transaction,
+    previous: MatchRow,
+    match: MatchRow,
+  ): Promise<void> {
+    for (const userId of listUserIds(previous.participants)) {
+      if (previous.state !== match.state || !findParticipant(match, userId))
+        await this.markAnswered(transaction, match.id, userId);
+    }
   }
 
   markAnswered(transaction: Transaction, matchId: string, userId: string): Promise<void> {

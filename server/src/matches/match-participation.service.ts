@@ -8,6 +8,7 @@ import {
   hasOpposingTeams,
   listTeamMembers,
   listUserIds,
+  NO_PROPOSAL,
 } from './match-state';
 import {
   anonymiseParticipant,
@@ -18,7 +19,7 @@ import {
   updateMatch,
 } from './match-writes.repository';
 import type { MatchRow } from './match.sql';
-import type { MatchesService } from './matches.service';
+import type { MatchChange, MatchesService } from './matches.service';
 
 const MATCH_LIST_PATH = '/compete/matches';
 
@@ -39,13 +40,14 @@ export class MatchParticipationService {
 
   /** Without `requestedTeamIndex`, the user joins the smallest team. */
   joinMatch(userId: string, matchId: string, requestedTeamIndex?: number): Promise<void> {
-    return this.matches.runAction(userId, matchId, 'join', async (transaction, match) => {
+    const addUser: MatchChange = async (transaction, match) => {
       const teamIndex = selectTeamIndex(match, requestedTeamIndex);
       await insertParticipants(transaction, matchId, userId, [{ userId, teamIndex }]);
       return [
         countVacancies(match) === 1 ? { type: 'matchFilled' } : { type: 'matchJoined', actorId: userId },
       ];
-    });
+    };
+    return this.matches.runAction(userId, matchId, 'join', addUser, userId);
   }
 
   inviteUser(
@@ -53,7 +55,7 @@ export class MatchParticipationService {
     matchId: string,
     invitee: { userId: string; teamIndex?: number },
   ): Promise<void> {
-    return this.matches.runAction(userId, matchId, 'invite', async (transaction, match) => {
+    const addInvitee: MatchChange = async (transaction, match) => {
       if (findParticipant(match, invitee.userId)) {
         throw new ConflictError(
           'already_match_participant',
@@ -65,7 +67,8 @@ export class MatchParticipationService {
         throw new NotFoundError('user', invitee.userId);
       }
       return [{ type: 'matchInvited', actorId: userId, userIds: [invitee.userId] }];
-    });
+    };
+    return this.matches.runAction(userId, matchId, 'invite', addInvitee, invitee.userId);
   }
 
   /** Also declines an invitation. */
@@ -142,7 +145,7 @@ function isScheduled(match: MatchRow): boolean {
 
 async function withdrawProposal(transaction: Transaction, match: MatchRow, userId: string): Promise<void> {
   if (match.proposedBy !== userId) return;
-  await updateMatch(transaction, match.id, { proposedScheduledAt: null, proposedBy: null });
+  await updateMatch(transaction, match.id, NO_PROPOSAL);
 }
 
 function selectTeamIndex(match: MatchRow, requestedTeamIndex: number | undefined): number {

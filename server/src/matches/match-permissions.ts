@@ -1,6 +1,12 @@
 import { listLevelsInRange } from '@outdo/domain';
 import { ApiError } from '../common/errors';
-import { countVacancies, findParticipant, hasOpposingTeams, listSubmitterOpponents } from './match-state';
+import {
+  countVacancies,
+  findParticipant,
+  hasOpposingTeams,
+  hasPendingProposal,
+  listSubmitterOpponents,
+} from './match-state';
 import type { MatchRow, ParticipantRow } from './match.sql';
 
 export const MATCH_ACTIONS = [
@@ -70,8 +76,8 @@ const isScheduled = definePrecondition(
 const hasProposal = definePrecondition(
   409,
   'no_time_proposal',
-  'proposedScheduledAt is null',
-  ({ match }) => match.proposedScheduledAt !== null,
+  'proposedScheduledAt is null or in the past',
+  ({ match, now }) => hasPendingProposal(match, now),
 );
 const hasVacancy = definePrecondition(
   409,

@@ -50,6 +50,7 @@ export function listVisibleResults(
 /** The condition on the match `m` and the viewer's participant row `own`. */
 function createScopeCondition(scope: ActiveMatchQuery['scope'], now: Date): Sql {
   const reminderStart = addMilliseconds(now, -ACTION_REMINDER_MS);
+  const hasOwnProposal = sql`(m.proposed_by = own.user_id AND m.proposed_scheduled_at > ${now})`;
   const opposesSubmitter = sql`own.team_index <> m.submitter_team_index`;
   const mayCorrectResult = sql`(own.has_submitted OR own.user_id IS NOT DISTINCT FROM m.organiser_id)`;
   switch (scope) {
@@ -57,14 +58,14 @@ function createScopeCondition(scope: ActiveMatchQuery['scope'], now: Date): Sql 
       return sql`m.state = 'scheduled' AND m.scheduled_at > ${now} AND own.has_accepted`;
     case 'awaitingOpponent':
       return sql`CASE m.state
-        WHEN 'scheduled' THEN m.proposed_by = own.user_id AND m.proposed_scheduled_at > ${now} AND NOT own.has_accepted
+        WHEN 'scheduled' THEN ${hasOwnProposal} AND NOT own.has_accepted
         WHEN 'submitted' THEN NOT ${opposesSubmitter}
         WHEN 'disputed' THEN NOT ${mayCorrectResult} END`;
     case 'actionRequired':
       return sql`CASE
         WHEN m.state = 'scheduled' AND m.organiser_id = own.user_id AND m.proposed_scheduled_at > ${now} THEN true
         WHEN m.state = 'scheduled' AND m.scheduled_at > ${now}
-          THEN NOT own.has_accepted AND m.proposed_by IS DISTINCT FROM own.user_id
+          THEN NOT own.has_accepted AND ${hasOwnProposal} IS NOT TRUE
         WHEN m.state = 'scheduled' THEN own.has_accepted AND m.scheduled_at > ${reminderStart}
           AND EXISTS (SELECT FROM match_participants WHERE match_id = m.id AND team_index <> own.team_index OFFSET 0)
         WHEN m.state = 'submitted' THEN ${opposesSubmitter}

@@ -12,6 +12,7 @@ import {
   listSubmitterOpponents,
   listTeamMembers,
   listUserIds,
+  NO_PROPOSAL,
 } from './match-state';
 import { markAccepted, markSubmitted, updateMatch } from './match-writes.repository';
 import type { MatchRow } from './match.sql';
@@ -45,11 +46,11 @@ export class MatchResultsService {
         submittedBy: userId,
         submitterTeamIndex,
         submittedAt: now,
+        firstSubmittedAt: match.firstSubmittedAt ?? now,
         disputedBy: null,
         disputedAt: null,
         disputeReason: null,
-        proposedScheduledAt: null,
-        proposedBy: null,
+        ...NO_PROPOSAL,
       });
       await this.deadlineJob.enqueue(transaction, { matchId }, calculateAutoConfirmationDate(now));
 

@@ -4,16 +4,20 @@ import { DAY_MS } from '../common/clock';
 import type { Context } from '../common/context';
 import type { Executor, Transaction } from '../common/database';
 import { ValidationError } from '../common/errors';
-import { findUser } from '../users/users.repository';
+import { findUser, lockUsers } from '../users/users.repository';
 import type { MatchChanges, NewMatch } from './dto/match-input.dto';
 import type { MatchNotification } from './match-notifier';
 import { hasVenue } from './match-reads.repository';
-import { listUserIds } from './match-state';
-import { insertMatch, insertParticipants, replaceAcceptances, updateMatch } from './match-writes.repository';
+import { listUserIds, NO_PROPOSAL } from './match-state';
+import {
+  insertMatch,
+  insertParticipants,
+  refreshParticipantCities,
+  replaceAcceptances,
+  updateMatch,
+} from './match-writes.repository';
 import type { MatchRow } from './match.sql';
 import type { MatchesService } from './matches.service';
-
-const NO_PROPOSAL = { proposedScheduledAt: null, proposedBy: null };
 
 /** Creates and cancels matches, and changes their date and location. */
 export class MatchSchedulingService {
@@ -34,6 +38,11 @@ export class MatchSchedulingService {
 
     const id = randomUUID();
     await this.context.database.runTransaction(async (transaction) => {
+      // The lock keeps a concurrent block or account deletion from missing this match.
+      await lockUsers(
+        transaction,
+        participants.map(({ userId }) => userId),
+      );
       await assertVenueExists(transaction, columns.venueId);
       await insertMatch(transaction, {
         ...columns,
@@ -87,7 +96,7 @@ export class MatchSchedulingService {
         await updateMatch(transaction, matchId, NO_PROPOSAL);
         return [{ type: 'matchProposalDeclined', actorId: userId, userIds: proposerIds }];
       }
-      this.assertDateInRange(match.proposedScheduledAt, { isPastAllowed: false });
+
       return [
         await rescheduleMatch(transaction, match, match.proposedScheduledAt, [userId, ...proposerIds]),
         { type: 'matchProposalAccepted', actorId: userId, userIds: proposerIds },
@@ -122,6 +131,7 @@ async function rescheduleMatch(
 ): Promise<MatchNotification> {
   await updateMatch(transaction, match.id, { scheduledAt, ...NO_PROPOSAL });
   await replaceAcceptances(transaction, match.id, agreedUserIds);
+  await refreshParticipantCities(transaction, match.id);
   return {
     type: 'matchRescheduled',
     actorId: match.organiserId ?? undefined,

@@ -3,6 +3,8 @@ import { addMilliseconds, DAY_MS, HOUR_MS } from '../common/clock';
 import type { Match } from './entities/match.entity';
 import type { MatchRow, ParticipantRow } from './match.sql';
 
+export const NO_PROPOSAL = { proposedScheduledAt: null, proposedBy: null };
+
 export function getMatchPath(matchId: string): string {
   return `/matches/${matchId}`;
 }
@@ -26,6 +28,11 @@ export function listSubmitterOpponents(match: MatchRow): ParticipantRow[] {
 
 export function hasOpposingTeams(participants: ParticipantRow[]): boolean {
   return new Set(participants.map(({ teamIndex }) => teamIndex)).size >= 2;
+}
+
+/** A proposal lapses when its time passes. */
+export function hasPendingProposal({ proposedScheduledAt }: Match, now: Date): boolean {
+  return proposedScheduledAt !== null && proposedScheduledAt > now;
 }
 
 export function getParticipantCapacity(match: Match): number {

@@ -113,6 +113,12 @@ export async function updateParticipantCity(
       AND (own.city_id IS NULL OR (m.state = 'scheduled' AND m.scheduled_at > ${now}))`);
 }
 
+/** For a match that moves into the future: a participant may have moved since its previous date. */
+export async function refreshParticipantCities(executor: Executor, matchId: string): Promise<void> {
+  await executor.execute(sql`
+    UPDATE match_participants p SET city_id = u.city_id FROM users u WHERE p.match_id = ${matchId} AND u.id = p.user_id`);
+}
+
 /** Removes the user's id from every match, together with the text that they wrote. */
 export async function anonymiseParticipant(executor: Executor, userId: string): Promise<void> {
   await executor.execute(

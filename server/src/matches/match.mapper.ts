@@ -9,8 +9,10 @@ import {
   getMatchPath,
   getParticipantCapacity,
   getResponseDeadline,
+  hasPendingProposal,
   listTeamMembers,
   listUserIds,
+  NO_PROPOSAL,
 } from './match-state';
 import type { MatchRow } from './match.sql';
 
@@ -28,11 +30,13 @@ function toScore(match: Match): MatchDto['score'] {
 
 /** `row` must have been selected for the same `viewerId`. The response schema removes its other columns. */
 export function toMatch(row: MatchRow, viewerId: string, { mediaUrls, clock, config }: Context): MatchDto {
+  const now = clock.getCurrentDate();
   const viewer = findParticipant(row, viewerId);
   const canViewArrangements = viewer !== undefined || row.state === 'scheduled';
   const teamResults = listTeamResults(row);
   return {
     ...row,
+    ...(!hasPendingProposal(row, now) && NO_PROPOSAL),
     participantIds: listUserIds(row.participants),
     participantCapacity: getParticipantCapacity(row),
     teams: row.teamNames.map((name, teamIndex) => {
@@ -53,6 +57,6 @@ export function toMatch(row: MatchRow, viewerId: string, { mediaUrls, clock, con
     score: toScore(row),
     responseDeadline: getResponseDeadline(row),
     viewerTeamIndex: viewer?.teamIndex ?? null,
-    viewerActions: listAllowedActions(row, viewerId, clock.getCurrentDate()),
+    viewerActions: listAllowedActions(row, viewerId, now),
   };
 }

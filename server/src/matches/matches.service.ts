@@ -9,7 +9,7 @@ import type { CancellationReason, Match } from './entities/match.entity';
 import type { MatchNotification, MatchNotifier } from './match-notifier';
 import { assertActionAllowed, type MatchAction } from './match-permissions';
 import { findMatch, findVisibleMatch } from './match-reads.repository';
-import { listUserIds } from './match-state';
+import { listUserIds, NO_PROPOSAL } from './match-state';
 import { lockMatch, settleParticipants, updateListing, updateMatch } from './match-writes.repository';
 import { listTeamResults, toMatch } from './match.mapper';
 import type { MatchRow } from './match.sql';
@@ -40,16 +40,27 @@ export class MatchesService {
     return toMatch(row, viewerId, this.context);
   }
 
-  /** Applies `change` if the user may see the match and take `action`. */
-  runAction(userId: string, matchId: string, action: MatchAction, change: MatchChange): Promise<void> {
+  /**
+   * Applies `change` if the user may see the match and take `action`.
+   *
+   * @param addedUserId The user whom `change` adds. Their lock excludes a concurrent block or account deletion.
+   */
+  runAction(
+    userId: string,
+    matchId: string,
+    action: MatchAction,
+    change: MatchChange,
+    addedUserId?: string,
+  ): Promise<void> {
     return this.context.database.runTransaction(async (transaction) => {
+      if (addedUserId) await lockUsers(transaction, [addedUserId]);
       await lockMatch(transaction, matchId);
       const match = await findVisibleMatch(transaction, userId, matchId);
       if (!match) throw new NotFoundError('match', matchId);
       assertActionAllowed(action, match, userId, this.context.clock.getCurrentDate());
       await this.notifier.markAnswered(transaction, matchId, userId);
       const notifications = await change(transaction, match);
-      await this.publishChange(transaction, matchId, notifications, listUserIds(match.participants));
+      await this.publishChange(transaction, matchId, notifications, match);
     });
   }
 
@@ -64,22 +75,23 @@ export class MatchesService {
     const match = await findMatch(transaction, matchId);
     if (!match || !isApplicable(match)) return;
     const notifications = await change(transaction, match);
-    await this.publishChange(transaction, matchId, notifications, listUserIds(match.participants));
+    await this.publishChange(transaction, matchId, notifications, match);
   }
 
-  /** @param previousUserIds The participants before the change, who also receive `match:update`. */
+  /** @param previous The match before the change. Its participants also receive `match:update`. */
   async publishChange(
     transaction: Transaction,
     matchId: string,
     notifications: MatchNotification[],
-    previousUserIds: string[] = [],
+    previous?: MatchRow,
   ): Promise<void> {
     await updateListing(transaction, matchId);
     const match = await findMatch(transaction, matchId);
     if (!match) throw new NotFoundError('match', matchId);
+    if (previous) await this.notifier.withdrawObsoleteRequests(transaction, previous, match);
     for (const notification of notifications)
       await this.notifier.sendNotification(transaction, match, notification);
-    const userIds = [...previousUserIds, ...listUserIds(match.participants)];
+    const userIds = listUserIds([...(previous?.participants ?? []), ...match.participants]);
     this.context.realtime.emitToUsers(transaction, userIds, 'match:update', {
       id: matchId,
       matchId,
@@ -104,8 +116,7 @@ export class MatchesService {
     return this.settleMatch(transaction, match, {
       state: 'cancelled',
       cancellationReason,
-      proposedScheduledAt: null,
-      proposedBy: null,
+      ...NO_PROPOSAL,
     });
   }
 

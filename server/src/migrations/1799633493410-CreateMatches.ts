@@ -27,6 +27,7 @@ export class CreateMatches1799633493410 implements MigrationInterface {
         "winner_team_index" smallint,
         "submitted_by" uuid,
         "submitter_team_index" smallint, "submitted_at" TIMESTAMP WITH TIME ZONE,
+        "first_submitted_at" TIMESTAMP WITH TIME ZONE,
         "disputed_by" uuid, "disputed_at" TIMESTAMP WITH TIME ZONE,
         "dispute_reason" text, "confirmed_at" TIMESTAMP WITH TIME ZONE,
         "is_verified" boolean NOT NULL DEFAULT false,

@@ -63,6 +63,10 @@ export class Match {
   @Index() @ReferencesOptionalUser() @Column('uuid', { nullable: true }) submittedBy!: string | null;
   @Column('smallint', { nullable: true }) submitterTeamIndex!: number | null;
   @Column('timestamptz', { nullable: true }) submittedAt!: Date | null;
+
+  /** Unlike `submittedAt`, a correction leaves it unchanged. */
+  @Column('timestamptz', { nullable: true })
+  firstSubmittedAt!: Date | null;
   @Index({ where: 'disputed_by IS NOT NULL' })
   @ReferencesOptionalUser()
   @Column('uuid', { nullable: true })

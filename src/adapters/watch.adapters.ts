@@ -1,3 +1,4 @@
 import type { WatchGateways } from '../gateways/watch.gateways';
+import { watchAdapter } from './watch.adapter';
 
-export const watchAdapters: WatchGateways = {};
+export const watchAdapters: WatchGateways = { watch: watchAdapter };

@@ -55,7 +55,7 @@ export function createScoringRules(
 function createMatchItem(match: Match, userId: string): UpcomingItem {
   const { label } = SPORT_CATALOGUE[match.sport];
   const ownTeamIndex = match.findTeamIndex(userId);
-  const opponents = describeOpponents(match, ownTeamIndex, userId);
+  const opponents = describeOpponents(match.listOpposingTeams(ownTeamIndex), userId);
   const teamNames = match.teams.map((team) => describeTeam(team, userId));
   const startTimeMs = match.scheduledAt.getTime();
   return {

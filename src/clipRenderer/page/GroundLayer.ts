@@ -30,8 +30,9 @@ const FRAGMENT_SHADER = `
   void main() {
     vec2 offset = ground / ${DETAIL_SIDE.toFixed(1)};
     float wideWeight = smoothstep(0.42, 0.5, max(abs(offset.x), abs(offset.y)));
-    vec4 wideColor = texture2D(wide, ground / ${WIDE_SIDE.toFixed(1)} + 0.5);
-    gl_FragColor = mix(texture2D(detail, offset + 0.5), wideColor, wideWeight);
+    vec4 color = texture2D(detail, offset + 0.5);
+    if (wideWeight > 0.0) color = mix(color, texture2D(wide, ground / ${WIDE_SIDE.toFixed(1)} + 0.5), wideWeight);
+    gl_FragColor = color;
   }`;
 
 /** Draws the ground's textures in perspective, with WebGL. */

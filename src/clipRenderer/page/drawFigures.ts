@@ -13,7 +13,7 @@ const PROFILE_HEIGHT = 76;
 const BAR_HEIGHT = 12;
 const VALUE_SIZE = 80;
 const UNIT_SIZE_RATIO = 0.44;
-const MIN_COLUMN_GAP = 30;
+const MIN_COLUMN_GAP = 46;
 const CARD_PADDING = 30;
 /** A flat route stays flat instead of magnifying GPS noise. */
 const MIN_PROFILE_RANGE_M = 30;

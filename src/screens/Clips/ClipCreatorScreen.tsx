@@ -95,7 +95,7 @@ function MissingRoute({ onShowEnds }: { onShowEnds?: () => void }) {
     <EmptyState
       icon="eye-off-outline"
       title="Route hidden"
-      message="This whole route is close to its start or finish, which Outdo keeps private. A clip would show both."
+      message="This route stays close to its start and finish, which Outdo keeps private unless you choose to show them."
       action={{ label: 'Show the whole route', onPress: onShowEnds }}
     />
   ) : (

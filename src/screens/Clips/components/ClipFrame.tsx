@@ -25,5 +25,6 @@ const Frame = styled.View`
   position: absolute;
   overflow: hidden;
   border-radius: ${radii.card}px;
+  border: 1px solid ${colors.border};
   background-color: ${colors.surface};
 `;

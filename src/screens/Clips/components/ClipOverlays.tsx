@@ -72,12 +72,7 @@ export function ResultOverlay({
           }
         />
       )}
-      <LinearGradient
-        colors={[createShade(0.7), createShade(0)]}
-        start={{ x: 1, y: 0 }}
-        end={{ x: 0.75, y: 0.85 }}
-        style={styles.status}
-      >
+      <LinearGradient colors={[createShade(0.45), createShade(0)]} style={styles.status}>
         <View>
           <Pill label={isSaved ? 'Saved' : 'Ready'} icon="checkmark" color={colors.success} variant="solid" />
         </View>
@@ -94,7 +89,7 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    height: 120,
+    height: 64,
     padding: spacing.md,
     alignItems: 'flex-end',
     pointerEvents: 'none',

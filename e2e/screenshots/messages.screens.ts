@@ -1,4 +1,4 @@
-import { createAthlete, signInAthlete } from '../support/api';
+import { createAthlete, signInAthlete, DEMO_PASSWORD } from '../support/api';
 import { API_URL } from '../support/environment';
 import { expect, findText, openLink, pressControl, test } from '../support/fixtures';
 import { pickPhoto, sendMessageOnScreen, sendMessages } from '../support/messages';
@@ -51,6 +51,15 @@ test('a new conversation, offline and refused', async ({ openApp }) => {
   await page.context().setOffline(false);
   await expect(findText(page, /^Not sent/)).toBeVisible();
   await captureScreen(page, 'messages/thread-refused');
+});
+
+test('a conversation with a deleted athlete', async ({ openApp }) => {
+  const [athlete, partner] = [await createAthlete('Nora Quint'), await createAthlete('Otto Lang')];
+  const conversationId = await sendMessages(athlete, partner, ['Court 3 on Saturday?']);
+  await partner.api.delete('/me', { body: { password: DEMO_PASSWORD } });
+  const page = await openApp(athlete, `/messages/${conversationId}`);
+  await expect(findText(page, 'Court 3 on Saturday?')).toBeVisible();
+  await captureScreen(page, 'messages/thread-former-athlete');
 });
 
 test('messages while loading and after an error', async ({ openApp }) => {

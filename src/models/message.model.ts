@@ -9,6 +9,11 @@ export class Message extends createModelBase<ApiSchemas['Message'], 'sentAt'>() 
 export class Conversation extends createModelBase<ApiSchemas['Conversation'], 'lastMessageAt'>() {
   @ToDate() lastMessageAt!: Date | null;
 
+  /** True for a direct conversation with an athlete whose account is deleted. */
+  get hasDeletedPartner(): boolean {
+    return !this.match && this.otherMembers.length === 0;
+  }
+
   get title(): string {
     if (!this.match) return this.otherMembers[0]?.displayName ?? 'Former athlete';
     const { label } = SPORT_CATALOGUE[this.match.sport];
@@ -18,8 +23,13 @@ export class Conversation extends createModelBase<ApiSchemas['Conversation'], 'l
 
   /** Returns the receipt of a message that the viewer sent. */
   getReceipt(sequenceNumber: number): { label: string; isRead: boolean } {
-    const readerCount = this.otherMembers.filter((member) => member.lastReadSequenceNumber >= sequenceNumber).length;
+    const readerCount = this.otherMembers.filter(
+      (member) => member.lastReadSequenceNumber >= sequenceNumber,
+    ).length;
     if (readerCount === 0) return { label: 'Sent', isRead: false };
-    return { label: readerCount === this.otherMembers.length ? 'Read' : `Read by ${readerCount}`, isRead: true };
+    return {
+      label: readerCount === this.otherMembers.length ? 'Read' : `Read by ${readerCount}`,
+      isRead: true,
+    };
   }
 }

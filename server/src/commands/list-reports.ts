@@ -1,9 +1,6 @@
 // Prints the open reports as JSON, oldest first.
-import { connectProductionApp } from '../production-app';
+import { runOperatorCommand } from '../operator-command';
 
-const app = await connectProductionApp();
-try {
-  console.log(JSON.stringify(await app.modules.reports.service.listOpenReports(), null, 2));
-} finally {
-  await app.close();
-}
+await runOperatorCommand(async ({ reports }) =>
+  JSON.stringify(await reports.service.listOpenReports(), null, 2),
+);

@@ -70,7 +70,11 @@ export class FollowsService {
 
   /** Ends a follow or a request, from either side. */
   endFollow(pair: FollowPair): Promise<void> {
-    return this.context.database.runTransaction((transaction) => deleteFollowAndRequest(transaction, pair));
+    return this.context.database.runTransaction(async (transaction) => {
+      // The lock keeps a concurrent approval from inserting the follow between the two deletions.
+      await lockUsers(transaction, [pair.followerId, pair.followeeId]);
+      await deleteFollowAndRequest(transaction, pair);
+    });
   }
 
   async blockUser(blockerId: string, blockedId: string): Promise<void> {

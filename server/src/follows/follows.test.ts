@@ -25,6 +25,20 @@ describe('following', () => {
     expect(body).toEqual({ followState: expectedState });
   });
 
+  it('leaves no follow when a request is approved and withdrawn at once', async () => {
+    const followee = await createUser(server, { defaultVisibility: 'followers' });
+
+    for (const follower of await createUsers(server, 10)) {
+      await server.fetchBody(follower, 'put', `/users/${followee.id}/follow`);
+      await Promise.all([
+        server.sendRequest(followee, 'put', `/me/followers/${follower.id}`),
+        server.sendRequest(follower, 'delete', `/users/${followee.id}/follow`),
+      ]);
+    }
+
+    expect((await getProfile(followee, followee)).followerCount).toBe(0);
+  });
+
   it('shows records once the request is approved', async () => {
     const follower = await createUser(server);
     const followee = await createUser(server, { defaultVisibility: 'followers' });

@@ -17,7 +17,7 @@ export class AvatarsService {
       await lockUsers(transaction, [userId]);
       const previousMediaId = (await findUser(transaction, userId))?.avatarMediaId;
       if (previousMediaId === mediaId) return;
-      if (mediaId) await this.media.attachMedia(transaction, userId, [mediaId], ['photo']);
+      if (mediaId) await this.media.attachPhoto(transaction, userId, mediaId);
       await updateUser(transaction, userId, { avatarMediaId: mediaId });
       if (previousMediaId) await this.media.deleteMedia(transaction, [previousMediaId]);
     });

@@ -29,7 +29,7 @@ import type { MediaRow } from './media.sql';
 import { convertPhoto, detectPhotoFormat } from './photo-converter';
 import { convertVideo } from './video-converter';
 
-export const UNATTACHED_MEDIA_LIFETIME_MS = DAY_MS;
+const UNATTACHED_MEDIA_LIFETIME_MS = DAY_MS;
 const COPY_CHUNK_BYTES = 1024 * 1024;
 const CONTENT_TYPES: Record<MediaType, string> = { photo: 'image/jpeg', video: 'video/mp4' };
 
@@ -82,6 +82,16 @@ export class MediaService {
       throw new ValidationError({ mediaIds: rule }, 'media_unavailable');
     }
     return rows;
+  }
+
+  /** Like `attachMedia`, for a request with a single `mediaId`. */
+  async attachPhoto(transaction: Transaction, userId: string, mediaId: string): Promise<void> {
+    const [row] = await markMediaAttached(transaction, userId, [mediaId], ['photo']);
+    if (!row)
+      throw new ValidationError(
+        { mediaId: 'must be an unattached photo upload of the caller' },
+        'media_unavailable',
+      );
   }
 
   /** Deletes the rows now, and the files after the commit. */

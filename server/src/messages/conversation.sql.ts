@@ -9,14 +9,15 @@ export function selectPlayerIds(matchIdColumn: string): Sql {
 }
 
 /** The ids of the current members of the conversation `c`. A match's players can change at any time. */
-export const selectMemberIds = sql`SELECT unnest(ARRAY[c.lower_user_id, c.higher_user_id]) AS user_id WHERE c.match_id IS NULL
+export const selectMemberIds = sql`SELECT unnest(array_remove(ARRAY[c.lower_user_id, c.higher_user_id], NULL)) AS user_id
   UNION ALL ${selectPlayerIds('c.match_id')}`;
 
 /** True when the viewer plays in the match of conversation `c`, or is one of its pair and has no block with the other. */
 export function isConversationVisibleTo(viewerId: string): Sql {
+  // A deleted account's side of the pair is null, and so is its block test.
   return sql`CASE WHEN c.match_id IS NULL
     THEN ${viewerId}::uuid IN (c.lower_user_id, c.higher_user_id)
-      AND ${isNotBlocked(viewerId, 'c.lower_user_id')} AND ${isNotBlocked(viewerId, 'c.higher_user_id')}
+      AND (${isNotBlocked(viewerId, 'c.lower_user_id')} AND ${isNotBlocked(viewerId, 'c.higher_user_id')}) IS NOT FALSE
     ELSE EXISTS (${selectPlayerIds('c.match_id')} AND participant.user_id = ${viewerId}) END`;
 }
 

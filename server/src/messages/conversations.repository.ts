@@ -7,7 +7,10 @@ import { selectUserSummary, type UserSummaryRow } from '../users/user.sql';
 import { isConversationVisibleTo, isUnreadBy, selectMemberIds, selectPlayerIds } from './conversation.sql';
 import type { ConversationDto } from './dto/message.dto';
 
-export interface ConversationRow extends Pick<ConversationDto, 'id' | 'lastMessage' | 'lastMessageAt' | 'unreadCount'> {
+export interface ConversationRow extends Pick<
+  ConversationDto,
+  'id' | 'lastMessage' | 'lastMessageAt' | 'unreadCount'
+> {
   otherMembers: { user: UserSummaryRow; lastReadSequenceNumber: number }[];
   match: { id: string; sport: Sport; scheduledAt: string } | null;
 }
@@ -27,14 +30,22 @@ function selectConversationColumns(viewerId: string): Sql {
     (SELECT count(*) FROM messages m WHERE ${isUnreadBy(viewerId)}) AS unread_count`;
 }
 
-export function findConversation(executor: Executor, viewerId: string, conversationId: string): Promise<ConversationRow | undefined> {
+export function findConversation(
+  executor: Executor,
+  viewerId: string,
+  conversationId: string,
+): Promise<ConversationRow | undefined> {
   return executor.queryFirst(sql`
     SELECT ${selectConversationColumns(viewerId)} FROM conversations c
     LEFT JOIN conversation_members member ON member.conversation_id = c.id AND member.user_id = ${viewerId}
     WHERE c.id = ${conversationId} AND ${isConversationVisibleTo(viewerId)}`);
 }
 
-export function listConversations(executor: Executor, viewerId: string, cursor: InstantCursor): Promise<ConversationRow[]> {
+export function listConversations(
+  executor: Executor,
+  viewerId: string,
+  cursor: InstantCursor,
+): Promise<ConversationRow[]> {
   return executor.queryRows(sql`
     SELECT ${selectConversationColumns(viewerId)}
     FROM conversation_members member JOIN conversations c ON c.id = member.conversation_id
@@ -53,7 +64,11 @@ export function countUnreadMessages(executor: Executor, viewerId: string): Promi
 
 // The no-op updates make RETURNING yield the row that a concurrent request inserted.
 
-export function upsertDirectConversation(executor: Executor, userId: string, otherUserId: string): Promise<{ id: string }> {
+export function upsertDirectConversation(
+  executor: Executor,
+  userId: string,
+  otherUserId: string,
+): Promise<{ id: string }> {
   return executor.queryOne(sql`
     INSERT INTO conversations AS c (lower_user_id, higher_user_id)
     VALUES (least(${userId}::uuid, ${otherUserId}::uuid), greatest(${userId}::uuid, ${otherUserId}::uuid))
@@ -61,7 +76,11 @@ export function upsertDirectConversation(executor: Executor, userId: string, oth
 }
 
 /** Returns undefined unless the user plays in the match. */
-export function upsertMatchConversation(executor: Executor, userId: string, matchId: string): Promise<{ id: string } | undefined> {
+export function upsertMatchConversation(
+  executor: Executor,
+  userId: string,
+  matchId: string,
+): Promise<{ id: string } | undefined> {
   return executor.queryFirst(sql`
     INSERT INTO conversations AS c (match_id)
     SELECT id FROM matches WHERE id = ${matchId} AND ${userId} IN (${selectPlayerIds('matches.id')})
@@ -72,6 +91,8 @@ export interface ConversationAccess {
   /** The viewer is a member and no block closes the conversation. */
   isVisible: boolean;
   isInPair: boolean;
+  /** The conversation is direct, and one of its two accounts is deleted. */
+  hasDeletedPartner: boolean;
   lastSequenceNumber: number;
   /** The members without a block to the viewer, and the viewer. */
   audienceIds: string[];
@@ -80,16 +101,25 @@ export interface ConversationAccess {
 function selectAccess(viewerId: string, conversationId: string): Sql {
   return sql`SELECT c.last_sequence_number, ${isConversationVisibleTo(viewerId)} AS is_visible,
       coalesce(${viewerId}::uuid IN (c.lower_user_id, c.higher_user_id), false) AS is_in_pair,
+      num_nulls(c.lower_user_id, c.higher_user_id) = 1 AS has_deleted_partner,
       ARRAY(SELECT user_id FROM (${selectMemberIds}) members WHERE ${isNotBlocked(viewerId, 'members.user_id')}) AS audience_ids
     FROM conversations c WHERE c.id = ${conversationId}`;
 }
 
-export function findAccess(executor: Executor, viewerId: string, conversationId: string): Promise<ConversationAccess | undefined> {
+export function findAccess(
+  executor: Executor,
+  viewerId: string,
+  conversationId: string,
+): Promise<ConversationAccess | undefined> {
   return executor.queryFirst(selectAccess(viewerId, conversationId));
 }
 
 /** The row lock makes sequence numbers commit in order, so that a catch-up skips no message. */
-export function lockConversation(transaction: Transaction, viewerId: string, conversationId: string): Promise<ConversationAccess | undefined> {
+export function lockConversation(
+  transaction: Transaction,
+  viewerId: string,
+  conversationId: string,
+): Promise<ConversationAccess | undefined> {
   return transaction.queryFirst(sql`${selectAccess(viewerId, conversationId)} FOR NO KEY UPDATE OF c`);
 }
 
@@ -106,7 +136,10 @@ export async function recordLastMessage(
 }
 
 /** Returns whether the position moved. It never moves back. */
-export async function advanceReadPosition(executor: Executor, position: { conversationId: string; userId: string; sequenceNumber: number }): Promise<boolean> {
+export async function advanceReadPosition(
+  executor: Executor,
+  position: { conversationId: string; userId: string; sequenceNumber: number },
+): Promise<boolean> {
   const rowCount = await executor.execute(sql`
     INSERT INTO conversation_members AS member (conversation_id, user_id, last_read_sequence_number)
     VALUES (${position.conversationId}, ${position.userId}, ${position.sequenceNumber})
@@ -115,6 +148,17 @@ export async function advanceReadPosition(executor: Executor, position: { conver
   return rowCount > 0;
 }
 
-export async function deleteDirectConversations(executor: Executor, userId: string): Promise<void> {
-  await executor.execute(sql`DELETE FROM conversations WHERE lower_user_id = ${userId} OR higher_user_id = ${userId}`);
+/** Clears the user's side of each direct conversation, and returns the ids of those conversations. */
+export async function removeUserFromPairs(executor: Executor, userId: string): Promise<string[]> {
+  const rows = await executor.queryRows<{ id: string }>(sql`
+    UPDATE conversations
+    SET lower_user_id = nullif(lower_user_id, ${userId}), higher_user_id = nullif(higher_user_id, ${userId})
+    WHERE lower_user_id = ${userId} OR higher_user_id = ${userId} RETURNING id`);
+  return rows.map(({ id }) => id);
+}
+
+export async function deleteEmptyConversations(executor: Executor, conversationIds: string[]): Promise<void> {
+  await executor.execute(sql`
+    DELETE FROM conversations c
+    WHERE c.id = ANY (${conversationIds}) AND NOT EXISTS (SELECT FROM messages WHERE conversation_id = c.id)`);
 }

@@ -5,11 +5,14 @@ import { ConversationsService } from './conversations.service';
 import { createMessageRoutes } from './messages.controller';
 import { MessagesService } from './messages.service';
 
-export type MessagesModule = ReturnType<typeof createMessagesModule>;
-
-export function createMessagesModule(context: Context, { users, media }: { users: UsersModule; media: MediaModule }) {
+export function createMessagesModule(
+  context: Context,
+  { users, media }: { users: UsersModule; media: MediaModule },
+) {
   const conversations = new ConversationsService(context, users.service);
   const service = new MessagesService(context, media.service);
-  users.service.onUserDeactivated.addHandler((transaction, { userId }) => service.deleteUserMessages(transaction, userId));
+  users.service.onUserDeactivated.addHandler((transaction, { userId }) =>
+    service.deleteUserMessages(transaction, userId),
+  );
   return { service, conversations, routes: createMessageRoutes(conversations, service) };
 }

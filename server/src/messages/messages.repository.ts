@@ -31,7 +31,12 @@ export function insertMessage(executor: Executor, message: Message): Promise<Mes
     ON CONFLICT (id) DO NOTHING RETURNING ${messageColumns}`);
 }
 
-export function listMessages(executor: Executor, viewerId: string, conversationId: string, { afterSequenceNumber, cursor }: MessageQuery): Promise<MessageRow[]> {
+export function listMessages(
+  executor: Executor,
+  viewerId: string,
+  conversationId: string,
+  { afterSequenceNumber, cursor }: MessageQuery,
+): Promise<MessageRow[]> {
   const range =
     afterSequenceNumber === undefined
       ? sql`${cursor === undefined ? empty : sql`AND m.sequence_number < ${cursor}`} ORDER BY m.sequence_number DESC`
@@ -42,19 +47,20 @@ export function listMessages(executor: Executor, viewerId: string, conversationI
     ${range} LIMIT ${PAGE_QUERY_LIMIT}`);
 }
 
-export function listReadPositions(executor: Executor, conversationId: string, userIds: string[]): Promise<ReadPosition[]> {
+export function listReadPositions(
+  executor: Executor,
+  conversationId: string,
+  userIds: string[],
+): Promise<ReadPosition[]> {
   return executor.queryRows(sql`
     SELECT user_id, last_read_sequence_number FROM conversation_members
     WHERE conversation_id = ${conversationId} AND user_id = ANY (${userIds})`);
 }
 
-/** Deletes what the user sent and what their direct conversations hold. Returns the ids of the images. */
+/** Deletes the messages that the user sent. Returns the ids of their images. */
 export async function deleteUserMessages(executor: Executor, userId: string): Promise<string[]> {
   const rows = await executor.queryRows<{ mediaId: string }>(sql`
-    WITH deleted AS (
-      DELETE FROM messages WHERE sender_id = ${userId} OR conversation_id = ANY (ARRAY(
-        SELECT id FROM conversations WHERE lower_user_id = ${userId} OR higher_user_id = ${userId}))
-      RETURNING media_id)
+    WITH deleted AS (DELETE FROM messages WHERE sender_id = ${userId} RETURNING media_id)
     SELECT media_id FROM deleted WHERE media_id IS NOT NULL`);
   return rows.map(({ mediaId }) => mediaId);
 }

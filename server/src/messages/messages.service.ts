@@ -3,10 +3,22 @@ import type { Transaction } from '../common/database';
 import { ConflictError, ForbiddenError, NotFoundError } from '../common/errors';
 import { createPage, type Page } from '../common/pagination';
 import type { MediaService } from '../media/media.service';
-import { deleteDirectConversations, findAccess, lockConversation, recordLastMessage } from './conversations.repository';
+import {
+  deleteEmptyConversations,
+  findAccess,
+  lockConversation,
+  recordLastMessage,
+  removeUserFromPairs,
+} from './conversations.repository';
 import type { MessageDto, MessageQuery, NewMessage } from './dto/message.dto';
 import { toMessage } from './message.mapper';
-import { deleteUserMessages, findMessage, insertMessage, listMessages, listReadPositions } from './messages.repository';
+import {
+  deleteUserMessages,
+  findMessage,
+  insertMessage,
+  listMessages,
+  listReadPositions,
+} from './messages.repository';
 
 export class MessagesService {
   constructor(
@@ -14,7 +26,11 @@ export class MessagesService {
     private readonly media: MediaService,
   ) {}
 
-  async listMessages(viewerId: string, conversationId: string, query: MessageQuery): Promise<Page<MessageDto>> {
+  async listMessages(
+    viewerId: string,
+    conversationId: string,
+    query: MessageQuery,
+  ): Promise<Page<MessageDto>> {
     const { database, mediaUrls } = this.context;
     const access = await findAccess(database, viewerId, conversationId);
     if (!access?.isVisible) throw new NotFoundError('conversation', conversationId);
@@ -29,7 +45,11 @@ export class MessagesService {
     );
   }
 
-  sendMessage(senderId: string, conversationId: string, { id, text, mediaId = null }: NewMessage): Promise<{ message: MessageDto; isNew: boolean }> {
+  sendMessage(
+    senderId: string,
+    conversationId: string,
+    { id, text, mediaId = null }: NewMessage,
+  ): Promise<{ message: MessageDto; isNew: boolean }> {
     const { database, clock, mediaUrls, realtime } = this.context;
     return database.runTransaction(async (transaction) => {
       const access = await lockConversation(transaction, senderId, conversationId);
@@ -40,13 +60,21 @@ export class MessagesService {
         const readPositions = await listReadPositions(transaction, conversationId, access.audienceIds);
         return { message: toMessage(storedRow, readPositions, mediaUrls), isNew: false };
       }
-      if (!access.isVisible) {
+      if (!access.isVisible || access.hasDeletedPartner) {
         throw new ForbiddenError('conversation_closed', `conversation ${conversationId} accepts no messages`);
       }
 
-      if (mediaId) await this.media.attachMedia(transaction, senderId, [mediaId], ['photo']);
+      if (mediaId) await this.media.attachPhoto(transaction, senderId, mediaId);
       const sequenceNumber = access.lastSequenceNumber + 1;
-      const row = await insertMessage(transaction, { id, conversationId, sequenceNumber, senderId, text, mediaId, sentAt: clock.getCurrentDate() });
+      const row = await insertMessage(transaction, {
+        id,
+        conversationId,
+        sequenceNumber,
+        senderId,
+        text,
+        mediaId,
+        sentAt: clock.getCurrentDate(),
+      });
       if (!row) throw new ConflictError('message_id_taken', `id ${id} belongs to another message`);
       await recordLastMessage(transaction, row, access.audienceIds);
 
@@ -56,10 +84,11 @@ export class MessagesService {
     });
   }
 
-  /** A direct conversation goes as a whole. A match's conversation keeps the other players' messages. */
+  /** Other athletes keep the messages that they wrote. A direct conversation without any is deleted. */
   async deleteUserMessages(transaction: Transaction, userId: string): Promise<void> {
+    const conversationIds = await removeUserFromPairs(transaction, userId);
     const mediaIds = await deleteUserMessages(transaction, userId);
-    await deleteDirectConversations(transaction, userId);
+    await deleteEmptyConversations(transaction, conversationIds);
     await this.media.deleteMedia(transaction, mediaIds);
   }
 }

@@ -6,8 +6,6 @@ import type { UsersModule } from '../users/users.module';
 import { createReportRoutes } from './reports.controller';
 import { ReportsService } from './reports.service';
 
-export type ReportsModule = ReturnType<typeof createReportsModule>;
-
 const NEUTRAL_DISPLAY_NAME = 'Athlete';
 
 export function createReportsModule(

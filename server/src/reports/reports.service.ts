@@ -51,7 +51,7 @@ export class ReportsService {
   async resolveReport(reportId: string, resolution: ReportResolution): Promise<number> {
     const { database, clock } = this.context;
     const report = await findOpenReport(database, reportId);
-    if (!report) throw new NotFoundError('open report', reportId);
+    if (!report) throw new ValidationError({ id: `${reportId} belongs to no open report` });
     if (resolution === 'removed') await this.removeTarget(report);
     return resolveTargetReports(database, report, resolution, clock.getCurrentDate());
   }

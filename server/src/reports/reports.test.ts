@@ -1,8 +1,7 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { REPORT_TARGET_TYPES, type ReportTargetType } from '@outdo/domain';
 import { describe, expect, it } from 'vitest';
 import { uploadActivity } from '../../test/activities';
+import { runCommand } from '../../test/commands';
 import { createComment, createPost, getPost, getPostStatus } from '../../test/posts';
 import { useTestServer } from '../../test/test-server';
 import { blockUser, createUser, type TestUser } from '../../test/users';
@@ -42,16 +41,6 @@ async function createReport(targetType: ReportTargetType, target: { id: string }
 
 const removeTarget = (reportId: string) =>
   server.app.modules.reports.service.resolveReport(reportId, 'removed');
-
-async function runCommand(commandName: string, ...commandArguments: string[]): Promise<string> {
-  const { DATABASE_URL, JWT_SECRET, PUBLIC_URL, MEDIA_DIRECTORY, SMTP_URL } = server.dependencies.config;
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', `src/commands/${commandName}.ts`, ...commandArguments],
-    { env: { ...process.env, DATABASE_URL, JWT_SECRET, PUBLIC_URL, MEDIA_DIRECTORY, SMTP_URL } },
-  );
-  return stdout;
-}
 
 describe('reporting', () => {
   it.each(REPORT_TARGET_TYPES)('lists a reported %s with its owner and text', async (type) => {
@@ -140,14 +129,21 @@ describe('the operator commands', () => {
   it('prints the open reports as JSON', async () => {
     const id = await createReport('athlete', await createUser(server));
 
-    expect(JSON.parse(await runCommand('list-reports'))).toContainEqual(expect.objectContaining({ id }));
+    expect(JSON.parse(await runCommand(server, 'list-reports'))).toContainEqual(
+      expect.objectContaining({ id }),
+    );
   });
 
   it('dismisses every report of the target, and keeps the target', async () => {
     const { athlete, post } = await createTargets();
     await createReport('post', post);
 
-    await runCommand('resolve-report', '--id', await createReport('post', post), '--resolution', 'dismissed');
+    await runCommand(server, 'resolve-report', [
+      '--id',
+      await createReport('post', post),
+      '--resolution',
+      'dismissed',
+    ]);
 
     expect(await listOpenReports(post)).toEqual([]);
     expect(await getPostStatus(server, athlete, post)).toBe(200);

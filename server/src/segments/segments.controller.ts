@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { createPageSchema, instantPageQuerySchema } from '../common/pagination';
 import { defineRoute, type Route } from '../common/route';
 import { idParamsSchema } from '../common/schemas';
@@ -79,9 +78,10 @@ export function createSegmentRoutes(segments: SegmentsService): Route[] {
       operationId: 'listActivitySegmentEfforts',
       summary: "List an activity's efforts in their order; not paged",
       path: '/activities/{id}/efforts',
-      response: z.object({ items: z.array(activityEffortSchema) }),
+      response: createPageSchema(activityEffortSchema),
       handle: async ({ userId, params }) => ({
         items: await segments.listActivityEfforts(userId, params.id),
+        nextCursor: null,
       }),
     }),
   ];

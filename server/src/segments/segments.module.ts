@@ -7,8 +7,6 @@ import { createSegmentRoutes } from './segments.controller';
 import { hasSegment, LEADERBOARD_KIND } from './segments.repository';
 import { SegmentsService } from './segments.service';
 
-export type SegmentsModule = ReturnType<typeof createSegmentsModule>;
-
 export function createSegmentsModule(
   context: Context,
   { activities, leaderboards }: { activities: ActivitiesModule; leaderboards: LeaderboardsModule },

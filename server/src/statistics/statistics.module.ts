@@ -5,8 +5,6 @@ import { createStatisticsRoutes } from './statistics.controller';
 import { replaceBestEfforts } from './statistics.repository';
 import { StatisticsService } from './statistics.service';
 
-export type StatisticsModule = ReturnType<typeof createStatisticsModule>;
-
 export function createStatisticsModule(context: Context, { activities }: { activities: ActivitiesModule }) {
   const service = new StatisticsService(context);
   activities.service.onTrackProcessed.addHandler((transaction, { activityId, track, sport }) =>

@@ -1,7 +1,7 @@
 import { getCancellationDeadline } from '@outdo/domain';
 import type { Context } from '../common/context';
 import type { Executor, Transaction } from '../common/database';
-import { ConflictError, NotFoundError, ValidationError } from '../common/errors';
+import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '../common/errors';
 import type { Job } from '../common/job-queue';
 import { createPage, type InstantCursor, type Page } from '../common/pagination';
 import { toUserSummary } from '../users/user.mapper';
@@ -70,8 +70,9 @@ export class BookingsService {
 
   approveBooking(managerId: string, bookingId: string): Promise<BookingDto> {
     return this.context.database.runTransaction(async (transaction) => {
-      const booking = await lockBooking(transaction, managerId, bookingId);
-      await this.venues.getManagedVenue(transaction, managerId, booking.venue.id);
+      const { booking, isManager } = await lockVisibleBooking(transaction, managerId, bookingId);
+      if (!isManager)
+        throw new ForbiddenError('not_venue_manager', `only a manager can approve booking ${bookingId}`);
       if (booking.state === 'confirmed') return this.toDto(booking);
       if (booking.state === 'cancelled' || booking.startsAt <= this.context.clock.getCurrentDate()) {
         throw new ConflictError('booking_not_requested', `booking ${bookingId} was cancelled or has lapsed`);
@@ -86,15 +87,12 @@ export class BookingsService {
   /** The athlete cancels until the deadline; a manager cancels at any time, with a `reason`. */
   cancelBooking(userId: string, bookingId: string, reason: string | undefined): Promise<BookingDto> {
     return this.context.database.runTransaction(async (transaction) => {
-      const booking = await lockBooking(transaction, userId, bookingId);
-      const isManager = (await listManagerIds(transaction, booking.venue.id)).includes(userId);
-      const isOwner = booking.userId === userId;
-      if (!isManager && !isOwner) throw new NotFoundError('booking', bookingId);
+      const { booking, isManager } = await lockVisibleBooking(transaction, userId, bookingId);
       if (booking.state === 'cancelled') return this.toDto(booking);
 
       if (isManager && reason) {
         await this.cancelAsVenue(transaction, booking, reason);
-      } else if (isOwner) {
+      } else if (booking.userId === userId) {
         this.assertBeforeDeadline(booking);
         await this.releaseSeat(transaction, booking, { source: 'athlete' });
       } else {
@@ -200,11 +198,15 @@ async function getBooking(executor: Executor, viewerId: string, bookingId: strin
   return booking;
 }
 
-async function lockBooking(
+/** Throws `NotFoundError` unless the viewer is the booking's athlete or a manager of its venue. */
+async function lockVisibleBooking(
   transaction: Transaction,
   viewerId: string,
   bookingId: string,
-): Promise<BookingRow> {
+): Promise<{ booking: BookingRow; isManager: boolean }> {
   await lockBookingSlot(transaction, bookingId);
-  return getBooking(transaction, viewerId, bookingId);
+  const booking = await getBooking(transaction, viewerId, bookingId);
+  const isManager = (await listManagerIds(transaction, booking.venue.id)).includes(viewerId);
+  if (!isManager && booking.userId !== viewerId) throw new NotFoundError('booking', bookingId);
+  return { booking, isManager };
 }

@@ -12,8 +12,6 @@ import { createVenueRoutes } from './venues.controller';
 import { deleteManagerLinks } from './venues.repository';
 import { VenuesService } from './venues.service';
 
-export type VenuesModule = ReturnType<typeof createVenuesModule>;
-
 export function createVenuesModule(
   context: Context,
   {

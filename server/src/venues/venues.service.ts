@@ -1,7 +1,7 @@
 import { calculateDistance, type Coordinate, PAGE_SIZE, VENUE_SEARCH_RADIUS_M } from '@outdo/domain';
 import findTimeZone from '@photostructure/tz-lookup';
 import type { Context } from '../common/context';
-import type { Executor } from '../common/database';
+import type { Executor, Transaction } from '../common/database';
 import { ForbiddenError, NotFoundError, ValidationError } from '../common/errors';
 import { createPage, type Page } from '../common/pagination';
 import { toMedia } from '../media/media.mapper';
@@ -24,6 +24,7 @@ import {
   findVenueDetail,
   insertManager,
   insertVenue,
+  listFilteredVenues,
   listManagedVenues,
   listManagerIds,
   listNearestVenues,
@@ -40,23 +41,33 @@ export class VenuesService {
   /** Returns the venue's id. Without `managerEmail`, the venue is listed but does not participate. */
   createVenue(venue: NewVenue, managerEmail?: string): Promise<string> {
     return this.context.database.runTransaction(async (transaction) => {
-      const manager = managerEmail && (await findUserByEmail(transaction, managerEmail));
-      if (managerEmail && !manager) throw new NotFoundError('user', managerEmail);
       const venueId = await insertVenue(transaction, {
         ...venue,
         timeZone: findTimeZone(venue.lat, venue.lon),
-        participating: Boolean(manager),
+        participating: false,
         createdAt: this.context.clock.getCurrentDate(),
       });
-      if (manager) await insertManager(transaction, { venueId, userId: manager.id });
+      if (managerEmail) await linkManager(transaction, venueId, managerEmail);
       return venueId;
+    });
+  }
+
+  addManager(venueId: string, managerEmail: string): Promise<void> {
+    return this.context.database.runTransaction(async (transaction) => {
+      if (!(await findVenue(transaction, venueId)))
+        throw new ValidationError({ id: `${venueId} belongs to no venue` });
+      await linkManager(transaction, venueId, managerEmail);
     });
   }
 
   async listNearbyVenues(viewerId: string, search: VenueSearch): Promise<Page<NearbyVenue>> {
     const { database, clock } = this.context;
     const center = await this.getSearchCenter(viewerId, search);
-    const rows = await listNearestVenues(database, center, search, clock.getCurrentDate());
+    const now = clock.getCurrentDate();
+    const hasFilter = Boolean(search.sport || search.isOpenNow || search.isBookable);
+    const rows = hasFilter
+      ? await database.runTransaction((transaction) => listFilteredVenues(transaction, center, search, now))
+      : await listNearestVenues(database, center, search, now);
     return createPage(
       rows
         .map((row) => ({ ...row, distanceM: Math.round(calculateDistance(center, row)) }))
@@ -119,4 +130,13 @@ export class VenuesService {
       thumbnailUrl: row.coverMediaId && this.context.mediaUrls.createUrl(row.coverMediaId, 'thumbnail'),
     };
   }
+}
+
+/** A venue starts to participate when it gets its first manager. */
+async function linkManager(transaction: Transaction, venueId: string, managerEmail: string): Promise<void> {
+  const manager = await findUserByEmail(transaction, managerEmail);
+  if (!manager) throw new ValidationError({ manager: `${managerEmail} belongs to no account` });
+  const isFirstManager = (await listManagerIds(transaction, venueId)).length === 0;
+  await insertManager(transaction, { venueId, userId: manager.id });
+  if (isFirstManager) await updateVenue(transaction, venueId, { participating: true });
 }

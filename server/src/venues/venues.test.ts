@@ -1,13 +1,15 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
+import { randomUUID } from 'node:crypto';
 import { type Coordinate, offsetCoordinate } from '@outdo/domain';
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
+import { runCommand } from '../../test/commands';
 import { downloadMedia, listStoredFiles, uploadMedia } from '../../test/media';
 import { useTestServer } from '../../test/test-server';
 import { CITY_IDS, createUser } from '../../test/users';
-import { createVenue, type TestVenue } from '../../test/venues';
+import { createSlot, createVenue, type TestVenue } from '../../test/venues';
 import type { Page } from '../common/pagination';
 import type { NearbyVenue, VenueDto } from './dto/venue.dto';
+import { listFilteredVenues } from './venues.repository';
 
 const server = useTestServer();
 
@@ -55,6 +57,23 @@ describe('nearby venues', () => {
     const expected = await createVenue(server, { ...center, ...properties });
 
     expect((await listNearby(center, query)).items).toMatchObject([{ id: expected.id }]);
+  });
+
+  it('reads about one page of rows for a filter that 500 nearby venues match', async () => {
+    const { database } = server.app.context;
+    await database.execute(sql`
+      INSERT INTO venues (name, address, lat, lon, time_zone, sports, participating, created_at)
+      SELECT 'Club', 'Street', -30 + index / 10000.0, 20, 'UTC', '{padel}', true, now() FROM generate_series(1, 500) index`);
+    const countReadRows = sql`
+      SELECT seq_tup_read + idx_tup_fetch AS row_count FROM pg_stat_xact_user_tables WHERE relname = 'venues'`;
+
+    const readRowCount = await database.runTransaction(async (transaction) => {
+      const before = await transaction.queryOne<{ rowCount: number }>(countReadRows);
+      await listFilteredVenues(transaction, { lat: -30, lon: 20 }, { sport: 'padel' }, server.getDate());
+      return (await transaction.queryOne<{ rowCount: number }>(countReadRows)).rowCount - before.rowCount;
+    });
+
+    expect(readRowCount).toBeLessThan(50);
   });
 });
 
@@ -136,21 +155,41 @@ describe('photos', () => {
   });
 });
 
-describe('the venue:create command', { timeout: 60_000 }, () => {
-  function runCommand(...options: string[]) {
-    const { DATABASE_URL, JWT_SECRET, PUBLIC_URL, MEDIA_DIRECTORY, SMTP_URL } = server.dependencies.config;
-    const venueOptions = ['--name', 'River Club', '--address', '1 Quay', '--lat=38.7', '--lon=-9.1'];
-    return promisify(execFile)(
-      process.execPath,
-      ['--import', 'tsx', 'src/commands/create-venue.ts', ...venueOptions, ...options],
-      { env: { DATABASE_URL, JWT_SECRET, PUBLIC_URL, MEDIA_DIRECTORY, SMTP_URL } },
+describe("the deletion of a manager's account", () => {
+  it('stops the bookings of a venue that has no other manager', async () => {
+    const venue = await createVenue(server);
+    const slot = await createSlot(server, venue);
+
+    await server.fetchBody(venue.manager, 'delete', '/me');
+
+    const { status } = await server.sendRequest(
+      await createUser(server),
+      'post',
+      `/slots/${slot.id}/bookings`,
     );
-  }
+    expect(status).toBe(409);
+  });
+
+  it('leaves a venue with another manager participating', async () => {
+    const venue = await createVenue(server);
+    const manager = await createUser(server);
+    await server.app.modules.venues.service.addManager(venue.id, manager.email);
+
+    await server.fetchBody(venue.manager, 'delete', '/me');
+
+    expect(await getVenue({ id: venue.id, manager })).toMatchObject({ participating: true });
+  });
+});
+
+describe('the venue:create command', { timeout: 60_000 }, () => {
+  const venueOptions = ['--name', 'River Club', '--address', '1 Quay', '--lat=38.7', '--lon=-9.1'];
+  const runCreateVenue = (...options: string[]) =>
+    runCommand(server, 'create-venue', [...venueOptions, ...options]);
 
   it('prints only the id of a participating venue with its manager', async () => {
     const manager = await createUser(server);
 
-    const { stdout } = await runCommand('--sports', 'tennis,padel', '--manager', manager.email);
+    const stdout = await runCreateVenue('--sports', 'tennis,padel', '--manager', manager.email);
 
     expect(await getVenue({ id: stdout.trim(), manager })).toMatchObject({
       participating: true,
@@ -160,8 +199,31 @@ describe('the venue:create command', { timeout: 60_000 }, () => {
   });
 
   it('fails for a manager without an account', async () => {
-    await expect(runCommand('--sports', 'tennis', '--manager', 'nobody@example.com')).rejects.toThrow(
+    await expect(runCreateVenue('--sports', 'tennis', '--manager', 'nobody@example.com')).rejects.toThrow(
       'Option --manager is invalid',
     );
+  });
+});
+
+describe('the venue:add-manager command', { timeout: 60_000 }, () => {
+  it("links a new manager to a venue whose manager's account is deleted, and resumes its bookings", async () => {
+    const venue = await createVenue(server);
+    await server.fetchBody(venue.manager, 'delete', '/me');
+    const manager = await createUser(server);
+
+    await runCommand(server, 'add-venue-manager', ['--id', venue.id, '--manager', manager.email]);
+
+    expect(await getVenue({ id: venue.id, manager })).toMatchObject({
+      participating: true,
+      managerIds: [manager.id],
+    });
+  });
+
+  it('fails for an unknown venue', async () => {
+    const { email } = await createUser(server);
+
+    await expect(
+      runCommand(server, 'add-venue-manager', ['--id', randomUUID(), '--manager', email]),
+    ).rejects.toThrow('Option --id is invalid');
   });
 });

@@ -20,7 +20,7 @@ async function openActivity(
   device.server
     .handle('get', '/activities/{id}', () => buildActivity(overrides))
     .handle('get', '/activities/{id}/analysis', () => analysis)
-    .handle('get', '/activities/{id}/efforts', () => ({ items: [] }));
+    .handle('get', '/activities/{id}/efforts', () => ({ items: [], nextCursor: null }));
   await renderScreen(device, 'ActivityDetail', { activityId: 'activity-1' });
   await screen.findByText('Splits');
   return device;

@@ -108,3 +108,28 @@ it('restores the draft when the thread opens again', async () => {
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
 });
+
+it('counts an emoji as one character of the limit', async () => {
+  await renderThread();
+
+  await fillField('Message', '🎾'.repeat(2001));
+
+  expect(screen.getByText(/That's 1 over/)).toBeOnTheScreen();
+});
+
+it('offers neither a composer nor a profile in a conversation with a deleted athlete', async () => {
+  const device = await createSignedInDevice();
+  const conversation = buildConversation({ memberIds: ['user-maya'], otherMembers: [] });
+  device.server
+    .handle('get', '/conversations', () => buildPage([conversation]))
+    .handle('get', '/conversations/{id}', () => conversation)
+    .handle('get', MESSAGES_PATH, () =>
+      buildPage([buildMessage(1, { sender: buildUserSummary('Maya Lopes') })]),
+    );
+  await renderScreen(device, 'ConversationList');
+
+  await pressControl(/^Former athlete/);
+
+  expect(await screen.findByText('This conversation is closed.')).toBeOnTheScreen();
+  expect(screen.queryByText('View profile')).not.toBeOnTheScreen();
+});

@@ -2,7 +2,16 @@ import { getFirstName } from '@outdo/domain';
 import { useMemo, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { MediaViewer } from '../../components/media';
-import { Button, Column, EmptyState, ErrorState, Header, Notice, QueryView, Screen } from '../../components/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorState,
+  Header,
+  Notice,
+  QueryView,
+  Screen,
+} from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useConversation, useOutboxEntries, useReadReceipt, useThread } from '../../hooks/useMessages';
 import type { Media } from '../../models/media.model';
@@ -19,10 +28,15 @@ import { createThreadRows, type ThreadRow } from './threadRows';
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const { data: conversation, error, refetch } = useConversation(route.params);
   if (!conversation) {
-    return <Screen header={<Header />}>{error ? <ErrorState error={error} onRetry={refetch} /> : <ThreadSkeleton />}</Screen>;
+    return (
+      <Screen header={<Header />}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <ThreadSkeleton />}
+      </Screen>
+    );
   }
   // A closed conversation stays on screen from the cache, so that a refused message shows its reason.
-  const footer = hasErrorCode(error, 'not_found') ? (
+  const isClosed = conversation.hasDeletedPartner || hasErrorCode(error, 'not_found');
+  const footer = isClosed ? (
     <Column flex={1}>
       <Notice icon="lock-closed" message="This conversation is closed." />
     </Column>
@@ -42,8 +56,14 @@ function Thread({ conversation }: { conversation: Conversation }) {
   const outboxEntries = useOutboxEntries(conversation.id);
   const [openedMedia, setOpenedMedia] = useState<Media[]>([]);
   const messages = query.data?.messages;
-  const rows = useMemo(() => createThreadRows(conversation, messages ?? [], outboxEntries, userId), [conversation, messages, outboxEntries, userId]);
-  useReadReceipt(conversation.id, messages?.filter(({ senderId }) => senderId !== userId).at(-1)?.sequenceNumber);
+  const rows = useMemo(
+    () => createThreadRows(conversation, messages ?? [], outboxEntries, userId),
+    [conversation, messages, outboxEntries, userId],
+  );
+  useReadReceipt(
+    conversation.id,
+    messages?.filter(({ senderId }) => senderId !== userId).at(-1)?.sequenceNumber,
+  );
 
   if (rows.length === 0) {
     return (
@@ -55,20 +75,47 @@ function Thread({ conversation }: { conversation: Conversation }) {
   const header = (
     <Column justify="center" style={{ minHeight: spacing.xxl }}>
       {olderPage.isPending && <ActivityIndicator aria-label="Loading" color={colors.accent} />}
-      {olderPage.isError && <Button label="Couldn't load earlier messages. Retry" variant="text" isSmall onPress={loadOlderMessages} />}
+      {olderPage.isError && (
+        <Button
+          label="Couldn't load earlier messages. Retry"
+          variant="text"
+          isSmall
+          onPress={loadOlderMessages}
+        />
+      )}
     </Column>
   );
   return (
     <>
-      <MessageList rows={rows} header={header} isSenderShown={conversation.match !== null} onStartReached={loadOlderMessages} onOpenImage={(row) => setOpenedMedia(listRowMedia(row))} />
-      <MediaViewer media={openedMedia} initialIndex={openedMedia.length > 0 ? 0 : null} onClose={() => setOpenedMedia([])} />
+      <MessageList
+        rows={rows}
+        header={header}
+        isSenderShown={conversation.match !== null}
+        onStartReached={loadOlderMessages}
+        onOpenImage={(row) => setOpenedMedia(listRowMedia(row))}
+      />
+      <MediaViewer
+        media={openedMedia}
+        initialIndex={openedMedia.length > 0 ? 0 : null}
+        onClose={() => setOpenedMedia([])}
+      />
     </>
   );
 }
 
 function listRowMedia({ id, image }: ThreadRow): Media[] {
   if (!image) return [];
-  return [{ id, type: 'photo', url: image.url, thumbnailUrl: image.url, w: image.aspectRatio, h: 1, durationS: null }];
+  return [
+    {
+      id,
+      type: 'photo',
+      url: image.url,
+      thumbnailUrl: image.url,
+      w: image.aspectRatio,
+      h: 1,
+      durationS: null,
+    },
+  ];
 }
 
 function EmptyThread({ conversation: { match, title } }: { conversation: Conversation }) {
@@ -77,7 +124,9 @@ function EmptyThread({ conversation: { match, title } }: { conversation: Convers
       isCompact
       icon="chatbubbles"
       title={match ? 'Plan the game' : `Say hi to ${getFirstName(title)}`}
-      message={match ? 'Everyone in this match sees what you write here.' : 'Only the two of you see these messages.'}
+      message={
+        match ? 'Everyone in this match sees what you write here.' : 'Only the two of you see these messages.'
+      }
     />
   );
 }

@@ -74,7 +74,7 @@ export const activityListQuerySchema = instantPageQuerySchema.extend({
   sport: activitySportSchema.optional(),
 });
 
-export const coordinateSchema = z.object({ lat: z.number(), lon: z.number() });
+const coordinateSchema = z.object({ lat: z.number(), lon: z.number() });
 
 export const activitySummarySchema = z
   .object({

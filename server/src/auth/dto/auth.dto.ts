@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../common/schemas';
 import { displayNameSchema, ownProfileSchema } from '../../users/dto/user.dto';
 
-const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength).pipe(z.email());
+export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength).pipe(z.email());
 export const passwordSchema = z.string().max(LIMITS.maxPasswordLength);
 const newPasswordSchema = passwordSchema.min(LIMITS.minPasswordLength);
 const codeSchema = z

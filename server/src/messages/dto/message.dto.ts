@@ -34,16 +34,33 @@ export const conversationSchema = z
   .meta({ id: 'Conversation' });
 
 export const conversationTargetSchema = z
-  .union([z.object({ userId: idSchema }), z.object({ matchId: idSchema })])
+  .object({ userId: idSchema.optional(), matchId: idSchema.optional() })
+  .transform(({ userId, matchId }, context): { userId: string } | { matchId: string } => {
+    if (userId) return { userId };
+    if (matchId) return { matchId };
+    context.addIssue({ code: 'custom', path: ['userId'], message: 'is required without matchId' });
+    return z.NEVER;
+  })
   .meta({ id: 'ConversationTarget' });
 
 export const newMessageSchema = z
-  .object({ id: idSchema, text: createTextSchema(LIMITS.messageLength).default(''), mediaId: idSchema.nullish() })
-  .refine(({ text, mediaId }) => text !== '' || Boolean(mediaId), { path: ['text'], message: 'must not be empty without mediaId' })
+  .object({
+    id: idSchema,
+    text: createTextSchema(LIMITS.messageLength).default(''),
+    mediaId: idSchema.nullish(),
+  })
+  .refine(({ text, mediaId }) => text !== '' || Boolean(mediaId), {
+    path: ['text'],
+    message: 'must not be empty without mediaId',
+  })
   .meta({ id: 'NewMessage' });
 
 export const messageQuerySchema = z.object({
-  afterSequenceNumber: z.coerce.number().pipe(sequenceNumberSchema).optional().describe('Lists only the later messages, oldest first'),
+  afterSequenceNumber: z.coerce
+    .number()
+    .pipe(sequenceNumberSchema)
+    .optional()
+    .describe('Lists only the later messages, oldest first'),
   cursor: createCursorSchema(sequenceNumberSchema),
 });
 

@@ -7,8 +7,10 @@ import { ReferencesUser } from '../../users/entities/user-reference';
 @Index(['lowerUserId', 'higherUserId'], { unique: true })
 export class Conversation {
   @PrimaryGeneratedColumn('uuid') id!: string;
-  @ForeignKey(() => Match, { onDelete: 'CASCADE' }) @Column('uuid', { nullable: true, unique: true }) matchId!: string | null;
-  /** The pair is ordered by id, so that it has one conversation whoever starts it. */
+  @ForeignKey(() => Match, { onDelete: 'CASCADE' })
+  @Column('uuid', { nullable: true, unique: true })
+  matchId!: string | null;
+  /** The pair is ordered by id, so that it has one conversation whoever starts it. A deleted account's side is null. */
   @ReferencesUser() @Column('uuid', { nullable: true }) lowerUserId!: string | null;
   @Index() @ReferencesUser() @Column('uuid', { nullable: true }) higherUserId!: string | null;
   @Column('integer', { default: 0 }) lastSequenceNumber!: number;

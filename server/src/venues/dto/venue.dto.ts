@@ -59,7 +59,7 @@ export const venueSearchSchema = z
   })
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), 'must hold lat and lon together');
 
-export const venueSummarySchema = z
+const venueSummarySchema = z
   .object({
     id: z.string(),
     name: z.string(),

@@ -22,7 +22,7 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
   useDiscardGuard(image !== null);
 
   const text = draft.trim();
-  const excessLength = text.length - LIMITS.messageLength;
+  const excessLength = [...text].length - LIMITS.messageLength;
   const canSend = (text !== '' || image !== null) && excessLength <= 0;
   const pickImage = async () => {
     const [pickedImage] = await pickMedia({ maxCount: 1 });

@@ -1,7 +1,7 @@
 import { calculateDistance, type Coordinate, METRES_PER_DEGREE, offsetCoordinate } from '../geo';
 import type { TrackSample } from './track';
 
-export const HIDDEN_ZONE_RADIUS_M = 300;
+const HIDDEN_ZONE_RADIUS_M = 300;
 export const MAX_HIDDEN_ZONE_OFFSET_M = 100;
 
 export interface HiddenZoneOffset {

@@ -5,7 +5,7 @@ export type BookingState = (typeof BOOKING_STATES)[number];
 export const CANCELLATION_SOURCES = ['athlete', 'venue', 'lapse'] as const;
 export type CancellationSource = (typeof CANCELLATION_SOURCES)[number];
 
-export const CANCELLATION_NOTICE_MS = 2 * 3_600_000;
+const CANCELLATION_NOTICE_MS = 2 * 3_600_000;
 export const VENUE_SEARCH_RADIUS_M = 50_000;
 
 export const VENUE_LIMITS = {

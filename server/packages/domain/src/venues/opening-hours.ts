@@ -40,7 +40,7 @@ export function formatTimeOfDay(minutes: number): string {
   return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }
 
-export function getMinuteOfWeek({ weekday, hour, minute }: WallClockTime): number {
+function getMinuteOfWeek({ weekday, hour, minute }: WallClockTime): number {
   return (weekday - 1) * MINUTES_PER_DAY + hour * 60 + minute;
 }
 

@@ -1,4 +1,5 @@
-import { createAthlete, signInAthlete, DEMO_PASSWORD } from '../support/api';
+import { DEMO_PASSWORD } from '../../dev/demoAccounts';
+import { createAthlete, signInAthlete } from '../support/api';
 import { API_URL } from '../support/environment';
 import { expect, findText, openLink, pressControl, test } from '../support/fixtures';
 import { pickPhoto, sendMessageOnScreen, sendMessages } from '../support/messages';

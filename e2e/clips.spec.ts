@@ -98,7 +98,7 @@ test('a clip on contour art is posted to the feed after a cancelled export', asy
 
   await expect
     .poll(async () => (await athlete.api.get('/feed')).items[0]?.media)
-    .toMatchObject([{ type: 'video', widthPx: 720, heightPx: 1280 }]);
+    .toMatchObject([{ type: 'video', w: 720, h: 1280 }]);
 });
 
 test('a phone without an encoder saves a photo of 1080 × 1920', async ({ openApp }) => {

@@ -37,7 +37,7 @@ export const avatarGradients = [
 ] as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16 } as const;
-export const radii = { control: 14, card: 20, deckCard: 24, sheet: 28, full: 999 } as const;
+export const radii = { control: 14, card: 20, largeCard: 24, sheet: 28, full: 999 } as const;
 export const heights = { button: 52, touchTarget: 44, chip: 36, row: 56 } as const;
 
 /** Adds an alpha channel to a `#RRGGBB` colour. */

@@ -3,8 +3,8 @@ import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import type { Executor } from '../common/database';
 import { PAGE_QUERY_LIMIT } from '../common/pagination';
 import { hasWordPrefixes } from '../common/search.sql';
-import { isNotBlocked, isUserVisibleTo } from '../common/visibility.sql';
-import { selectUserSummary, type UserSummaryRow } from '../users/user.sql';
+import { isNotBlocked } from '../common/visibility.sql';
+import { selectUserSummary, selectVisibleUserSummary, type UserSummaryRow } from '../users/user.sql';
 import { isChallengeVisibleTo } from './challenge.sql';
 import type { ChallengeAttachment, ChallengeListQuery } from './dto/challenge.dto';
 import type { MemberStatus } from './entities/challenge-member.entity';
@@ -38,15 +38,10 @@ export interface AttachmentReference {
   authorId: string;
 }
 
-function selectVisibleUser(viewerId: string, userIdColumn: string): Sql {
-  return sql`(SELECT ${selectUserSummary('u')} FROM users u
-    WHERE u.id = ${raw(userIdColumn)} AND ${isUserVisibleTo(viewerId, 'u')})`;
-}
-
 /** The columns of `ChallengeRow`, for `challenges c` with the joins of `joinViewerState`. */
 function selectChallengeColumns(viewerId: string): Sql {
   return sql`c.*, m.status AS viewer_status, m.is_winner IS TRUE AS is_winner, l.entry_count AS participant_count,
-    CASE WHEN m.status = 'invited' THEN ${selectVisibleUser(viewerId, 'm.inviter_id')} END AS inviter,
+    CASE WHEN m.status = 'invited' THEN ${selectVisibleUserSummary(viewerId, 'm.inviter_id')} END AS inviter,
     to_json(ARRAY(SELECT (SELECT ${selectUserSummary('u')} FROM users u WHERE u.id = e.user_id)
       FROM leaderboard_entries e WHERE e.leaderboard_id = l.id AND ${isNotBlocked(viewerId, 'e.user_id')}
       ORDER BY e.sort_key, e.user_id LIMIT ${raw(String(LEADER_COUNT))})) AS leaders`;
@@ -64,7 +59,7 @@ export function findChallengeDetail(
 ): Promise<ChallengeDetailRow | undefined> {
   return executor.queryFirst(sql`
     SELECT ${selectChallengeColumns(viewerId)}, m.is_muted IS TRUE AS is_muted,
-      ${selectVisibleUser(viewerId, 'c.owner_id')} AS owner,
+      ${selectVisibleUserSummary(viewerId, 'c.owner_id')} AS owner,
       to_json(ARRAY(SELECT ${selectUserSummary('u')} FROM challenge_members w JOIN users u ON u.id = w.user_id
         WHERE w.challenge_id = c.id AND w.is_winner AND ${isNotBlocked(viewerId, 'u.id')}
         ORDER BY w.user_id LIMIT ${MAX_WINNER_COUNT})) AS winners,
@@ -76,7 +71,11 @@ export function findChallengeDetail(
 }
 
 /** The caller has checked that the viewer may see these challenges. */
-export function listChallengeRows(executor: Executor, viewerId: string, challengeIds: string[]): Promise<ChallengeRow[]> {
+export function listChallengeRows(
+  executor: Executor,
+  viewerId: string,
+  challengeIds: string[],
+): Promise<ChallengeRow[]> {
   return executor.queryRows(sql`
     SELECT ${selectChallengeColumns(viewerId)} FROM challenges c ${joinViewerState(viewerId)}
     WHERE c.id = ANY (${challengeIds}) ORDER BY c.ends_at, c.id`);
@@ -162,7 +161,12 @@ export function listAttachments(
 }
 
 /** @param idQuery Selects `id`, `group_index` and `sort_key` in list order. */
-function listPageRows(executor: Executor, viewerId: string, idQuery: Sql, order: Sql): Promise<ChallengeListRow[]> {
+function listPageRows(
+  executor: Executor,
+  viewerId: string,
+  idQuery: Sql,
+  order: Sql,
+): Promise<ChallengeListRow[]> {
   return executor.queryRows(sql`
     SELECT ${selectChallengeColumns(viewerId)}, page.group_index, page.sort_key
     FROM (${idQuery} LIMIT ${raw(String(PAGE_QUERY_LIMIT))}) page

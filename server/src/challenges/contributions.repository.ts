@@ -1,8 +1,7 @@
 import type { ChallengeContribution as CountedValue } from '@outdo/domain';
 import sql, { empty } from 'sql-template-tag';
 import type { Executor, Transaction } from '../common/database';
-import { isNotBlocked } from '../common/visibility.sql';
-import { selectUserSummary, type UserSummaryRow } from '../users/user.sql';
+import { selectVisibleUserSummary, type UserSummaryRow } from '../users/user.sql';
 import { getLeaderboardKey } from './challenge-keys';
 import type { ChallengeContribution } from './entities/challenge-contribution.entity';
 import type { MemberKey } from './members.repository';
@@ -16,8 +15,13 @@ export interface RivalRow {
   sourceCount: number;
 }
 
-export function listContributions(executor: Executor, { challengeId, userId }: MemberKey): Promise<ChallengeContribution[]> {
-  return executor.queryRows(sql`SELECT * FROM challenge_contributions WHERE challenge_id = ${challengeId} AND user_id = ${userId}`);
+export function listContributions(
+  executor: Executor,
+  { challengeId, userId }: MemberKey,
+): Promise<ChallengeContribution[]> {
+  return executor.queryRows(
+    sql`SELECT * FROM challenge_contributions WHERE challenge_id = ${challengeId} AND user_id = ${userId}`,
+  );
 }
 
 /** Makes `sources` the participant's only contributions. */
@@ -37,7 +41,10 @@ export async function replaceContributions(
     ON CONFLICT (challenge_id, user_id, source_id) DO UPDATE SET value = excluded.value WHERE k.value <> excluded.value`);
 }
 
-export async function deleteChallengeContributions(transaction: Transaction, challengeId: string): Promise<void> {
+export async function deleteChallengeContributions(
+  transaction: Transaction,
+  challengeId: string,
+): Promise<void> {
   await transaction.execute(sql`DELETE FROM challenge_contributions WHERE challenge_id = ${challengeId}`);
 }
 
@@ -51,10 +58,14 @@ export async function updateContributionRanks(
 }
 
 /** Returns the best entry other than the viewer's. */
-export function findRival(executor: Executor, viewerId: string, challengeId: string): Promise<RivalRow | undefined> {
+export function findRival(
+  executor: Executor,
+  viewerId: string,
+  challengeId: string,
+): Promise<RivalRow | undefined> {
   return executor.queryFirst(sql`
     SELECT e.user_id, e.value, e.source_count,
-      (SELECT ${selectUserSummary('u')} FROM users u WHERE u.id = e.user_id AND ${isNotBlocked(viewerId, 'u.id')}) AS user
+      ${selectVisibleUserSummary(viewerId, 'e.user_id')} AS user
     FROM leaderboard_entries e
     WHERE e.leaderboard_id = (SELECT id FROM leaderboards WHERE key = ${getLeaderboardKey(challengeId)}) AND e.user_id <> ${viewerId}
     ORDER BY e.sort_key, e.user_id LIMIT 1`);

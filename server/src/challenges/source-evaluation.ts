@@ -19,7 +19,7 @@ const MIN_DISTANCE_RATIO = 0.99;
 export type EvaluatedSource = ChallengeSource & Pick<SourceRow, 'rankBefore' | 'rankAfter'>;
 
 /** A source's value, or the reason why it has none. */
-type Verdict = number | ChallengeExclusionReason;
+type Evaluation = number | ChallengeExclusionReason;
 
 /** Decides, newest first, whether each of the user's activities or matches in the window counts. */
 export async function evaluateSources(
@@ -49,7 +49,7 @@ async function evaluateActivity(
   executor: Executor,
   challenge: Challenge,
   activity: ActivitySourceRow,
-): Promise<Verdict> {
+): Promise<Evaluation> {
   const isFinal = challenge.finalizedAt !== null;
   const visibilityReason = findVisibilityReason(challenge, activity);
   if (isFinal && activity.storedValue !== null) return visibilityReason ?? activity.storedValue;
@@ -77,7 +77,7 @@ function findVisibilityReason(
   return visibility === 'followers' && access === 'public' ? 'followersOnly' : null;
 }
 
-function evaluateMatch(challenge: Challenge, match: MatchSourceRow): Verdict {
+function evaluateMatch(challenge: Challenge, match: MatchSourceRow): Evaluation {
   if (match.storedValue !== null) return match.storedValue;
   if (match.mode === 'friendly') return 'friendly';
   if (match.result === 'loss' || match.result === 'draw') return match.result;
@@ -88,11 +88,15 @@ function evaluateMatch(challenge: Challenge, match: MatchSourceRow): Verdict {
   return match.result === 'win' ? 1 : 'unfinished';
 }
 
-function toEvaluatedSource(row: SourceRow, distanceM: number | null, verdict: Verdict): EvaluatedSource {
+function toEvaluatedSource(
+  row: SourceRow,
+  distanceM: number | null,
+  evaluation: Evaluation,
+): EvaluatedSource {
   const { id, title, occurredAt, rankBefore, rankAfter } = row;
   const outcome =
-    typeof verdict === 'number'
-      ? { value: verdict, exclusionReason: null }
-      : { value: null, exclusionReason: verdict };
+    typeof evaluation === 'number'
+      ? { value: evaluation, exclusionReason: null }
+      : { value: null, exclusionReason: evaluation };
   return { id, title, occurredAt, distanceM, rankBefore, rankAfter, ...outcome };
 }

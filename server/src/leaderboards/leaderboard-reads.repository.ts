@@ -1,8 +1,7 @@
-import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import type { Executor } from '../common/database';
 import { PAGE_QUERY_LIMIT } from '../common/pagination';
-import { isNotBlocked } from '../common/visibility.sql';
-import { selectUserSummary, type UserSummaryRow } from '../users/user.sql';
+import { selectVisibleUserSummary, type UserSummaryRow } from '../users/user.sql';
 import type { LeaderboardQuery } from './dto/leaderboard.dto';
 import type { LeaderboardEntry } from './entities/leaderboard-entry.entity';
 import type { Leaderboard } from './entities/leaderboard.entity';
@@ -16,21 +15,16 @@ export interface StandingRow extends Leaderboard {
   nextEntry: { value: number; tieCount: number; user: UserSummaryRow | null } | null;
 }
 
-function selectVisibleUser(viewerId: string, userIdColumn: string): Sql {
-  return sql`(SELECT ${selectUserSummary('u')} FROM users u
-    WHERE u.id = ${raw(userIdColumn)} AND ${isNotBlocked(viewerId, 'u.id')})`;
-}
-
 /** Reads, for each key, the leaderboard with the viewer's entry and the closest better entry. */
 export function listStandings(executor: Executor, viewerId: string, keys: string[]): Promise<StandingRow[]> {
   return executor.queryRows(sql`
     SELECT l.*,
       CASE WHEN e.user_id IS NOT NULL THEN json_build_object('value', e.value, 'sortKey', e.sort_key,
         'sourceCount', e.source_count, 'winCount', e.win_count, 'dayStartRank', e.day_start_rank,
-        'user', ${selectVisibleUser(viewerId, 'e.user_id')}) END AS entry,
+        'user', ${selectVisibleUserSummary(viewerId, 'e.user_id')}) END AS entry,
       CASE WHEN e.value IS NULL THEN 0 ELSE
         (SELECT count(*) FROM leaderboard_entries WHERE leaderboard_id = l.id AND sort_key < e.sort_key) END AS better_count,
-      (SELECT json_build_object('value', next.value, 'user', ${selectVisibleUser(viewerId, 'next.user_id')},
+      (SELECT json_build_object('value', next.value, 'user', ${selectVisibleUserSummary(viewerId, 'next.user_id')},
           'tieCount', (SELECT count(*) FROM leaderboard_entries WHERE leaderboard_id = l.id AND sort_key = next.sort_key))
         FROM leaderboard_entries next
         WHERE next.leaderboard_id = l.id AND next.sort_key < e.sort_key AND e.value IS NOT NULL
@@ -50,7 +44,7 @@ export function listEntries(
   cursor: EntryCursor,
 ): Promise<EntryRow[]> {
   return executor.queryRows(sql`
-    SELECT e.*, ${selectVisibleUser(viewerId, 'e.user_id')} AS user FROM leaderboard_entries e
+    SELECT e.*, ${selectVisibleUserSummary(viewerId, 'e.user_id')} AS user FROM leaderboard_entries e
     WHERE e.leaderboard_id = ${selectLeaderboardId(key)} ${isAfterCursor(cursor)}
     ORDER BY e.sort_key, e.user_id LIMIT ${PAGE_QUERY_LIMIT}`);
 }
@@ -64,7 +58,7 @@ export function listFollowedEntries(
 ): Promise<(EntryRow & { rank: number })[]> {
   // Each row counts the entries between its predecessor and itself, so the index is scanned once in all.
   return executor.queryRows(sql`
-    SELECT page.*, ${selectVisibleUser(viewerId, 'page.user_id')} AS user,
+    SELECT page.*, ${selectVisibleUserSummary(viewerId, 'page.user_id')} AS user,
       1 + sum((SELECT count(*) FROM leaderboard_entries WHERE leaderboard_id = page.leaderboard_id
         AND sort_key >= page.previous_sort_key AND sort_key < page.sort_key)) OVER (ORDER BY page.sort_key)::integer AS rank
     FROM (

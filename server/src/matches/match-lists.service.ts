@@ -1,4 +1,5 @@
 import { formatCount, formatLevelRange, SPORT_CATALOGUE } from '@outdo/domain';
+import type { CitiesService } from '../cities/cities.service';
 import type { Context } from '../common/context';
 import { NotFoundError } from '../common/errors';
 import type { HtmlPage } from '../common/html-page';
@@ -12,7 +13,6 @@ import { formatMatchDate } from './match-notifier';
 import {
   findMatch,
   listActiveMatches,
-  listCityIdsInListingRadius,
   listMatchHistory,
   listPublicMatches,
   listRecentOpponents,
@@ -22,12 +22,10 @@ import { toMatch } from './match.mapper';
 import type { MatchRow } from './match.sql';
 
 export class MatchListsService {
-  /** Keyed by city id. The city list is fixed, so no entry becomes stale. */
-  private readonly nearbyCityIds = new Map<number, number[]>();
-
   constructor(
     private readonly context: Context,
     private readonly users: UsersService,
+    private readonly cities: CitiesService,
   ) {}
 
   async listActiveMatches(viewerId: string, query: ActiveMatchQuery): Promise<Page<MatchDto>> {
@@ -88,10 +86,7 @@ export class MatchListsService {
   private async listNearbyCityIds(viewerId: string): Promise<number[]> {
     const cityId = (await findUser(this.context.database, viewerId))?.cityId;
     if (!cityId) return [];
-    const cityIds =
-      this.nearbyCityIds.get(cityId) ?? (await listCityIdsInListingRadius(this.context.database, cityId));
-    this.nearbyCityIds.set(cityId, cityIds);
-    return cityIds;
+    return [cityId, ...(await this.cities.listNearbyCities(cityId)).map(({ id }) => id)];
   }
 
   private toPage(rows: MatchRow[], viewerId: string, sortColumn: 'scheduledAt' | 'playedAt'): Page<MatchDto> {

@@ -14,7 +14,6 @@ import {
   selectMatchColumns,
 } from './match.sql';
 
-const LISTING_RADIUS_M = 50_000;
 /** How long a match without a result, or an unverified result, stays in the `actionRequired` scope. */
 const ACTION_REMINDER_MS = 30 * DAY_MS;
 const RECENT_MATCH_COUNT = 50;
@@ -34,17 +33,6 @@ export function findVisibleMatch(
   return executor.queryFirst(sql`
     SELECT ${selectMatchColumns(viewerId, 'm')} FROM matches m
     WHERE m.id = ${matchId} AND ${isMatchVisibleTo(viewerId, 'm')}`);
-}
-
-/** Loads the results that another feature's records attach, leaving out those that the viewer may not see. */
-export function listVisibleResults(
-  executor: Executor,
-  viewerId: string,
-  matchIds: string[],
-): Promise<MatchRow[]> {
-  return executor.queryRows(sql`
-    SELECT ${selectMatchColumns(viewerId, 'm')} FROM matches m
-    WHERE m.id = ANY (${matchIds}) AND ${isResultVisibleTo(viewerId, 'm')}`);
 }
 
 /** The condition on the match `m` and the viewer's participant row `own`. */
@@ -145,15 +133,6 @@ function createPublicMatchCondition(viewerId: string, query: PublicMatchQuery, n
     ${scheduledBefore ? sql`AND m.scheduled_at < ${scheduledBefore}` : empty}
     ${cursor ? sql`AND (m.scheduled_at, m.id) > (${cursor[0]}, ${cursor[1]})` : empty}
     AND ${hasNoBlockedParticipant(viewerId, 'm')}`;
-}
-
-export async function listCityIdsInListingRadius(executor: Executor, cityId: number): Promise<number[]> {
-  const rows = await executor.queryRows<{ id: number }>(sql`
-    SELECT city.id FROM cities home JOIN cities city
-      ON earth_box(ll_to_earth(home.lat, home.lon), ${LISTING_RADIUS_M}) @> ll_to_earth(city.lat, city.lon)
-      AND earth_distance(ll_to_earth(home.lat, home.lon), ll_to_earth(city.lat, city.lon)) <= ${LISTING_RADIUS_M}
-    WHERE home.id = ${cityId}`);
-  return rows.map(({ id }) => id);
 }
 
 /** Lists the matches at `query.venueId` or, without it, in `cityIds`. It reads at most one page per city. */

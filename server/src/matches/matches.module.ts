@@ -1,3 +1,4 @@
+import type { CitiesModule } from '../cities/cities.module';
 import type { Context } from '../common/context';
 import type { FollowsModule } from '../follows/follows.module';
 import type { NotificationsModule } from '../notifications/notifications.module';
@@ -18,16 +19,19 @@ import { MatchesService } from './matches.service';
 
 export type MatchesModule = ReturnType<typeof createMatchesModule>;
 
+interface Dependencies {
+  cities: CitiesModule;
+  users: UsersModule;
+  follows: FollowsModule;
+  notifications: NotificationsModule;
+}
+
 export function createMatchesModule(
   context: Context,
-  {
-    users,
-    follows,
-    notifications,
-  }: { users: UsersModule; follows: FollowsModule; notifications: NotificationsModule },
+  { cities, users, follows, notifications }: Dependencies,
 ) {
   const service = new MatchesService(context, new MatchNotifier(notifications.service));
-  const lists = new MatchListsService(context, users.service);
+  const lists = new MatchListsService(context, users.service, cities.service);
   const scheduling = new MatchSchedulingService(context, service);
   const participation = new MatchParticipationService(service);
   const results = new MatchResultsService(context, service);

@@ -3,17 +3,15 @@ import {
   DEFAULT_LEVEL,
   INITIAL_DEVIATION,
   LEVEL_RATINGS,
-  NEARBY_CITY_RADIUS_KM,
   type Sport,
   type TrainingSummary,
 } from '@outdo/domain';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import type { NearbyCity } from '../cities/cities.repository';
 import type { Executor } from '../common/database';
 import { isFollowedBy, isNotBlocked } from '../common/visibility.sql';
 import type { OpponentSearch } from './dto/opponent.dto';
 import type { OpponentCandidate } from './entities/opponent-candidate.entity';
-
-const NEARBY_CITY_RADIUS_M = NEARBY_CITY_RADIUS_KM * 1000;
 
 export interface CompetitorRow extends Pick<
   OpponentCandidate,
@@ -30,11 +28,6 @@ export interface ViewerRow extends CompetitorRow {
 export interface CandidateRow extends CompetitorRow {
   /** The distance between the two home cities, or null for the viewer's own. */
   cityDistanceM: number | null;
-}
-
-export interface NearbyCity {
-  id: number;
-  distanceM: number;
 }
 
 export interface CandidateScan extends Pick<OpponentSearch, 'sport' | 'level' | 'availabilityMask'> {
@@ -69,14 +62,6 @@ export function listCityCandidates(executor: Executor, scan: CandidateScan): Pro
   return executor.queryRows(sql`
     SELECT ${selectCompetitorColumns(scan.viewerId)}, NULL AS city_distance_m
     FROM (${selectClosestCandidates(scan, sql`${scan.cityId}`)}) c`);
-}
-
-export function listNearbyCities(executor: Executor, cityId: number): Promise<NearbyCity[]> {
-  return executor.queryRows(sql`
-    WITH home AS MATERIALIZED (SELECT ll_to_earth(lat, lon) AS location FROM cities WHERE id = ${cityId})
-    SELECT id, distance_m FROM home, cities, earth_distance(home.location, ll_to_earth(lat, lon)) AS distance_m
-    WHERE earth_box(home.location, ${NEARBY_CITY_RADIUS_M}) @> ll_to_earth(lat, lon)
-      AND distance_m <= ${NEARBY_CITY_RADIUS_M} AND id <> ${cityId}`);
 }
 
 export function listNearbyCandidates(

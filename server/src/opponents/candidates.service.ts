@@ -25,7 +25,7 @@ export class CandidatesService {
   private readonly refreshJob: Job<{ userId: string }>;
 
   constructor(private readonly context: Context) {
-    this.refreshJob = context.jobs.defineJob('refreshOpponentCandidates', ({ userId }) =>
+    this.refreshJob = context.jobs.defineJob('refresh-opponent-candidates', ({ userId }) =>
       context.database.runTransaction(async (transaction) => {
         await lockUsers(transaction, [userId]);
         await this.refreshUser(transaction, userId);

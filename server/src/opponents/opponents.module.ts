@@ -1,4 +1,5 @@
 import type { ActivitiesModule } from '../activities/activities.module';
+import type { CitiesModule } from '../cities/cities.module';
 import type { Context } from '../common/context';
 import type { RatingsModule } from '../ratings/ratings.module';
 import type { UsersModule } from '../users/users.module';
@@ -12,18 +13,21 @@ import { SuggestionsService } from './suggestions.service';
 
 export type OpponentsModule = ReturnType<typeof createOpponentsModule>;
 
+interface Dependencies {
+  cities: CitiesModule;
+  users: UsersModule;
+  activities: ActivitiesModule;
+  ratings: RatingsModule;
+}
+
 export function createOpponentsModule(
   context: Context,
-  {
-    users,
-    activities,
-    ratings,
-  }: { users: UsersModule; activities: ActivitiesModule; ratings: RatingsModule },
+  { cities, users, activities, ratings }: Dependencies,
 ) {
   const candidates = new CandidatesService(context);
   const playingProfiles = new PlayingProfilesService(context, users.service, candidates);
   const services = {
-    suggestions: new SuggestionsService(context),
+    suggestions: new SuggestionsService(context, cities.service),
     skips: new SkipsService(context, users.service),
     headToHead: new HeadToHeadService(context, users.service),
   };

@@ -1,4 +1,5 @@
 import { calculateStrength, calculateSuggestionSortKey, type Competitor, PAGE_SIZE } from '@outdo/domain';
+import type { CitiesService } from '../cities/cities.service';
 import type { Context } from '../common/context';
 import { createPage } from '../common/pagination';
 import {
@@ -6,8 +7,6 @@ import {
   findViewer,
   listCityCandidates,
   listNearbyCandidates,
-  listNearbyCities,
-  type NearbyCity,
   type ViewerRow,
 } from './candidate-reads.repository';
 import type { OpponentSearch, Suggestion, SuggestionPage } from './dto/opponent.dto';
@@ -26,10 +25,10 @@ interface OrderedCandidate {
 }
 
 export class SuggestionsService {
-  /** The list of cities is fixed, so an entry never expires. */
-  private readonly nearbyCitiesByCityId = new Map<number, NearbyCity[]>();
-
-  constructor(private readonly context: Context) {}
+  constructor(
+    private readonly context: Context,
+    private readonly cities: CitiesService,
+  ) {}
 
   async listSuggestions(viewerId: string, search: OpponentSearch): Promise<SuggestionPage> {
     const now = this.context.clock.getCurrentDate();
@@ -68,15 +67,8 @@ export class SuggestionsService {
 
     const cityCandidates = orderRows(await listCityCandidates(database, scan));
     if (search.area === 'city' || cityCandidates.length > PAGE_SIZE) return cityCandidates;
-    const nearbyCities = await this.getNearbyCities(viewer.cityId);
+    const nearbyCities = await this.cities.listNearbyCities(viewer.cityId);
     return [...cityCandidates, ...orderRows(await listNearbyCandidates(database, scan, nearbyCities))];
-  }
-
-  private async getNearbyCities(cityId: number): Promise<NearbyCity[]> {
-    const cities =
-      this.nearbyCitiesByCityId.get(cityId) ?? (await listNearbyCities(this.context.database, cityId));
-    this.nearbyCitiesByCityId.set(cityId, cities);
-    return cities;
   }
 
   private async loadSuggestions(

@@ -1,5 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { isFollowedBy } from '../common/visibility.sql';
+import { isFollowedBy, isUserVisibleTo } from '../common/visibility.sql';
 import type { FollowState, UserSportDto } from './dto/user.dto';
 
 export interface UserSummaryRow {
@@ -18,6 +18,12 @@ export interface AthleteRow extends UserSummaryRow {
 export function selectUserSummary(userAlias: string): Sql {
   return raw(`json_build_object('id', ${userAlias}.id, 'displayName', ${userAlias}.display_name,
     'avatarMediaId', ${userAlias}.avatar_media_id)`);
+}
+
+/** The summary of the user in `userIdColumn`, or NULL when the viewer may not find them. */
+export function selectVisibleUserSummary(viewerId: string, userIdColumn: string): Sql {
+  return sql`(SELECT ${selectUserSummary('u')} FROM users u
+    WHERE u.id = ${raw(userIdColumn)} AND ${isUserVisibleTo(viewerId, 'u')})`;
 }
 
 export function selectUserSports(userAlias: string): Sql {

@@ -5,9 +5,9 @@ import { useFollowList } from '../../hooks/useFollows';
 import { useAthleteSearch } from '../../hooks/useUsers';
 import type { Athlete, UserSummary } from '../../models/user.model';
 import { colors, spacing } from '../../theme';
+import { ShowMoreButton } from '../queries/ShowMoreButton';
 import {
   Avatar,
-  Button,
   Chip,
   ChipGroup,
   Column,
@@ -135,15 +135,7 @@ export function AthletePicker({
           );
         }}
       </QueryView>
-      {athletes.hasNextPage && (
-        <Button
-          label="Show more"
-          variant="text"
-          isSmall
-          isLoading={athletes.isFetchingNextPage}
-          onPress={() => athletes.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={athletes} />
     </Column>
   );
 }

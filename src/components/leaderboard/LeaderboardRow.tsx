@@ -82,7 +82,7 @@ export function LeaderboardRow({
   );
 }
 
-export function RankChange({ rankChange }: { rankChange: number }) {
+function RankChange({ rankChange }: { rankChange: number }) {
   if (rankChange === 0) return null;
   const color = rankChange > 0 ? colors.success : colors.error;
   return (

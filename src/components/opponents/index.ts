@@ -1,3 +1,4 @@
+export * from './ComparisonBar';
 export * from './MatchRatingRow';
 export * from './resultColors';
 export * from './ResultBadge';

@@ -56,6 +56,12 @@ it('offers no change of visibility once the results are final', async () => {
   expect(screen.queryByRole('button', { name: 'Make public' })).toBeNull();
 });
 
+it('names a former athlete as the winner after that account is deleted', async () => {
+  await renderChallenge({ state: 'finished', isFinal: true, winners: [], winnerCount: 0 });
+
+  expect(await screen.findByText('A former athlete won')).toBeOnTheScreen();
+});
+
 it('shows an invite-only challenge of two as head to head', async () => {
   await renderChallenge({ access: 'invite', participantCount: 2 });
 

@@ -1,9 +1,10 @@
 import { formatOrdinal } from '@outdo/domain';
 import type { ChallengeDetail } from '../../models/challenge.model';
 
-export function describeWinners({ winners, winnerCount, isWinner }: ChallengeDetail): string {
+export function describeWinners({ winners, winnerCount, isWinner, viewerEntry }: ChallengeDetail): string {
   if (isWinner) return winnerCount > 1 ? 'You share the win' : 'You won';
-  if (winnerCount === 0) return 'Nobody got on the board';
+  // A ranked entry without a winner means that the winner has deleted their account.
+  if (winnerCount === 0) return viewerEntry?.rank ? 'A former athlete won' : 'No winner';
   if (winnerCount > 1) return `${winnerCount} athletes share the win`;
   return `${winners[0]?.displayName ?? 'A hidden athlete'} won`;
 }

@@ -12,7 +12,7 @@ export const matchErrorMessages: ErrorMessages = {
   not_match_organiser: 'Only the organiser can do that.',
   match_organiser: "You're the organiser. Change the match or cancel it instead.",
   match_not_scheduled: 'This match already has a score, or was cancelled.',
-  no_time_proposal: 'That suggestion was withdrawn.',
+  no_time_proposal: 'That suggestion was withdrawn, or its time has passed.',
   match_date_in_past: "Pick a time that hasn't passed.",
   match_date_out_of_range: 'Pick a date within a year of today.',
   unknown_match_member: "One of those athletes isn't available. Remove them and try again.",

@@ -8,7 +8,7 @@ export const leaderboardQuerySchema = z.object({
   cursor: createCursorSchema(z.tuple([z.int32(), idSchema])),
 });
 
-export const leaderboardEntrySchema = z
+const leaderboardEntrySchema = z
   .object({
     rank: z.int().nullable().describe('The rank among everyone, in each scope'),
     value: z.int().nullable(),

@@ -108,10 +108,11 @@ function useMenuActions({ id, title, isMuted, participantCount }: ChallengeDetai
         });
     },
     confirmLeaving: async () => {
-      const handover = isOwner && participantCount > 1 ? ' Whoever joined first becomes the organiser.' : '';
+      const ownerChangeText =
+        isOwner && participantCount > 1 ? ' Whoever joined first becomes the organiser.' : '';
       const isConfirmed = await requestConfirmation({
         title: 'Leave this challenge?',
-        message: `You come off its leaderboard. Your activities and matches stay.${handover}`,
+        message: `You come off its leaderboard. Your activities and matches stay.${ownerChangeText}`,
         confirmLabel: 'Leave',
         cancelLabel: 'Stay',
         isDestructive: true,

@@ -47,7 +47,7 @@ export function GroupChallenge({ challenge, onRefresh }: ChallengeLayoutProps) {
   const tabs = TABS.filter(({ value }) => value !== 'progress' || hasProgress);
   const [selectedTab, setSelectedTab] = useState<Tab>();
   const tab = selectedTab ?? (hasProgress || challenge.hasEnded ? 'leaderboard' : 'about');
-  // On the leaderboard, a participant's pinned row takes the place of the footer.
+  // On the leaderboard, a participant's pinned row replaces the footer.
   const isFooterShown = hasFooter(challenge) && !(challenge.isJoined && tab === 'leaderboard');
 
   const heading = (

@@ -1,6 +1,6 @@
 import { type ChallengeType, getFirstName } from '@outdo/domain';
-import { View } from 'react-native';
 import { describeTiming, splitChallengeValue } from '../../../components/challenges/challengeText';
+import { ComparisonBar } from '../../../components/opponents';
 import {
   Avatar,
   CardsSkeleton,
@@ -19,7 +19,7 @@ import { useCurrentUser } from '../../../hooks/useAccount';
 import { useChallengeMembers, useChallengeProgress } from '../../../hooks/useChallenges';
 import { useOpenAthlete } from '../../../hooks/useOpenAthlete';
 import type { UserSummary } from '../../../models/user.model';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { ChallengeFooter } from './ChallengeFooter';
 import { ChallengeMenu } from './ChallengeMenu';
 import type { ChallengeLayoutProps } from './GroupChallenge';
@@ -86,24 +86,7 @@ export function HeadToHeadChallenge({ challenge, onRefresh }: ChallengeLayoutPro
                       value={rivalValue}
                     />
                   </Row>
-                  <Row gap={3} aria-hidden>
-                    <View
-                      style={{
-                        flex: share,
-                        height: 8,
-                        borderRadius: radii.full,
-                        backgroundColor: colors.accent,
-                      }}
-                    />
-                    <View
-                      style={{
-                        flex: 1 - share,
-                        height: 8,
-                        borderRadius: radii.full,
-                        backgroundColor: colors.opponent,
-                      }}
-                    />
-                  </Row>
+                  <ComparisonBar viewerFraction={share} />
                 </Column>
                 {isAwaitingAnswer && (
                   <Notice

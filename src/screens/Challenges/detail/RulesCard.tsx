@@ -18,7 +18,7 @@ const DAY_FORMAT = 'ccc d LLL';
 export function RulesCard({ challenge }: { challenge: Challenge }) {
   const { type, goal, startDate, endDate, timeZone } = challenge;
   const dates = `${formatCalendarDate(startDate, DAY_FORMAT)} to the end of ${formatCalendarDate(endDate, DAY_FORMAT)}`;
-  const grace = type === 'matchWins' ? 'Results' : 'Uploads';
+  const sourceLabel = type === 'matchWins' ? 'Results' : 'Uploads';
   return (
     <Section title="The rules">
       <ListCard>
@@ -34,7 +34,7 @@ export function RulesCard({ challenge }: { challenge: Challenge }) {
         <ListRow
           icon="calendar-outline"
           title={formatCount(countChallengeDays(challenge), 'day')}
-          subtitle={`${dates}, ${formatTimeZone(timeZone)}. ${grace} can arrive up to a day late.`}
+          subtitle={`${dates}, ${formatTimeZone(timeZone)}. ${sourceLabel} can arrive up to a day late.`}
         />
       </ListCard>
     </Section>

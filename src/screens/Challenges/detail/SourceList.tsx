@@ -5,6 +5,7 @@ import {
   getSourceNoun,
   splitChallengeValue,
 } from '../../../components/challenges/challengeText';
+import { ShowMoreButton } from '../../../components/queries/ShowMoreButton';
 import {
   Button,
   Card,
@@ -46,15 +47,7 @@ export function SourceList({ challenge, title = 'What counted' }: { challenge: C
           )
         }
       </QueryView>
-      {sources.hasNextPage && (
-        <Button
-          label="Show more"
-          variant="text"
-          isSmall
-          isLoading={sources.isFetchingNextPage}
-          onPress={() => sources.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={sources} />
     </Section>
   );
 }

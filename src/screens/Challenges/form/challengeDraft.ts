@@ -6,6 +6,7 @@ import {
   type ChallengeRules,
   type ChallengeType,
   formatChallengeValue,
+  formatTypedDistance,
   isTargetInRange,
   listChallengeRuleViolations,
   listChallengeTypes,
@@ -48,9 +49,7 @@ export function toFieldValue(type: ChallengeType, targetValue: number): number {
 
 export function formatTargetText(type: ChallengeType, targetValue: number | null): string {
   if (targetValue === null) return '';
-  const text = String(toFieldValue(type, targetValue));
-  // Exactly three decimals would be read as a possible thousands separator.
-  return /\.\d{3}$/.test(text) ? `${text}0` : text;
+  return type === 'matchWins' ? String(targetValue) : formatTypedDistance(targetValue);
 }
 
 export function getDefaultTargetText(sport: Sport, type: ChallengeType): string {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MatchRow, VacancyPill } from '../../../components/matches';
+import { ShowMoreButton } from '../../../components/queries/ShowMoreButton';
 import { Button, ListCard, type PagedQueryState, Pill, Section } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import { useToast } from '../../../hooks/useAppContext';
@@ -39,15 +40,7 @@ export function ActiveMatchGroup({
             trailing={isActionRequired ? <AnswerButton match={match} /> : renderStatus(match)}
           />
         ))}
-        {query.hasNextPage && (
-          <Button
-            label="Show more"
-            variant="text"
-            isSmall
-            isLoading={query.isFetchingNextPage}
-            onPress={() => query.fetchNextPage()}
-          />
-        )}
+        {query.hasNextPage && <ShowMoreButton query={query} />}
       </ListCard>
     </Section>
   );

@@ -1,6 +1,7 @@
 import {
   findScoreError,
   formatDuration,
+  formatTypedDistance,
   type MatchOutcome,
   MAX_PERIOD_VALUES,
   parseDuration,
@@ -45,9 +46,7 @@ const INITIAL_PERIODS: Partial<Record<Match['format'], PeriodDraft[]>> = {
 export function formatRaceValue(match: Match, value: number | undefined): string {
   if (!value) return '';
   if (match.format === 'time') return formatDuration(value);
-  if (getRaceDistanceUnit(match.sport) === 'm') return String(value);
-  // Exactly 3 decimals, as in "5.125", could also be read as a thousands separator.
-  return value % 10 === 0 ? String(value / 1000) : (value / 1000).toFixed(4);
+  return getRaceDistanceUnit(match.sport) === 'm' ? String(value) : formatTypedDistance(value);
 }
 
 /** Starts from the submitted score when there is one to correct. */

@@ -1,11 +1,12 @@
 import { formatCount, formatWinProbability, getFirstName } from '@outdo/domain';
 import { View } from 'react-native';
+import { ComparisonBar } from '../../../components/opponents';
 import { Avatar, Card, Column, Row, Stat, Text, Touchable } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useAccount';
 import { useOpenAthlete } from '../../../hooks/useOpenAthlete';
 import { countRecordMatches, type MatchRecord, type SportHeadToHead } from '../../../models/opponent.model';
 import type { UserSummary } from '../../../models/user.model';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 
 export function RecordComparison({ opponent, record }: { opponent: UserSummary; record: MatchRecord }) {
   const currentUser = useCurrentUser();
@@ -70,7 +71,6 @@ export function RatingComparison({
 }) {
   const { viewerRating, rating, winProbability } = comparison;
   if (rating === null || winProbability === null) return null;
-  const barStyle = { height: 8, borderRadius: radii.full };
   return (
     <Card gap={spacing.md}>
       <Row justify="space-between" gap={spacing.md}>
@@ -84,10 +84,7 @@ export function RatingComparison({
           />
         </View>
       </Row>
-      <Row gap={3} aria-hidden>
-        <View style={[barStyle, { flex: winProbability, backgroundColor: colors.accent }]} />
-        <View style={[barStyle, { flex: 1 - winProbability, backgroundColor: colors.opponent }]} />
-      </Row>
+      <ComparisonBar viewerFraction={winProbability} />
       <Text variant="secondary" align="center">
         {`Your chance of winning: ${formatWinProbability(winProbability)}`}
       </Text>

@@ -19,17 +19,17 @@ export function NoSuggestions({ queue }: { queue: SuggestionQueue }) {
   const { sport, filters, setFilters } = useOpponentSearch();
   const { includesNearbyCities } = filters;
   const isFiltered = hasNarrowingFilter(filters);
-  const place = `${includesNearbyCities ? 'around' : 'in'} ${cityName}`;
+  const areaText = `${includesNearbyCities ? 'around' : 'in'} ${cityName}`;
 
   function getExplanation() {
     if (isFiltered) {
-      return { title: 'Nobody else fits these filters', message: `Try another level or time ${place}.` };
+      return { title: 'Nobody else fits these filters', message: `Try another level or time ${areaText}.` };
     }
     if (queue.hasHiddenSuggestions) {
-      return { title: `That's everyone ${place}`, message: 'New athletes show up here as they join.' };
+      return { title: `That's everyone ${areaText}`, message: 'New athletes show up here as they join.' };
     }
     return {
-      title: `No ${SPORT_CATALOGUE[sport].athleteNoun}s ${place} yet`,
+      title: `No ${SPORT_CATALOGUE[sport].athleteNoun}s ${areaText} yet`,
       message: "You're early, but you can still get a game.",
     };
   }

@@ -91,7 +91,7 @@ export function SuggestionCardSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, borderRadius: radii.deckCard },
+  card: { flexGrow: 1, borderRadius: radii.largeCard },
   identity: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
   compactIdentity: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: 2 * spacing.gutter,
     right: 2 * spacing.gutter,
-    borderRadius: radii.deckCard,
+    borderRadius: radii.largeCard,
   },
   actions: { paddingHorizontal: spacing.gutter, paddingTop: 10 },
 });

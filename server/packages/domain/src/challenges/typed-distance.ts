@@ -21,3 +21,10 @@ export function parseTypedDistance(text: string): TypedDistance {
     ? { status: 'valid', distanceM: thousandsReadingM }
     : { status: 'ambiguous', candidatesM: [decimalReadingM, thousandsReadingM] };
 }
+
+/** Returns kilometres that `parseTypedDistance` reads back as `distanceM`. */
+export function formatTypedDistance(distanceM: number): string {
+  const text = String(distanceM / 1000);
+  // Exactly three decimals, as in "5.125", would be ambiguous.
+  return /\.\d{3}$/.test(text) ? `${text}0` : text;
+}

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { parseInviteCode } from './invite-code';
-import { parseTypedDistance } from './typed-distance';
+import { formatTypedDistance, parseTypedDistance } from './typed-distance';
 
 describe('parseTypedDistance', () => {
   it.each([
@@ -41,5 +41,11 @@ describe('parseInviteCode', () => {
 
   it.each(['', 'K7M29XQ', 'K7M29XQ44', 'K7M29XQ0', 'https://outdo.example/'])('rejects "%s"', (text) => {
     expect(parseInviteCode(text)).toBeNull();
+  });
+});
+
+describe('formatTypedDistance', () => {
+  it.each([5000, 5125, 21_100, 1_000_000])('gives text that parses back to %i m', (distanceM) => {
+    expect(parseTypedDistance(formatTypedDistance(distanceM))).toEqual({ status: 'valid', distanceM });
   });
 });

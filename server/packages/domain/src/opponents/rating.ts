@@ -4,7 +4,7 @@ export const LEVEL_RATINGS: Record<Level, number> = { beginner: 1200, intermedia
 /** The level of an athlete in a sport that is not on their profile. */
 export const DEFAULT_LEVEL: Level = 'intermediate';
 export const INITIAL_DEVIATION = 350;
-export const MAX_ESTABLISHED_DEVIATION = 110;
+const MAX_ESTABLISHED_DEVIATION = 110;
 
 /** Converts between rating points and Glicko-2's internal scale. */
 const GLICKO_SCALE = 173.7178;

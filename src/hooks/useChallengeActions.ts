@@ -12,22 +12,33 @@ type ChallengeDetailJson = ApiSchemas['ChallengeDetail'];
 /** Returns a function that caches a response, so that the challenge's screen opens without a skeleton. */
 function useStoreChallenge() {
   const queryClient = useQueryClient();
-  return (challenge: ChallengeDetailJson) => void queryClient.setQueryData(getChallengeKey(challenge.id), challenge);
+  return (challenge: ChallengeDetailJson) =>
+    void queryClient.setQueryData(getChallengeKey(challenge.id), challenge);
 }
 
 /** Changes the cached membership at once, and returns the function that restores it. */
-async function setCachedMembership(queryClient: QueryClient, challengeId: string, membership: ChallengeJson['membership']) {
+async function setCachedMembership(
+  queryClient: QueryClient,
+  challengeId: string,
+  membership: ChallengeJson['membership'],
+) {
   const detailFilter = { queryKey: getChallengeKey(challengeId), exact: true };
   const listFilter = { queryKey: CHALLENGE_LISTS_KEY };
   await Promise.all([queryClient.cancelQueries(detailFilter), queryClient.cancelQueries(listFilter)]);
   const snapshots = [...queryClient.getQueriesData(detailFilter), ...queryClient.getQueriesData(listFilter)];
 
-  queryClient.setQueriesData<ChallengeDetailJson>(detailFilter, (challenge) => challenge && { ...challenge, membership });
+  queryClient.setQueriesData<ChallengeDetailJson>(
+    detailFilter,
+    (challenge) => challenge && { ...challenge, membership },
+  );
   const updatePage = (page: Page<ChallengeJson>) => ({
     ...page,
     items: page.items.map((item) => (item.id === challengeId ? { ...item, membership } : item)),
   });
-  queryClient.setQueriesData<InfiniteData<Page<ChallengeJson>>>(listFilter, (list) => list && { ...list, pages: list.pages.map(updatePage) });
+  queryClient.setQueriesData<InfiniteData<Page<ChallengeJson>>>(
+    listFilter,
+    (list) => list && { ...list, pages: list.pages.map(updatePage) },
+  );
   return () => snapshots.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));
 }
 
@@ -59,7 +70,11 @@ export function useDeclineChallenge(challengeId: string) {
 
 export function useCreateChallenge() {
   const { createChallenge } = useService(createChallengesService);
-  return useApiMutation({ mutationFn: createChallenge, onSuccess: useStoreChallenge(), hasInlineError: true });
+  return useApiMutation({
+    mutationFn: createChallenge,
+    onSuccess: useStoreChallenge(),
+    hasInlineError: true,
+  });
 }
 
 export function useUpdateChallenge(challengeId: string) {
@@ -73,7 +88,11 @@ export function useUpdateChallenge(challengeId: string) {
 
 export function useRedeemInviteCode() {
   const { redeemInviteCode } = useService(createChallengesService);
-  return useApiMutation({ mutationFn: redeemInviteCode, onSuccess: useStoreChallenge(), hasInlineError: true });
+  return useApiMutation({
+    mutationFn: redeemInviteCode,
+    onSuccess: useStoreChallenge(),
+    hasInlineError: true,
+  });
 }
 
 export function useReplaceInviteCode() {

@@ -1,6 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { Challenge, ChallengeDetail, ChallengeImpact, ChallengeMember, ChallengeSource } from '../models/challenge.model';
-import { type ChallengeFilter, createChallengesService, type LeaderboardScope, type MemberStatus } from '../services/challenges.service';
+import {
+  Challenge,
+  ChallengeDetail,
+  ChallengeImpact,
+  ChallengeMember,
+  ChallengeSource,
+} from '../models/challenge.model';
+import {
+  type ChallengeFilter,
+  createChallengesService,
+  type LeaderboardScope,
+  type MemberStatus,
+} from '../services/challenges.service';
 import { useService } from './useAccount';
 import { useModelQuery, usePagedQuery, useScreenQuery } from './useApi';
 import { useLeaderboard, useLeaderboardUpdates } from './useLeaderboard';

@@ -26,10 +26,6 @@ export function useActiveMatches(scope: MatchScope) {
   });
 }
 
-export function useUpcomingMatches() {
-  return useActiveMatches('upcoming');
-}
-
 export function useMatchHistory(userId: string, filter: MatchHistoryFilter = {}) {
   const { listMatchHistory } = useService(createMatchesService);
   return usePagedQuery(Match, {

@@ -22,19 +22,30 @@ export async function getJoinedChallenge(
 ): Promise<ViewedChallenge> {
   const challenge = await getVisibleChallenge(executor, userId, challengeId, lockMode);
   if (challenge.viewerStatus !== 'joined') {
-    throw new ForbiddenError('challenge_not_joined', `user ${userId} is not a participant of challenge ${challengeId}`);
+    throw new ForbiddenError(
+      'challenge_not_joined',
+      `user ${userId} is not a participant of challenge ${challengeId}`,
+    );
   }
   return challenge;
 }
 
-export async function lockOwnedChallenge(transaction: Transaction, userId: string, challengeId: string): Promise<Challenge> {
+export async function lockOwnedChallenge(
+  transaction: Transaction,
+  userId: string,
+  challengeId: string,
+): Promise<Challenge> {
   const challenge = await getVisibleChallenge(transaction, userId, challengeId, 'UPDATE');
   if (challenge.ownerId !== userId) {
-    throw new ForbiddenError('challenge_not_owned', `user ${userId} is not the owner of challenge ${challengeId}`);
+    throw new ForbiddenError(
+      'challenge_not_owned',
+      `user ${userId} is not the owner of challenge ${challengeId}`,
+    );
   }
   return challenge;
 }
 
 export function assertChallengeNotEnded({ id, endsAt }: Challenge, now: Date): void {
-  if (now >= endsAt) throw new ConflictError('challenge_ended', `challenge ${id} ended at ${endsAt.toISOString()}`);
+  if (now >= endsAt)
+    throw new ConflictError('challenge_ended', `challenge ${id} ended at ${endsAt.toISOString()}`);
 }

@@ -19,7 +19,12 @@ export class ChallengeNotificationsService {
     private readonly notifications: NotificationsService,
   ) {}
 
-  async notifyInvited(transaction: Transaction, challenge: Challenge, inviterId: string, userIds: string[]): Promise<void> {
+  async notifyInvited(
+    transaction: Transaction,
+    challenge: Challenge,
+    inviterId: string,
+    userIds: string[],
+  ): Promise<void> {
     await this.notifyUsers(transaction, challenge, userIds, {
       type: 'challengeInvited',
       actorId: inviterId,
@@ -34,7 +39,12 @@ export class ChallengeNotificationsService {
     return this.notifications.markPathRead(transaction, userId, getChallengePath(challengeId));
   }
 
-  async notifyAccepted(transaction: Transaction, challenge: Challenge, actorId: string, inviterId: string): Promise<void> {
+  async notifyAccepted(
+    transaction: Transaction,
+    challenge: Challenge,
+    actorId: string,
+    inviterId: string,
+  ): Promise<void> {
     const content = {
       type: 'challengeAccepted',
       actorId,
@@ -82,7 +92,12 @@ export class ChallengeNotificationsService {
     await this.notifyParticipants(transaction, challenge, content, userIds);
   }
 
-  notifyGoalReached(transaction: Transaction, challenge: Challenge, userId: string, value: number): Promise<void> {
+  notifyGoalReached(
+    transaction: Transaction,
+    challenge: Challenge,
+    userId: string,
+    value: number,
+  ): Promise<void> {
     const content = {
       type: 'challengeGoalReached',
       title: `Goal reached in ${challenge.title}`,
@@ -113,7 +128,9 @@ export class ChallengeNotificationsService {
     await this.notifyParticipants(transaction, challenge, {
       ...content,
       title: `The results of ${challenge.title} are in`,
-      body: winningValue ? `It took ${winningValue} to win. See where you finished.` : 'Nobody got on the board.',
+      body: winningValue
+        ? `It took ${winningValue} to win. See where you finished.`
+        : 'Nobody got on the board.',
     });
   }
 
@@ -156,7 +173,12 @@ export class ChallengeNotificationsService {
     await this.notifyUsers(transaction, challenge, recipientIds, content);
   }
 
-  private notifyUsers(transaction: Transaction, challenge: Challenge, userIds: string[], content: Content): Promise<void> {
+  private notifyUsers(
+    transaction: Transaction,
+    challenge: Challenge,
+    userIds: string[],
+    content: Content,
+  ): Promise<void> {
     return this.notifications.sendNotification(transaction, {
       path: getChallengePath(challenge.id),
       ...content,

@@ -72,12 +72,20 @@ export class ChallengeReadsService {
     return rows.map((row) => this.toDto(row, standings));
   }
 
-  async getLeaderboard(viewerId: string, challengeId: string, query: LeaderboardQuery): Promise<LeaderboardPage> {
+  async getLeaderboard(
+    viewerId: string,
+    challengeId: string,
+    query: LeaderboardQuery,
+  ): Promise<LeaderboardPage> {
     await getVisibleChallenge(this.context.database, viewerId, challengeId);
     return this.leaderboards.getPage(viewerId, getLeaderboardKey(challengeId), query);
   }
 
-  async listMembers(viewerId: string, challengeId: string, query: MemberListQuery): Promise<Page<ChallengeMemberDto>> {
+  async listMembers(
+    viewerId: string,
+    challengeId: string,
+    query: MemberListQuery,
+  ): Promise<Page<ChallengeMemberDto>> {
     const { database, mediaUrls } = this.context;
     const challenge = await getVisibleChallenge(database, viewerId, challengeId);
     return createPage(
@@ -88,7 +96,10 @@ export class ChallengeReadsService {
   }
 
   /** Returns one result for each reference, in order: null when the viewer may not see the challenge. */
-  async loadAttachments(viewerId: string, references: AttachmentReference[]): Promise<(ChallengeAttachment | null)[]> {
+  async loadAttachments(
+    viewerId: string,
+    references: AttachmentReference[],
+  ): Promise<(ChallengeAttachment | null)[]> {
     if (references.length === 0) return [];
     const rows = await listAttachments(this.context.database, viewerId, references);
     return references.map(({ challengeId, authorId }) => {
@@ -104,7 +115,9 @@ export class ChallengeReadsService {
 
   private async getStandings(viewerId: string, rows: ChallengeRow[]): Promise<Map<string, Standing>> {
     const keys = rows.filter((row) => row.viewerStatus === 'joined').map((row) => getLeaderboardKey(row.id));
-    return keys.length === 0 ? new Map() : this.leaderboards.getStandings(this.context.database, viewerId, keys);
+    return keys.length === 0
+      ? new Map()
+      : this.leaderboards.getStandings(this.context.database, viewerId, keys);
   }
 
   private toDto(row: ChallengeRow, standings: Map<string, Standing>): ChallengeDto {

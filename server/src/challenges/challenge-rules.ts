@@ -18,9 +18,15 @@ export function assertValidRules(rules: ChallengeRules & { timeZone: string }, n
 
   const { min, max } = CHALLENGE_TARGET_RANGES[rules.type];
   const fieldErrors: Record<ChallengeRuleViolation, [string, string]> = {
-    typeUnavailable: ['type', `must be ${listChallengeTypes(rules.sport).join(' or ')} for sport ${rules.sport}`],
+    typeUnavailable: [
+      'type',
+      `must be ${listChallengeTypes(rules.sport).join(' or ')} for sport ${rules.sport}`,
+    ],
     targetMissing: ['targetValue', `is required for type ${rules.type}`],
-    targetOutOfRange: ['targetValue', `must be from ${min} to ${max} ${rules.type === 'matchWins' ? 'whole wins' : 'metres'}`],
+    targetOutOfRange: [
+      'targetValue',
+      `must be from ${min} to ${max} ${rules.type === 'matchWins' ? 'whole wins' : 'metres'}`,
+    ],
     startInPast: ['startDate', `must be ${today} or later`],
     endBeforeStart: ['endDate', 'must not be before startDate'],
     tooManyDays: ['endDate', `must give at most ${MAX_CHALLENGE_DAY_COUNT} days`],

@@ -16,14 +16,29 @@ const MEMBERSHIPS = {
 function toBaseFields(row: ChallengeRow | AttachmentRow, now: Date) {
   const { id, title, sport, type, targetValue, access, startDate, endDate, timeZone, startsAt, endsAt } = row;
   return {
-    id, title, sport, type, targetValue, access, startDate, endDate, timeZone, startsAt, endsAt,
+    id,
+    title,
+    sport,
+    type,
+    targetValue,
+    access,
+    startDate,
+    endDate,
+    timeZone,
+    startsAt,
+    endsAt,
     state: getChallengeState(row, now),
     isFinal: row.finalizedAt !== null,
     participantCount: row.participantCount,
   };
 }
 
-export function toChallenge(row: ChallengeRow, standing: Standing | undefined, now: Date, mediaUrls: MediaUrls): ChallengeDto {
+export function toChallenge(
+  row: ChallengeRow,
+  standing: Standing | undefined,
+  now: Date,
+  mediaUrls: MediaUrls,
+): ChallengeDto {
   return {
     ...toBaseFields(row, now),
     ownerId: row.ownerId,

@@ -4,7 +4,13 @@ import { idParamsSchema } from '../common/schemas';
 import { leaderboardPageSchema, leaderboardQuerySchema } from '../leaderboards/dto/leaderboard.dto';
 import type { ChallengeReadsService } from './challenge-reads.service';
 import type { ChallengesService } from './challenges.service';
-import { challengeChangesSchema, challengeDetailSchema, challengeListQuerySchema, challengeSchema, newChallengeSchema } from './dto/challenge.dto';
+import {
+  challengeChangesSchema,
+  challengeDetailSchema,
+  challengeListQuerySchema,
+  challengeSchema,
+  newChallengeSchema,
+} from './dto/challenge.dto';
 
 const challengeAction = { access: 'user', params: idParamsSchema } as const;
 const writeRateLimit = { name: 'challenge-writes', requestCount: 200, windowS: 3600 };
@@ -31,7 +37,8 @@ export function createChallengeRoutes(challenges: ChallengesService, reads: Chal
       response: challengeDetailSchema,
       successStatuses: [201],
       rateLimit: writeRateLimit,
-      handle: async ({ userId, body }) => reads.getChallenge(userId, await challenges.createChallenge(userId, body)),
+      handle: async ({ userId, body }) =>
+        reads.getChallenge(userId, await challenges.createChallenge(userId, body)),
     }),
     defineRoute({
       ...challengeAction,

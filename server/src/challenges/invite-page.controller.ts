@@ -21,7 +21,10 @@ export function createInvitePageRoute(invitePages: InvitePageService): Route {
     rateLimit: { name: 'challenge-invite-pages', requestCount: 600, windowS: 3600 },
     handle: async ({ params, response }) => {
       const page = await invitePages.findInvitePage(params.inviteCode);
-      response.status(page ? 200 : 404).type('html').send(renderHtmlPage(page ?? EXPIRED_PAGE));
+      response
+        .status(page ? 200 : 404)
+        .type('html')
+        .send(renderHtmlPage(page ?? EXPIRED_PAGE));
     },
   });
 }

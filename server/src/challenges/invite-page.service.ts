@@ -1,4 +1,11 @@
-import { formatCount, formatInviteCode, getInvitePath, parseInviteCode, SPORT_CATALOGUE, summarizeChallengeRules } from '@outdo/domain';
+import {
+  formatCount,
+  formatInviteCode,
+  getInvitePath,
+  parseInviteCode,
+  SPORT_CATALOGUE,
+  summarizeChallengeRules,
+} from '@outdo/domain';
 import { DateTime } from 'luxon';
 import type { Context } from '../common/context';
 import type { HtmlPage } from '../common/html-page';

@@ -3,13 +3,22 @@ import { createPageSchema } from '../common/pagination';
 import { defineRoute, type Route } from '../common/route';
 import { idParamsSchema, idSchema } from '../common/schemas';
 import type { ChallengeReadsService } from './challenge-reads.service';
-import { challengeDetailSchema, challengeMemberSchema, inviteCodeInputSchema, inviteeIdsSchema, memberListQuerySchema } from './dto/challenge.dto';
+import {
+  challengeDetailSchema,
+  challengeMemberSchema,
+  inviteCodeInputSchema,
+  inviteeIdsSchema,
+  memberListQuerySchema,
+} from './dto/challenge.dto';
 import type { MembershipsService } from './memberships.service';
 
 const challengeAction = { access: 'user', params: idParamsSchema } as const;
 const joinRateLimit = { name: 'challenge-joins', requestCount: 300, windowS: 3600 };
 
-export function createMembershipRoutes(memberships: MembershipsService, reads: ChallengeReadsService): Route[] {
+export function createMembershipRoutes(
+  memberships: MembershipsService,
+  reads: ChallengeReadsService,
+): Route[] {
   return [
     defineRoute({
       operationId: 'redeemChallengeInviteCode',
@@ -20,7 +29,8 @@ export function createMembershipRoutes(memberships: MembershipsService, reads: C
       body: z.object({ inviteCode: inviteCodeInputSchema }),
       response: challengeDetailSchema,
       rateLimit: joinRateLimit,
-      handle: async ({ userId, body }) => reads.getChallenge(userId, await memberships.redeemInviteCode(userId, body.inviteCode)),
+      handle: async ({ userId, body }) =>
+        reads.getChallenge(userId, await memberships.redeemInviteCode(userId, body.inviteCode)),
     }),
     defineRoute({
       ...challengeAction,
@@ -80,7 +90,8 @@ export function createMembershipRoutes(memberships: MembershipsService, reads: C
       path: '/challenges/{id}/members/{userId}',
       access: 'user',
       params: idParamsSchema.extend({ userId: idSchema }),
-      handle: ({ userId, params }) => memberships.removeMember(userId, { challengeId: params.id, userId: params.userId }),
+      handle: ({ userId, params }) =>
+        memberships.removeMember(userId, { challengeId: params.id, userId: params.userId }),
     }),
     defineRoute({
       ...challengeAction,

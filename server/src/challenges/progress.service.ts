@@ -26,14 +26,21 @@ export class ProgressService {
       this.getRival(viewerId, challenge),
     ]);
     return {
-      value: calculateChallengeValue(challenge.type, sources.map(({ value }) => value)),
+      value: calculateChallengeValue(
+        challenge.type,
+        sources.map(({ value }) => value),
+      ),
       sourceCount: sources.length,
       dailyValues: calculateDailyValues(challenge, sources, clock.getCurrentDate()),
       rival,
     };
   }
 
-  async listSources(viewerId: string, challengeId: string, cursor: InstantCursor): Promise<Page<ChallengeSource>> {
+  async listSources(
+    viewerId: string,
+    challengeId: string,
+    cursor: InstantCursor,
+  ): Promise<Page<ChallengeSource>> {
     const { database } = this.context;
     const challenge = await getVisibleChallenge(database, viewerId, challengeId);
     return createPage(
@@ -44,13 +51,22 @@ export class ProgressService {
   }
 
   /** Lists what an own activity or match did in each joined challenge. It is empty for another athlete's. */
-  async listImpacts(viewerId: string, kind: SourceScope['kind'], sourceId: string): Promise<Page<ChallengeImpact>> {
+  async listImpacts(
+    viewerId: string,
+    kind: SourceScope['kind'],
+    sourceId: string,
+  ): Promise<Page<ChallengeImpact>> {
     const { database } = this.context;
     const scope = await findSourceScope(database, viewerId, kind, sourceId);
     const challenges = scope ? await listAffectedChallenges(database, viewerId, [scope]) : [];
     const [challengeDtos, sourceLists] = await Promise.all([
-      this.reads.listChallengesById(viewerId, challenges.map(({ id }) => id)),
-      Promise.all(challenges.map((challenge) => evaluateSources(database, challenge, viewerId, { sourceId }))),
+      this.reads.listChallengesById(
+        viewerId,
+        challenges.map(({ id }) => id),
+      ),
+      Promise.all(
+        challenges.map((challenge) => evaluateSources(database, challenge, viewerId, { sourceId })),
+      ),
     ]);
     const items = challenges.flatMap(({ id }, index) => {
       const challenge = challengeDtos.find((candidate) => candidate.id === id);

@@ -9,7 +9,12 @@ import { lockUsers } from '../users/users.repository';
 import { getLeaderboardDefinition, getLeaderboardKey } from './challenge-keys';
 import type { ChallengeNotificationsService } from './challenge-notifications.service';
 import { listAffectedChallenges, type SourceScope } from './challenges.repository';
-import { deleteChallengeContributions, listOvertakenIds, replaceContributions, updateContributionRanks } from './contributions.repository';
+import {
+  deleteChallengeContributions,
+  listOvertakenIds,
+  replaceContributions,
+  updateContributionRanks,
+} from './contributions.repository';
 import type { Challenge } from './entities/challenge.entity';
 import { listParticipantIds } from './members.repository';
 import { evaluateSources, filterCountedSources } from './source-evaluation';
@@ -35,7 +40,10 @@ export class ScoringService {
 
   async recalculateEntry(transaction: Transaction, challenge: Challenge, userId: string): Promise<void> {
     const sources = filterCountedSources(await evaluateSources(transaction, challenge, userId));
-    const value = calculateChallengeValue(challenge.type, sources.map((source) => source.value));
+    const value = calculateChallengeValue(
+      challenge.type,
+      sources.map((source) => source.value),
+    );
     await replaceContributions(transaction, { challengeId: challenge.id, userId }, sources);
     await this.leaderboards.saveEntries(transaction, getLeaderboardDefinition(challenge), [
       { userId, value, sourceCount: sources.length },
@@ -61,7 +69,11 @@ export class ScoringService {
   handleActivitiesChanged(transaction: Transaction, event: ActivitiesChangedEvent): Promise<void> {
     return this.handleSourceChange(transaction, {
       userId: event.userId,
-      scopes: event.activities.map(({ sport, startedAt }) => ({ kind: 'activity', sport, occurredAt: startedAt })),
+      scopes: event.activities.map(({ sport, startedAt }) => ({
+        kind: 'activity',
+        sport,
+        occurredAt: startedAt,
+      })),
       newSourceId: event.uploadedActivityId,
     });
   }
@@ -70,7 +82,8 @@ export class ScoringService {
     if (!match.playedAt) return;
     const scopes: SourceScope[] = [{ kind: 'match', sport: match.sport, occurredAt: match.playedAt }];
     for (const { userId, result } of participants) {
-      if (userId && result === 'win') await this.handleSourceChange(transaction, { userId, scopes, newSourceId: match.id });
+      if (userId && result === 'win')
+        await this.handleSourceChange(transaction, { userId, scopes, newSourceId: match.id });
     }
   }
 
@@ -80,7 +93,10 @@ export class ScoringService {
     this.context.realtime.emitToTopic(transaction, topic, 'leaderboard:update', { topic });
   }
 
-  private async handleSourceChange(transaction: Transaction, { userId, scopes, newSourceId }: SourceChange): Promise<void> {
+  private async handleSourceChange(
+    transaction: Transaction,
+    { userId, scopes, newSourceId }: SourceChange,
+  ): Promise<void> {
     const challenges = await listAffectedChallenges(transaction, userId, scopes, 'KEY SHARE');
     if (challenges.length === 0) return;
     const keys = challenges.map(({ id }) => getLeaderboardKey(id));
@@ -95,7 +111,12 @@ export class ScoringService {
       if (!before || !after) continue;
       if (newSourceId) {
         const ranks = { rankBefore: before.rank, rankAfter: after.rank };
-        await updateContributionRanks(transaction, { challengeId: challenge.id, userId, sourceId: newSourceId, ...ranks });
+        await updateContributionRanks(transaction, {
+          challengeId: challenge.id,
+          userId,
+          sourceId: newSourceId,
+          ...ranks,
+        });
       }
       await this.announceImprovement(transaction, challenge, userId, before, after);
     }
@@ -109,7 +130,9 @@ export class ScoringService {
     { value }: ViewerEntry,
   ): Promise<void> {
     if (value === null) return;
-    const isImproved = previousValue === null || (challenge.type === 'bestTime' ? value < previousValue : value > previousValue);
+    const isImproved =
+      previousValue === null ||
+      (challenge.type === 'bestTime' ? value < previousValue : value > previousValue);
     if (!isImproved) return;
 
     const member = { challengeId: challenge.id, userId };

@@ -2,10 +2,26 @@ import { formatOrdinal, getChallengeGoal } from '@outdo/domain';
 import type { ApiSchemas } from '../../services/api.types';
 import { spacing, sportThemes } from '../../theme';
 import { Card, Column, CoverArt, Pill, ProgressBar, Row, Stat, Text } from '../ui';
-import { describeParticipants, describeTiming, formatDateRange, splitChallengeValue, TYPE_LABELS } from './challengeText';
+import {
+  describeParticipants,
+  describeTiming,
+  formatDateRange,
+  splitChallengeValue,
+  TYPE_LABELS,
+} from './challengeText';
 import { useOpenChallenge } from './useOpenChallenge';
 
-type SharedField = 'id' | 'title' | 'sport' | 'type' | 'targetValue' | 'startDate' | 'endDate' | 'state' | 'isFinal' | 'participantCount';
+type SharedField =
+  | 'id'
+  | 'title'
+  | 'sport'
+  | 'type'
+  | 'targetValue'
+  | 'startDate'
+  | 'endDate'
+  | 'state'
+  | 'isFinal'
+  | 'participantCount';
 
 interface ChallengeAttachmentProps {
   /** A post's attachment, or a challenge from `useMyChallenges` for a preview. */
@@ -42,7 +58,11 @@ export function ChallengeAttachment({ challenge, isPressable = true }: Challenge
         </Row>
       )}
       {authorEntry && goal !== null && (
-        <ProgressBar fraction={authorEntry.value / goal} label="Progress to the goal" color={sportThemes[sport].color} />
+        <ProgressBar
+          fraction={authorEntry.value / goal}
+          label="Progress to the goal"
+          color={sportThemes[sport].color}
+        />
       )}
     </Card>
   );

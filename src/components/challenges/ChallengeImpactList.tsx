@@ -46,12 +46,18 @@ function RankMovement({ impact: { challenge, rankBefore, rankAfter } }: { impact
 function describeImpact({ challenge, value, exclusionReason }: ChallengeImpact): string {
   const { type, goal, targetValue } = challenge;
   const entryValue = challenge.viewerEntry?.value ?? 0;
-  const total = goal === null ? `${formatChallengeValue(type, entryValue)} in all` : describeGoalProgress(type, entryValue, goal);
+  const total =
+    goal === null
+      ? `${formatChallengeValue(type, entryValue)} in all`
+      : describeGoalProgress(type, entryValue, goal);
   if (exclusionReason === 'unconfirmed') return `${total} · a win counts once confirmed`;
   if (exclusionReason) return EXCLUSION_MESSAGES[exclusionReason];
 
   const formattedValue = formatChallengeValue(type, value ?? 0);
   if (type !== 'bestTime') return `+${formattedValue} · ${total}`;
-  const comparison = Math.round(value ?? 0) <= entryValue ? 'your best' : `your best is ${formatChallengeValue(type, entryValue)}`;
+  const comparison =
+    Math.round(value ?? 0) <= entryValue
+      ? 'your best'
+      : `your best is ${formatChallengeValue(type, entryValue)}`;
   return `${formatDistance(targetValue ?? 0)} in ${formattedValue} · ${comparison}`;
 }

@@ -21,7 +21,11 @@ export function ChallengeRow({ challenge }: { challenge: Challenge }) {
         rank ? (
           <Row gap={6}>
             {challenge.isWinner && <Icon name="trophy" size={16} color={colors.gold} />}
-            <Stat value={formatOrdinal(rank)} unit={`of ${challenge.participantCount}`} variant="cardTitleSmall" />
+            <Stat
+              value={formatOrdinal(rank)}
+              unit={`of ${challenge.participantCount}`}
+              variant="cardTitleSmall"
+            />
           </Row>
         ) : undefined
       }

@@ -14,7 +14,8 @@ interface LiveChallengeProgressProps {
 /** Adds the recording to one active challenge of its sport, preferring one with a goal. */
 export function LiveChallengeProgress({ sport, distanceM }: LiveChallengeProgressProps) {
   const challenges = (useMyChallenges().data?.items ?? []).filter(
-    (candidate) => candidate.state === 'active' && candidate.sport === sport && candidate.type !== 'matchWins',
+    (candidate) =>
+      candidate.state === 'active' && candidate.sport === sport && candidate.type !== 'matchWins',
   );
   const challenge = challenges.find(({ goal }) => goal !== null) ?? challenges[0];
   if (!challenge) return null;
@@ -46,5 +47,7 @@ function describeRival({ type, viewerEntry }: Challenge, distanceM: number): str
   const nextRank = viewerEntry?.nextRank;
   if (type !== 'distanceTotal' || !nextRank?.user) return null;
   const name = getFirstName(nextRank.user.displayName);
-  return distanceM > nextRank.gap ? `You've passed ${name}` : `${formatDistance(nextRank.gap - distanceM)} to pass ${name}`;
+  return distanceM > nextRank.gap
+    ? `You've passed ${name}`
+    : `${formatDistance(nextRank.gap - distanceM)} to pass ${name}`;
 }

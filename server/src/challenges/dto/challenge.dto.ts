@@ -15,9 +15,13 @@ import { userSummarySchema } from '../../users/dto/user.dto';
 
 const typeSchema = z.enum(CHALLENGE_TYPES);
 const accessSchema = z.enum(CHALLENGE_ACCESS_LEVELS);
-const dateInputSchema = z.iso.date().refine((date) => date >= '1970' && date < '2999', 'must be from 1970 to 2998');
+const dateInputSchema = z.iso
+  .date()
+  .refine((date) => date >= '1970' && date < '2999', 'must be from 1970 to 2998');
 
-export const inviteCodeInputSchema = createTextSchema(1000).describe('The code, or a text that holds its link');
+export const inviteCodeInputSchema = createTextSchema(1000).describe(
+  'The code, or a text that holds its link',
+);
 export const inviteeIdsSchema = z.array(idSchema).max(LIMITS.inviteeCount);
 
 const challengeBaseSchema = z.object({

@@ -15,7 +15,8 @@ export class ChallengeMember {
   @ForeignKey(() => Challenge, { onDelete: 'CASCADE' }) @PrimaryColumn('uuid') challengeId!: string;
   @ReferencesUser() @PrimaryColumn('uuid') userId!: string;
   @Column('text') status!: MemberStatus;
-  @Index() @ForeignKey(() => User, { onDelete: 'SET NULL' }) @Column('uuid', { nullable: true }) inviterId!: string | null;
+  @Index() @ForeignKey(() => User, { onDelete: 'SET NULL' }) @Column('uuid', { nullable: true }) inviterId!:
+    string | null;
   @Column('boolean', { default: false }) isMuted!: boolean;
   /** Set once, when the standings become final. */
   @Column('boolean', { default: false }) isWinner!: boolean;

@@ -12,7 +12,8 @@ const IS_LISTED = "access = 'public' AND finalized_at IS NULL";
 export class Challenge {
   @PrimaryGeneratedColumn('uuid') id!: string;
   /** Null while the challenge has no participant. */
-  @Index() @ForeignKey(() => User, { onDelete: 'SET NULL' }) @Column('uuid', { nullable: true }) ownerId!: string | null;
+  @Index() @ForeignKey(() => User, { onDelete: 'SET NULL' }) @Column('uuid', { nullable: true }) ownerId!:
+    string | null;
   @Column('text') title!: string;
   @Column('text') searchTitle!: string;
   @Column('text') description!: string;

@@ -20,12 +20,10 @@ export const opponentSearchSchema = z.object({
   cursor: createCursorSchema(z.tuple([z.boolean(), z.int32(), idSchema])),
 });
 
-const matchRecordSchema = z
-  .object({ winCount: z.int(), drawCount: z.int(), lossCount: z.int() })
-  .meta({
-    id: 'MatchRecord',
-    description: 'Counted matches against one athlete, from the side of the viewer',
-  });
+const matchRecordSchema = z.object({ winCount: z.int(), drawCount: z.int(), lossCount: z.int() }).meta({
+  id: 'MatchRecord',
+  description: 'Counted matches against one athlete, from the side of the viewer',
+});
 
 const suggestionSchema = z
   .object({

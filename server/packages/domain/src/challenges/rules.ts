@@ -46,12 +46,7 @@ export interface ChallengeRules extends ChallengeTarget, ChallengeDates {
 }
 
 export type ChallengeRuleViolation =
-  | 'typeUnavailable'
-  | 'targetMissing'
-  | 'targetOutOfRange'
-  | 'startInPast'
-  | 'endBeforeStart'
-  | 'tooManyDays';
+  'typeUnavailable' | 'targetMissing' | 'targetOutOfRange' | 'startInPast' | 'endBeforeStart' | 'tooManyDays';
 
 /** The first type is the default. */
 export function listChallengeTypes(sport: Sport): [ChallengeType, ...ChallengeType[]] {

@@ -29,7 +29,10 @@ export function calculateDailyValues(
   const getDayIndex = (instant: Date) =>
     subtractCalendarDates(getCalendarDate(instant, challenge.timeZone), challenge.startDate);
   const dayCount = Math.max(0, Math.min(getDayIndex(now) + 1, countChallengeDays(challenge)));
-  const dayValues = contributions.map(({ occurredAt, value }) => ({ dayIndex: getDayIndex(occurredAt), value }));
+  const dayValues = contributions.map(({ occurredAt, value }) => ({
+    dayIndex: getDayIndex(occurredAt),
+    value,
+  }));
   return Array.from({ length: dayCount }, (_, lastDayIndex) =>
     calculateChallengeValue(
       challenge.type,

@@ -79,7 +79,7 @@ export function calculateScoreTotals(rules: ScoreRules, periods: PeriodTable): n
   return periods.map((_row, teamIndex) => setWinners.filter((winner) => winner === teamIndex).length);
 }
 
-function getRequiredSetCount(maxSetCount: number): number {
+export function getRequiredSetCount(maxSetCount: number): number {
   return Math.ceil(maxSetCount / 2);
 }
 

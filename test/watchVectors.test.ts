@@ -16,7 +16,7 @@ import { plainToInstance } from 'class-transformer';
 import { calculateScore } from '../dev/gateways/watch/calculateScore';
 import { Match } from '../src/models/match.model';
 import { Booking } from '../src/models/venue.model';
-import { createScoringRules, encodePhoneContext, listUpcomingItems } from '../src/utils/watchContext';
+import { createScoringRules, encodePhoneContext, listUpcomingItems } from '../src/services/watchContext';
 import { buildMatch } from './builders/matches';
 import { START_TIME_MS } from './builders/recording';
 import { LISBON, VIEWER_ID } from './builders/users';

@@ -5,7 +5,7 @@ import { Match } from '../models/match.model';
 import type { UpcomingItem } from '../models/watch.model';
 import { createMatchesService } from '../services/matches.service';
 import type { WatchInbox } from '../store/watchInbox.store';
-import { listUpcomingItems } from '../utils/watchContext';
+import { listUpcomingItems } from '../services/watchContext';
 import { useAccount, useService } from './useAccount';
 import { useUpcomingBookings } from './useBookings';
 

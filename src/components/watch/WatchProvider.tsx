@@ -10,7 +10,7 @@ import type { RecordedActivity } from '../../models/watch.model';
 import { createMatchesService } from '../../services/matches.service';
 import { type PendingScore, WatchInbox } from '../../store/watchInbox.store';
 import { createDefaultTitle } from '../../utils/activityTitle';
-import { encodePhoneContext } from '../../utils/watchContext';
+import { encodePhoneContext } from '../../services/watchContext';
 
 /** Imports the watch's results, and keeps the watch's context current. */
 export function WatchProvider({ children }: PropsWithChildren) {

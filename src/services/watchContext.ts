@@ -7,7 +7,7 @@ import {
   type UpcomingItem,
   WATCH_PROTOCOL_VERSION,
 } from '../models/watch.model';
-import { describeFormat, describeLocation, describeOpponents, describeTeam } from './matchText';
+import { describeFormat, describeLocation, describeOpponents, describeTeam } from '../utils/matchText';
 
 const MAX_UPCOMING_COUNT = 5;
 /** A match stays on the watch after its start, which is when the scorer is needed. */

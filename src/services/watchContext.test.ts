@@ -4,7 +4,7 @@ import { VIEWER_ID } from '../../test/builders/users';
 import { buildBooking, buildTimeSpan } from '../../test/builders/venues';
 import { Match } from '../models/match.model';
 import { Booking } from '../models/venue.model';
-import type { ApiSchemas } from '../services/api.types';
+import type { ApiSchemas } from './api.types';
 import { listUpcomingItems } from './watchContext';
 
 function listItems(matches: ApiSchemas['Match'][], bookings: ApiSchemas['Booking'][] = []) {

@@ -107,7 +107,7 @@ describe('with a body that is too large or not JSON', () => {
       headers: { 'content-type': 'application/json' },
       body,
     });
-    return { status: response.status, body: await response.json() };
+    return { status: response.status, body: (await response.json()) as unknown };
   };
 
   it('returns 413 that names the limit', async () => {

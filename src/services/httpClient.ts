@@ -12,6 +12,8 @@ import type {
 import { ApiError, ConnectionError } from './ApiError';
 
 const TIMEOUT_MS = 10_000;
+/** After the last byte of a file, the server still has to process it. */
+const FILE_PROCESSING_TIMEOUT_MS = 60_000;
 
 export interface Credentials {
   getAccessToken(): string;
@@ -58,7 +60,8 @@ export function createHttpClient(server: ServerGateway, credentials?: Credential
         signal: controller.signal,
         onUploadProgress: ({ progress }) => {
           clearTimeout(timer);
-          timer = setTimeout(abortRequest, TIMEOUT_MS);
+          const isFileSent = progress === 1 && config.data instanceof FormData;
+          timer = setTimeout(abortRequest, isFileSent ? FILE_PROCESSING_TIMEOUT_MS : TIMEOUT_MS);
           options.onUploadProgress?.(progress ?? 0);
         },
       });

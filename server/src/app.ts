@@ -93,7 +93,7 @@ export class App {
 /** Serves requests and jobs until SIGTERM or SIGINT. */
 export async function serveUntilSignal(app: App): Promise<void> {
   const port = await app.listen();
-  await app.context.jobs.startWorker();
+  await app.context.jobs.startWorkers();
   app.context.logger.info({ port }, 'server is listening');
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await app.close();

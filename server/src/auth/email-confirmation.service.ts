@@ -9,8 +9,10 @@ export class EmailConfirmationService {
   private readonly sendLinkJob: Job<{ userId: string }>;
 
   constructor(private readonly context: Context) {
-    this.sendLinkJob = context.jobs.defineJob('send-confirmation-link', ({ userId }) =>
-      this.sendLink(userId),
+    this.sendLinkJob = context.jobs.defineJob(
+      'send-confirmation-link',
+      ({ userId }) => this.sendLink(userId),
+      'mail',
     );
   }
 

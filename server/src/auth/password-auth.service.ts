@@ -21,8 +21,10 @@ export class PasswordAuthService {
     private readonly codes: VerificationCodesService,
     private readonly emailConfirmation: EmailConfirmationService,
   ) {
-    this.sendResetCodeJob = context.jobs.defineJob('send-reset-code', ({ userId }) =>
-      this.sendResetCode(userId),
+    this.sendResetCodeJob = context.jobs.defineJob(
+      'send-reset-code',
+      ({ userId }) => this.sendResetCode(userId),
+      'mail',
     );
   }
 

@@ -3,10 +3,13 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Transaction } from './database';
 
-const QUEUE_NAME = 'outdo';
+/** Mail has its own worker, so that a slow SMTP server delays no other job. */
+const QUEUE_NAMES = ['default', 'mail'] as const;
+type QueueName = (typeof QUEUE_NAMES)[number];
+
 const BATCH_SIZE = 10;
 // pg-boss discards a due job after this time, so it exceeds any outage.
-const RETENTION_MINUTES = 10 * 365 * 24 * 60;
+const RETENTION_MINUTES = 100 * 365 * 24 * 60;
 
 export interface JobData {
   type: string;
@@ -22,7 +25,7 @@ export interface Job<Payload> {
 export class JobQueue {
   private readonly boss: PgBoss;
   private readonly handlers = new Map<string, (payload: never) => Promise<unknown>>();
-  private workerId: string | undefined;
+  private readonly workerIds = new Map<QueueName, string>();
 
   constructor(
     databaseUrl: string,
@@ -39,44 +42,39 @@ export class JobQueue {
   }
 
   /** @param handler Receives the payload after a JSON round trip. */
-  defineJob<Payload>(type: string, handler: (payload: Payload) => Promise<unknown>): Job<Payload> {
+  defineJob<Payload>(
+    type: string,
+    handler: (payload: Payload) => Promise<unknown>,
+    queueName: QueueName = 'default',
+  ): Job<Payload> {
     this.handlers.set(type, handler);
     return {
       enqueue: async (transaction, payload, runAt) => {
-        await this.boss.send(QUEUE_NAME, { type, payload } satisfies JobData, {
+        await this.boss.send(queueName, { type, payload } satisfies JobData, {
           startAfter: runAt ?? this.clock.getCurrentDate(),
           db: { executeSql: (text, values) => transaction.runQuery({ text, values }) },
         });
-        if (!runAt) transaction.runAfterCommit(() => this.notifyWorker());
+        if (!runAt) transaction.runAfterCommit(() => this.notifyWorker(queueName));
       },
     };
   }
 
   async connect(): Promise<void> {
     await this.boss.start();
-    await this.boss.createQueue(QUEUE_NAME, {
-      name: QUEUE_NAME,
-      retryLimit: 12,
-      retryDelay: 2,
-      retryBackoff: true,
-      expireInSeconds: 300,
-      retentionMinutes: RETENTION_MINUTES,
-    });
+    for (const queueName of QUEUE_NAMES) {
+      await this.boss.createQueue(queueName, {
+        name: queueName,
+        retryLimit: 12,
+        retryDelay: 2,
+        retryBackoff: true,
+        expireInSeconds: 300,
+        retentionMinutes: RETENTION_MINUTES,
+      });
+    }
   }
 
-  async startWorker(): Promise<void> {
-    const options = { batchSize: BATCH_SIZE, pollingIntervalSeconds: 1 };
-    this.workerId = await this.boss.work<JobData>(QUEUE_NAME, options, async (jobs) => {
-      for (const job of jobs) {
-        try {
-          await this.runJob(job.data);
-        } catch (error) {
-          this.logger.error({ err: error, jobType: job.data.type }, 'job failed');
-          await this.boss.fail(QUEUE_NAME, job.id);
-        }
-      }
-      if (jobs.length === BATCH_SIZE) this.notifyWorker();
-    });
+  async startWorkers(): Promise<void> {
+    for (const queueName of QUEUE_NAMES) this.workerIds.set(queueName, await this.startWorker(queueName));
   }
 
   async runJob({ type, payload }: JobData): Promise<void> {
@@ -86,10 +84,26 @@ export class JobQueue {
   }
 
   async stop(): Promise<void> {
-    await this.boss.stop({ graceful: this.workerId !== undefined });
+    await this.boss.stop({ graceful: this.workerIds.size > 0 });
   }
 
-  private notifyWorker(): void {
-    if (this.workerId) this.boss.notifyWorker(this.workerId);
+  private startWorker(queueName: QueueName): Promise<string> {
+    const options = { batchSize: BATCH_SIZE, pollingIntervalSeconds: 1 };
+    return this.boss.work<JobData>(queueName, options, async (jobs) => {
+      for (const job of jobs) {
+        try {
+          await this.runJob(job.data);
+        } catch (error) {
+          this.logger.error({ err: error, jobType: job.data.type }, 'job failed');
+          await this.boss.fail(queueName, job.id);
+        }
+      }
+      if (jobs.length === BATCH_SIZE) this.notifyWorker(queueName);
+    });
+  }
+
+  private notifyWorker(queueName: QueueName): void {
+    const workerId = this.workerIds.get(queueName);
+    if (workerId) this.boss.notifyWorker(workerId);
   }
 }

@@ -22,7 +22,11 @@ export class NotificationsService {
   private readonly sendEmailJob: Job<{ id: string }>;
 
   constructor(private readonly context: Context) {
-    this.sendEmailJob = context.jobs.defineJob('email-unread-notification', ({ id }) => this.sendEmail(id));
+    this.sendEmailJob = context.jobs.defineJob(
+      'email-unread-notification',
+      ({ id }) => this.sendEmail(id),
+      'mail',
+    );
   }
 
   /** Stores the notification for each recipient except its actor, and delivers it after the commit. */

@@ -11,16 +11,29 @@ function isBeforeCursor(cursor: InstantCursor): Sql {
 }
 
 /** Returns false if a post with this id exists. */
-export async function insertPost(
+/** Replaces the content of the author's post with this id. Returns undefined if the id is another user's. */
+export function upsertPost(
   executor: Executor,
   post: Omit<Post, 'likeCount' | 'commentCount'>,
-): Promise<boolean> {
-  const rowCount = await executor.execute(sql`
+): Promise<{ isNew: boolean } | undefined> {
+  // xmax is 0 on a row that this statement inserted.
+  return executor.queryFirst(sql`
     INSERT INTO posts (id, author_id, text, visibility, attachment_type, activity_id, match_id, challenge_id, created_at)
     VALUES (${post.id}, ${post.authorId}, ${post.text}, ${post.visibility}, ${post.attachmentType},
       ${post.activityId}, ${post.matchId}, ${post.challengeId}, ${post.createdAt})
-    ON CONFLICT (id) DO NOTHING`);
-  return rowCount > 0;
+    ON CONFLICT (id) DO UPDATE SET text = excluded.text, visibility = excluded.visibility,
+      attachment_type = excluded.attachment_type, activity_id = excluded.activity_id,
+      match_id = excluded.match_id, challenge_id = excluded.challenge_id
+    WHERE posts.author_id = excluded.author_id
+    RETURNING xmax = 0 AS is_new`);
+}
+
+/** Returns the ids of the media that the post had. */
+export async function deletePostMedia(executor: Executor, postId: string): Promise<string[]> {
+  const rows = await executor.queryRows<{ mediaId: string }>(
+    sql`DELETE FROM post_media WHERE post_id = ${postId} RETURNING media_id`,
+  );
+  return rows.map(({ mediaId }) => mediaId);
 }
 
 export async function insertPostMedia(executor: Executor, postId: string, mediaIds: string[]): Promise<void> {

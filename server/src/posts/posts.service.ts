@@ -12,14 +12,15 @@ import { toPost } from './post.mapper';
 import type { PostRow } from './post.sql';
 import {
   deletePostNotifications,
+  deletePostMedia,
   deletePostRow,
   findVisiblePost,
-  insertPost,
   insertPostMedia,
   listFeedCandidates,
   listFeedPosts,
   listUserPosts,
   lockVisiblePost,
+  upsertPost,
 } from './posts.repository';
 
 /** Exceeds a page, so that a few hidden attachments cause no second batch. */
@@ -33,22 +34,20 @@ export class PostsService {
     private readonly attachments: AttachmentsService,
   ) {}
 
-  /** Repeating a request with the same `id` returns the stored post. */
+  /** The last request with an `id` wins: the author may have edited the draft after a lost response. */
   async createPost(authorId: string, newPost: NewPost): Promise<{ post: PostDto; isNew: boolean }> {
     const { database, clock } = this.context;
     const id = newPost.id ?? randomUUID();
     const isNew = await database.runTransaction(async (transaction) => {
       const attachmentType = await this.attachments.validateAttachment(transaction, authorId, newPost);
       const createdAt = clock.getCurrentDate();
-      if (!(await insertPost(transaction, { ...newPost, id, authorId, attachmentType, createdAt })))
-        return false;
-      await this.media.attachMedia(transaction, authorId, newPost.mediaIds);
-      await insertPostMedia(transaction, id, newPost.mediaIds);
-      return true;
+      const saved = await upsertPost(transaction, { ...newPost, id, authorId, attachmentType, createdAt });
+      if (!saved) throw new ConflictError('post_id_taken', `id ${id} belongs to a post of another user`);
+      await this.replaceMedia(transaction, authorId, id, newPost.mediaIds);
+      return saved.isNew;
     });
     const post = await this.findPost(authorId, id);
-    if (post?.authorId !== authorId)
-      throw new ConflictError('post_id_taken', `id ${id} belongs to a post of another user`);
+    if (!post) throw new NotFoundError('post', id);
     return { post, isNew };
   }
 
@@ -107,6 +106,25 @@ export class PostsService {
   private async findPost(viewerId: string, postId: string): Promise<PostDto | undefined> {
     const row = await findVisiblePost(this.context.database, viewerId, postId);
     return row && (await this.createPostPage(viewerId, [row])).items[0];
+  }
+
+  private async replaceMedia(
+    transaction: Transaction,
+    authorId: string,
+    postId: string,
+    mediaIds: string[],
+  ): Promise<void> {
+    const previousIds = await deletePostMedia(transaction, postId);
+    await this.media.deleteMedia(
+      transaction,
+      previousIds.filter((id) => !mediaIds.includes(id)),
+    );
+    await this.media.attachMedia(
+      transaction,
+      authorId,
+      mediaIds.filter((id) => !previousIds.includes(id)),
+    );
+    await insertPostMedia(transaction, postId, mediaIds);
   }
 
   private async createPostPage(viewerId: string, rows: PostRow[]): Promise<Page<PostDto>> {

@@ -58,6 +58,20 @@ describe('creating a post', () => {
     expect(await listFeedIds(server, author)).toEqual([fields.id]);
   });
 
+  it('keeps the last version when a repeated request was edited', async () => {
+    const author = await createUser(server);
+    const id = randomUUID();
+    await sendPost(author, { id, visibility: 'public', mediaIds: [(await uploadMedia(server, author)).id] });
+
+    await sendPost(author, { id, text: 'Just for me', visibility: 'private' });
+
+    expect(await server.fetchBody(author, 'get', `/posts/${id}`)).toMatchObject({
+      text: 'Just for me',
+      visibility: 'private',
+      media: [],
+    });
+  });
+
   it("answers the id of another athlete's post with 409", async () => {
     const { id } = await createPost(server, await createUser(server));
 

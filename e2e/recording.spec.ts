@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 import { createAthlete, type TestAthlete } from './support/api';
 import { API_URL } from './support/environment';
 import { expect, findText, openLink, pressControl, test } from './support/fixtures';
-import { advanceReplay, holdToFinish, recordRun, setLocationAccess, startRecording } from './support/recording';
+import {
+  advanceReplay,
+  holdToFinish,
+  recordRun,
+  setLocationAccess,
+  startRecording,
+} from './support/recording';
 
 const ROUTE = { distanceM: 1200, durationS: 360 };
 

@@ -5,8 +5,6 @@ import type { LocationAccess } from '../../src/gateways/recording.gateways';
 import { COUNTDOWN_S } from '../../src/store/recording.store';
 import { expect, fillField, findText, openLink, pressControl } from './fixtures';
 
-
-
 export function setLocationAccess(page: Page, access: LocationAccess): Promise<void> {
   return page.evaluate((value) => window.outdoGateways.location.setAccess(value), access);
 }
@@ -26,7 +24,10 @@ export function advanceReplay(page: Page, durationS: number, condition: ReplayCo
 /** Opens the recorder from any screen and starts the countdown. Only `advanceReplay` moves the clock. */
 export async function startCountdown(page: Page, route: ReplayRoute, sport: 'run' | 'ride' = 'run') {
   await page.waitForFunction(() => window.outdoGateways?.routeReplay.state.persist.hasHydrated());
-  await page.evaluate((value) => window.outdoGateways.routeReplay.state.setState({ route: value, speed: 0 }), route);
+  await page.evaluate(
+    (value) => window.outdoGateways.routeReplay.state.setState({ route: value, speed: 0 }),
+    route,
+  );
   await openLink(page, `/record?sport=${sport}`);
   await pressControl(page, `Start ${sport}`);
   await expect(findText(page, 'Get ready')).toBeVisible();
@@ -54,7 +55,10 @@ interface RecordRunOptions extends ReplayRoute {
  * Records and saves a run that ends about now, and leaves the page on the saved screen once it has synced.
  * "Done" there returns to the screen that was open before.
  */
-export async function recordRun(page: Page, { title, visibility, ...route }: RecordRunOptions): Promise<void> {
+export async function recordRun(
+  page: Page,
+  { title, visibility, ...route }: RecordRunOptions,
+): Promise<void> {
   await startRecording(page, route);
   await advanceReplay(page, route.durationS);
   await holdToFinish(page);

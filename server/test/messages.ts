@@ -1,20 +1,43 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '../src/common/pagination';
-import type { ConversationDto, ConversationTarget, MessageDto, NewMessage } from '../src/messages/dto/message.dto';
+import type {
+  ConversationDto,
+  ConversationTarget,
+  MessageDto,
+  NewMessage,
+} from '../src/messages/dto/message.dto';
 import type { Json, TestServer } from './test-server';
 
 type User = { id: string };
 
-export async function openConversation(server: TestServer, user: User, target: ConversationTarget): Promise<string> {
+export async function openConversation(
+  server: TestServer,
+  user: User,
+  target: ConversationTarget,
+): Promise<string> {
   return (await server.fetchBody<ConversationDto>(user, 'post', '/conversations', target)).id;
 }
 
-export function sendMessage(server: TestServer, sender: User, conversationId: string, message: Partial<NewMessage> = {}): Promise<Json<MessageDto>> {
-  return server.fetchBody<MessageDto>(sender, 'post', `/conversations/${conversationId}/messages`, { id: randomUUID(), text: 'Hello', ...message });
+export function sendMessage(
+  server: TestServer,
+  sender: User,
+  conversationId: string,
+  message: Partial<NewMessage> = {},
+): Promise<Json<MessageDto>> {
+  return server.fetchBody<MessageDto>(sender, 'post', `/conversations/${conversationId}/messages`, {
+    id: randomUUID(),
+    text: 'Hello',
+    ...message,
+  });
 }
 
 /** Follows every page. */
-export async function listMessages(server: TestServer, viewer: User, conversationId: string, query = ''): Promise<Json<MessageDto>[]> {
+export async function listMessages(
+  server: TestServer,
+  viewer: User,
+  conversationId: string,
+  query = '',
+): Promise<Json<MessageDto>[]> {
   const path = `/conversations/${conversationId}/messages?${query}`;
   let page = await server.fetchBody<Page<MessageDto>>(viewer, 'get', path);
   const messages = page.items;

@@ -3,7 +3,8 @@ import * as HealthConnect from 'react-native-health-connect';
 import { healthAdapter } from './health.adapter';
 
 const mockPhone = { hasHealthStore: true, hasPermission: true };
-const mockPermissions = () => (mockPhone.hasPermission ? [{ accessType: 'read', recordType: 'HeartRate' }] : []);
+const mockPermissions = () =>
+  mockPhone.hasPermission ? [{ accessType: 'read', recordType: 'HeartRate' }] : [];
 
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   AuthorizationRequestStatus: { unknown: 0, shouldRequest: 1, unnecessary: 2 },
@@ -25,7 +26,10 @@ jest.mock('react-native-health-connect', () => ({
   requestPermission: jest.fn(() => Promise.resolve(mockPermissions())),
   getGrantedPermissions: () => Promise.resolve(mockPermissions()),
   readRecords: (_type: string, { pageToken }: { pageToken?: string }) => {
-    const sample = { time: new Date(pageToken ? 2000 : 1000).toISOString(), beatsPerMinute: pageToken ? 150 : 140 };
+    const sample = {
+      time: new Date(pageToken ? 2000 : 1000).toISOString(),
+      beatsPerMinute: pageToken ? 150 : 140,
+    };
     return Promise.resolve({ records: [{ samples: [sample] }], pageToken: pageToken ? null : 'page-2' });
   },
 }));

@@ -19,7 +19,16 @@ const [taskName = '', taskExecutor] = jest.mocked(defineTask).mock.calls[0] ?? [
 const isIos = Platform.OS === 'ios';
 
 async function runTask(overrides: Partial<Location.LocationObjectCoords> = {}): Promise<void> {
-  const coords = { latitude: 38.712345678, longitude: -9.1, altitude: 41.26, accuracy: 4.04, altitudeAccuracy: 3, heading: 0, speed: 3, ...overrides };
+  const coords = {
+    latitude: 38.712345678,
+    longitude: -9.1,
+    altitude: 41.26,
+    accuracy: 4.04,
+    altitudeAccuracy: 3,
+    heading: 0,
+    speed: 3,
+    ...overrides,
+  };
   const data = { locations: [{ coords, timestamp: 1000.4 }] };
   await taskExecutor?.({ data, error: null, executionInfo: { eventId: 'event-1', taskName } });
 }
@@ -87,7 +96,9 @@ it('stores rounded fixes from the task, with no listener attached', async () => 
 it("stores the platform's missing altitude and accuracy as null", async () => {
   await locationAdapter.startTracking('track-3');
 
-  await runTask(isIos ? { accuracy: -1, altitudeAccuracy: -1 } : { accuracy: 0, altitude: 0, altitudeAccuracy: 0 });
+  await runTask(
+    isIos ? { accuracy: -1, altitudeAccuracy: -1 } : { accuracy: 0, altitude: 0, altitudeAccuracy: 0 },
+  );
 
   expect(await locationAdapter.readTrack('track-3')).toMatchObject([{ altM: null, accuracyM: null }]);
 });

@@ -14,7 +14,11 @@ export function useLocationSetting() {
   const queryClient = useQueryClient();
   const storedToggle = new StoredValue<LocationToggle>(storage, `location-toggle.${useAccount().userId}`, 1);
 
-  const { data: setting, error, isFetchedAfterMount } = useQuery({
+  const {
+    data: setting,
+    error,
+    isFetchedAfterMount,
+  } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: async () => ({
       toggle: (await storedToggle.read()) ?? 'unset',

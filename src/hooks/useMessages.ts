@@ -14,7 +14,8 @@ import { useService } from './useAccount';
 import { useApiMutation, useModelQuery, usePagedQuery, useScreenQuery } from './useApi';
 import { useIsOnline } from './useIsOnline';
 
-export const [MessageOutboxContext, useMessageOutbox] = createRequiredContext<MessageOutbox>('MessageOutboxContext');
+export const [MessageOutboxContext, useMessageOutbox] =
+  createRequiredContext<MessageOutbox>('MessageOutboxContext');
 
 export function useOutboxEntries(conversationId: string): OutboxEntry[] {
   return useStore(
@@ -25,16 +26,24 @@ export function useOutboxEntries(conversationId: string): OutboxEntry[] {
 
 export function useUnreadMessageCount(): number {
   const service = useService(createMessagesService);
-  return useScreenQuery({ queryKey: messageKeys.unreadCount, queryFn: service.countUnread }).data?.unreadCount ?? 0;
+  return (
+    useScreenQuery({ queryKey: messageKeys.unreadCount, queryFn: service.countUnread }).data?.unreadCount ?? 0
+  );
 }
 
 export function useConversationList() {
-  return usePagedQuery(Conversation, { queryKey: messageKeys.conversationList, fetchPage: useService(createMessagesService).listConversations });
+  return usePagedQuery(Conversation, {
+    queryKey: messageKeys.conversationList,
+    fetchPage: useService(createMessagesService).listConversations,
+  });
 }
 
 type ConversationReference = { conversationId: string } | ApiSchemas['ConversationTarget'];
 
-function matchesReference(conversation: ApiSchemas['Conversation'], reference: ConversationReference): boolean {
+function matchesReference(
+  conversation: ApiSchemas['Conversation'],
+  reference: ConversationReference,
+): boolean {
   if ('conversationId' in reference) return conversation.id === reference.conversationId;
   if ('matchId' in reference) return conversation.match?.id === reference.matchId;
   return !conversation.match && conversation.otherMembers[0]?.id === reference.userId;
@@ -74,7 +83,9 @@ export function useThread(conversationId: string) {
     select: selectThread,
     staleTime: 0,
   });
-  const olderPage = useMutation({ mutationFn: (cursor: string) => fetchOlderMessages(queryClient, service, conversationId, cursor) });
+  const olderPage = useMutation({
+    mutationFn: (cursor: string) => fetchOlderMessages(queryClient, service, conversationId, cursor),
+  });
   const loadOlderMessages = () => {
     if (query.data?.olderCursor && !olderPage.isPending) olderPage.mutate(query.data.olderCursor);
   };

@@ -12,7 +12,8 @@ import { useGateways } from './useAppContext';
 import { useSubscription } from './useSubscription';
 import { useUploadQueue } from './useUploadQueue';
 
-export const [RecordingContext, useRecordingStore] = createRequiredContext<RecordingStore>('RecordingContext');
+export const [RecordingContext, useRecordingStore] =
+  createRequiredContext<RecordingStore>('RecordingContext');
 
 export function useRecordingState() {
   return useStore(useRecordingStore().state);

@@ -10,19 +10,25 @@ export function useNearbySegments(center: Coordinate | null, sport?: ActivitySpo
   const segments = useService(createSegmentsService);
   return usePagedQuery(NearbySegment, {
     queryKey: ['segments', 'nearby', center, sport ?? 'all'],
-    fetchPage: async (cursor) => (center ? segments.listNearbySegments(center, sport, cursor) : { items: [], nextCursor: null }),
+    fetchPage: async (cursor) =>
+      center ? segments.listNearbySegments(center, sport, cursor) : { items: [], nextCursor: null },
     enabled: center !== null,
   });
 }
 
 export function useSegment(segmentId: string) {
   const segments = useService(createSegmentsService);
-  return useModelQuery(Segment, { queryKey: ['segments', 'detail', segmentId], queryFn: () => segments.getSegment(segmentId) });
+  return useModelQuery(Segment, {
+    queryKey: ['segments', 'detail', segmentId],
+    queryFn: () => segments.getSegment(segmentId),
+  });
 }
 
 export function useSegmentLeaderboard(segmentId: string, scope: SegmentLeaderboardScope) {
   const segments = useService(createSegmentsService);
-  return useLeaderboard(['segments', 'leaderboard', segmentId, scope], (cursor) => segments.getLeaderboard(segmentId, scope, cursor));
+  return useLeaderboard(['segments', 'leaderboard', segmentId, scope], (cursor) =>
+    segments.getLeaderboard(segmentId, scope, cursor),
+  );
 }
 
 export function useOwnEfforts(segmentId: string) {
@@ -42,7 +48,10 @@ export function useActivityEfforts(activityId: string) {
 }
 
 export function useCreateSegment() {
-  return useApiMutation({ mutationFn: useService(createSegmentsService).createSegment, hasInlineError: true });
+  return useApiMutation({
+    mutationFn: useService(createSegmentsService).createSegment,
+    hasInlineError: true,
+  });
 }
 
 export function useDeleteSegment() {

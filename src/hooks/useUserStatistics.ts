@@ -5,5 +5,8 @@ import { useModelQuery } from './useApi';
 
 export function useUserStatistics(userId: string) {
   const service = useService(createProfileService);
-  return useModelQuery(Statistics, { queryKey: ['statistics', userId], queryFn: () => service.getStatistics(userId) });
+  return useModelQuery(Statistics, {
+    queryKey: ['statistics', userId],
+    queryFn: () => service.getStatistics(userId),
+  });
 }

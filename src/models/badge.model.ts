@@ -20,10 +20,14 @@ export class Badge extends createModelBase<ApiSchemas['Badge'], 'unlockedAt'>() 
 
 /** Returns the locked badges that have progress, closest to unlocking first. */
 export function listStartedBadges(badges: Badge[]): Badge[] {
-  return badges.filter((badge) => !badge.isUnlocked && badge.progress > 0).sort((left, right) => right.progress - left.progress);
+  return badges
+    .filter((badge) => !badge.isUnlocked && badge.progress > 0)
+    .sort((left, right) => right.progress - left.progress);
 }
 
 /** Returns the unlocked badges, newest first. */
 export function listUnlockedBadges(badges: Badge[]): Badge[] {
-  return badges.filter((badge) => badge.isUnlocked).sort((left, right) => Number(right.unlockedAt) - Number(left.unlockedAt));
+  return badges
+    .filter((badge) => badge.isUnlocked)
+    .sort((left, right) => Number(right.unlockedAt) - Number(left.unlockedAt));
 }

@@ -23,7 +23,10 @@ export class Challenge extends createModelBase<ApiSchemas['Challenge'], 'startsA
   }
 }
 
-export class ChallengeDetail extends Challenge implements Omit<ApiSchemas['ChallengeDetail'], 'startsAt' | 'endsAt'> {
+export class ChallengeDetail
+  extends Challenge
+  implements Omit<ApiSchemas['ChallengeDetail'], 'startsAt' | 'endsAt'>
+{
   description!: string;
   owner!: UserSummary | null;
   inviteUrl!: string | null;
@@ -49,5 +52,6 @@ export class ChallengeMember extends createModelBase<ApiSchemas['ChallengeMember
 }
 
 export class ChallengeImpact extends createModelBase<ApiSchemas['ChallengeImpact'], 'challenge'>() {
-  @Transform(({ value }) => plainToInstance(Challenge, value as ApiSchemas['Challenge'])) challenge!: Challenge;
+  @Transform(({ value }) => plainToInstance(Challenge, value as ApiSchemas['Challenge']))
+  challenge!: Challenge;
 }

@@ -30,12 +30,20 @@ function getLastSequenceNumber(thread: ThreadJson): number {
 
 function mergeMessages(thread: ThreadJson, newMessages: MessageJson[]): ThreadJson {
   const messagesById = new Map([...thread.messages, ...newMessages].map((message) => [message.id, message]));
-  return { ...thread, messages: [...messagesById.values()].sort((left, right) => left.sequenceNumber - right.sequenceNumber) };
+  return {
+    ...thread,
+    messages: [...messagesById.values()].sort((left, right) => left.sequenceNumber - right.sequenceNumber),
+  };
 }
 
 /** Fetches the messages after the last cached one, or the newest page if there is no recent cache. */
-export async function fetchThread(queryClient: QueryClient, service: MessagesService, conversationId: string): Promise<ThreadJson> {
-  const getCachedThread = () => queryClient.getQueryData<ThreadJson>(messageKeys.getThreadKey(conversationId));
+export async function fetchThread(
+  queryClient: QueryClient,
+  service: MessagesService,
+  conversationId: string,
+): Promise<ThreadJson> {
+  const getCachedThread = () =>
+    queryClient.getQueryData<ThreadJson>(messageKeys.getThreadKey(conversationId));
   const cachedThread = getCachedThread();
   if (!cachedThread || Date.now() - cachedThread.loadedAtMs > MAX_THREAD_AGE_MS) {
     const { items, nextCursor } = await service.listMessages(conversationId, {});
@@ -54,7 +62,12 @@ export async function fetchThread(queryClient: QueryClient, service: MessagesSer
   return mergeMessages(getCachedThread() ?? cachedThread, missedMessages);
 }
 
-export async function fetchOlderMessages(queryClient: QueryClient, service: MessagesService, conversationId: string, cursor: string): Promise<void> {
+export async function fetchOlderMessages(
+  queryClient: QueryClient,
+  service: MessagesService,
+  conversationId: string,
+  cursor: string,
+): Promise<void> {
   const { items, nextCursor } = await service.listMessages(conversationId, { cursor });
   queryClient.setQueryData<ThreadJson>(messageKeys.getThreadKey(conversationId), (thread) =>
     thread?.olderCursor === cursor ? { ...mergeMessages(thread, items), olderCursor: nextCursor } : thread,

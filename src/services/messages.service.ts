@@ -9,8 +9,11 @@ export function createMessagesService(http: HttpClient) {
     getConversation: (id: string) => http.get('/conversations/{id}', { path: { id } }),
     openConversation: (body: ApiSchemas['ConversationTarget']) => http.post('/conversations', { body }),
     countUnread: () => http.get('/messages/unread-count'),
-    markRead: (id: string, sequenceNumber: number) => http.put('/conversations/{id}/read', { path: { id }, body: { sequenceNumber } }),
-    listMessages: (id: string, query: ApiQuery<'get', '/conversations/{id}/messages'>) => http.get('/conversations/{id}/messages', { path: { id }, query }),
-    sendMessage: (id: string, body: ApiSchemas['NewMessage']) => http.post('/conversations/{id}/messages', { path: { id }, body }),
+    markRead: (id: string, sequenceNumber: number) =>
+      http.put('/conversations/{id}/read', { path: { id }, body: { sequenceNumber } }),
+    listMessages: (id: string, query: ApiQuery<'get', '/conversations/{id}/messages'>) =>
+      http.get('/conversations/{id}/messages', { path: { id }, query }),
+    sendMessage: (id: string, body: ApiSchemas['NewMessage']) =>
+      http.post('/conversations/{id}/messages', { path: { id }, body }),
   };
 }

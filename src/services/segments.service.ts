@@ -11,7 +11,8 @@ export function createSegmentsService(http: HttpClient) {
     getSegment: (id: string) => http.get('/segments/{id}', { path: { id } }),
     getLeaderboard: (id: string, scope: SegmentLeaderboardScope, cursor?: string) =>
       http.get('/segments/{id}/leaderboard', { path: { id }, query: { scope, cursor } }),
-    listOwnEfforts: (id: string, cursor?: string) => http.get('/segments/{id}/efforts', { path: { id }, query: { cursor } }),
+    listOwnEfforts: (id: string, cursor?: string) =>
+      http.get('/segments/{id}/efforts', { path: { id }, query: { cursor } }),
     listActivityEfforts: (id: string) => http.get('/activities/{id}/efforts', { path: { id } }),
     createSegment: (body: ApiSchemas['NewSegment']) => http.post('/segments', { body }),
     deleteSegment: (id: string) => http.delete('/segments/{id}', { path: { id } }),

@@ -10,8 +10,7 @@ export const COUNTDOWN_S = 3;
 const FORMAT_VERSION = 1;
 
 export type RecordingState =
-  | { status: 'restoring' | 'idle'; recording: null }
-  | { status: RecordingStatus; recording: Recording };
+  { status: 'restoring' | 'idle'; recording: null } | { status: RecordingStatus; recording: Recording };
 
 /** The account's current recording. It stays on the device until it is cleared. */
 export class RecordingStore {

@@ -36,6 +36,7 @@ export type QueuedActivity = {
   sport: ActivitySport;
   title: string;
   visibility: Visibility;
+  source: FinishedActivity['source'];
   startTimeMs: number;
   metrics: TrackMetrics;
   /** A thinned copy of the route, for a thumbnail. */
@@ -200,7 +201,15 @@ export class UploadQueue {
   }
 }
 
-function createEntry({ id, sport, title, visibility, points, pauses }: FinishedActivity): QueuedActivity {
+function createEntry({
+  id,
+  sport,
+  title,
+  visibility,
+  source,
+  points,
+  pauses,
+}: FinishedActivity): QueuedActivity {
   const { samples, metrics } = processTrack(points, pauses);
   const routes = splitAtGaps(samples).map((line) =>
     downsampleLine(line, Math.ceil((THUMBNAIL_POINT_COUNT * line.length) / samples.length)).map(
@@ -208,7 +217,7 @@ function createEntry({ id, sport, title, visibility, points, pauses }: FinishedA
     ),
   );
   const startTimeMs = points[0]?.t ?? Date.now();
-  return { id, sport, title, visibility, startTimeMs, metrics, routes, syncState: 'local' };
+  return { id, sport, title, visibility, source, startTimeMs, metrics, routes, syncState: 'local' };
 }
 
 /** Returns null if the same upload can succeed later, which includes after signing in again. */

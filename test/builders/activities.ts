@@ -13,6 +13,7 @@ export function buildActivitySummary(
     sport: 'run',
     title: 'River loop',
     visibility: 'public',
+    source: 'phone',
     startedAt: '2027-01-12T07:12:00.000Z',
     distanceM: 8200,
     durationS: 2520,
@@ -31,7 +32,6 @@ export function buildActivity(overrides: Partial<ApiSchemas['Activity']> = {}): 
   return {
     ...buildActivitySummary(),
     user: buildUserSummary('Maya Lopes'),
-    source: 'phone',
     syncState: 'synced',
     maxSpeedMps: 4.2,
     avgHr: null,

@@ -6,7 +6,11 @@ import { LISBON } from './users';
 export const START_TIME_MS = Date.parse('2026-06-10T08:00:00Z');
 
 /** One fix a second from `startS` to `endS` inclusive, heading north at 5:00 /km. */
-export function buildFixes(startS: number, endS: number, overrides: Partial<LocationFix> = {}): LocationFix[] {
+export function buildFixes(
+  startS: number,
+  endS: number,
+  overrides: Partial<LocationFix> = {},
+): LocationFix[] {
   return Array.from({ length: endS - startS + 1 }, (_, index) => ({
     ...offsetCoordinate(LISBON, ((startS + index) * 1000) / 300, 0),
     t: START_TIME_MS + (startS + index) * 1000,

@@ -101,7 +101,13 @@ export class RouteReplay {
     const overlapsPrevious =
       previous !== null && previous.startTimeMs + previous.elapsedS * 1000 > Date.now() - durationMs;
     const endTimeMs = overlapsPrevious ? previous.startTimeMs : Date.now();
-    this.setPlayback({ trackId, route, startTimeMs: endTimeMs - durationMs, elapsedS: -COUNTDOWN_S, movingS: 0 });
+    this.setPlayback({
+      trackId,
+      route,
+      startTimeMs: endTimeMs - durationMs,
+      elapsedS: -COUNTDOWN_S,
+      movingS: 0,
+    });
   }
 
   private setPlayback(playback: Playback): void {

@@ -23,7 +23,7 @@ export interface ChangedActivity {
   startedAt: Date;
 }
 
-interface ActivityDetailRow extends Pick<Activity, 'source' | 'maxSpeedMps' | 'avgHr' | 'notes'> {
+interface ActivityDetailRow extends Pick<Activity, 'maxSpeedMps' | 'avgHr' | 'notes'> {
   summary: ActivitySummaryRow;
   user: UserSummaryRow;
   hiddenZones: Coordinate[];
@@ -92,7 +92,7 @@ export function findActivityDetail(
 ): Promise<ActivityDetailRow | undefined> {
   return executor.queryFirst(sql`
     SELECT ${selectActivitySummary(viewerId, 'a')} AS summary, ${selectUserSummary('u')} AS user,
-      a.source, a.max_speed_mps, own.avg_hr, own.notes, coalesce(own.hidden_zones, '[]') AS hidden_zones
+      a.max_speed_mps, own.avg_hr, own.notes, coalesce(own.hidden_zones, '[]') AS hidden_zones
     FROM activities a JOIN users u ON u.id = a.user_id
     LEFT JOIN LATERAL (SELECT a.avg_hr, a.notes, t.hidden_zones FROM activity_tracks t
       WHERE t.activity_id = a.id AND a.user_id = ${viewerId}) own ON true

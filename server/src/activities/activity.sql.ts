@@ -11,7 +11,7 @@ export function selectActivitySummary(viewerId: string, activityAlias: string): 
   const a = raw(activityAlias);
   const isOwner = sql`${a}.user_id = ${viewerId}`;
   return sql`json_build_object('id', ${a}.id, 'userId', ${a}.user_id, 'sport', ${a}.sport, 'title', ${a}.title,
-    'visibility', ${a}.visibility, 'startedAt', ${a}.started_at, 'distanceM', ${a}.distance_m,
+    'visibility', ${a}.visibility, 'source', ${a}.source, 'startedAt', ${a}.started_at, 'distanceM', ${a}.distance_m,
     'durationS', ${a}.duration_s, 'movingS', ${a}.moving_s, 'avgPaceSPerKm', ${a}.avg_pace_s_per_km,
     'avgSpeedMps', ${a}.avg_speed_mps, 'elevGainM', ${a}.elev_gain_m,
     'exclusionReason', CASE WHEN ${isOwner} THEN ${a}.exclusion_reason END,

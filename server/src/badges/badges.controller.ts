@@ -14,7 +14,10 @@ export function createBadgeRoutes(badges: BadgesService): Route[] {
       access: 'user',
       params: idParamsSchema,
       response: createPageSchema(badgeSchema),
-      handle: async ({ userId, params }) => ({ items: await badges.listBadges(userId, params.id), nextCursor: null }),
+      handle: async ({ userId, params }) => ({
+        items: await badges.listBadges(userId, params.id),
+        nextCursor: null,
+      }),
     }),
   ];
 }

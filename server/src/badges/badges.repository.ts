@@ -5,7 +5,11 @@ import { isRecordVisibleTo } from '../common/visibility.sql';
 import { isResultVisibleTo } from '../matches/match.sql';
 
 /** Aggregates the user's activities and results that count and that the viewer may see. */
-export function listMetricValues(executor: Executor, viewerId: string, userId: string): Promise<BadgeMetricValue[]> {
+export function listMetricValues(
+  executor: Executor,
+  viewerId: string,
+  userId: string,
+): Promise<BadgeMetricValue[]> {
   return executor.queryRows(sql`
     SELECT a.sport, unnest(ARRAY['activityCount', 'totalDistanceM', 'longestDistanceM', 'totalElevGainM']) AS metric,
       unnest(ARRAY[count(*), sum(a.distance_m), max(a.distance_m), coalesce(sum(a.elev_gain_m), 0)]) AS value
@@ -21,7 +25,11 @@ export function listMetricValues(executor: Executor, viewerId: string, userId: s
 }
 
 /** Returns the unlock times by badge id, or undefined if the user's default visibility excludes the viewer. */
-export async function findVisibleUnlocks(executor: Executor, viewerId: string, userId: string): Promise<Map<string, Date> | undefined> {
+export async function findVisibleUnlocks(
+  executor: Executor,
+  viewerId: string,
+  userId: string,
+): Promise<Map<string, Date> | undefined> {
   const rows = await executor.queryRows<{ badgeId: string | null; unlockedAt: Date }>(sql`
     SELECT unlock.badge_id, unlock.unlocked_at FROM users u LEFT JOIN user_badges unlock ON unlock.user_id = u.id
     WHERE u.id = ${userId} AND ${isRecordVisibleTo(viewerId, 'u', 'u.default_visibility')}`);
@@ -30,7 +38,12 @@ export async function findVisibleUnlocks(executor: Executor, viewerId: string, u
 }
 
 /** Returns the ids of the badges that were still locked. */
-export async function insertUnlocks(executor: Executor, userId: string, badgeIds: string[], unlockedAt: Date): Promise<string[]> {
+export async function insertUnlocks(
+  executor: Executor,
+  userId: string,
+  badgeIds: string[],
+  unlockedAt: Date,
+): Promise<string[]> {
   const rows = await executor.queryRows<{ badgeId: string }>(sql`
     INSERT INTO user_badges (user_id, badge_id, unlocked_at)
     SELECT id, unnest(${badgeIds}::text[]), ${unlockedAt} FROM users WHERE id = ${userId} AND deleted_at IS NULL

@@ -39,7 +39,10 @@ describe('activities', () => {
     await uploadActivity(server, runner, { distanceM: 6000 });
     await uploadActivity(server, runner, { distanceM: 4000, visibility: 'private' });
 
-    expect(await findBadge('10 km', runner)).toMatchObject({ unlockedAt: server.getDate().toISOString(), progress: 1 });
+    expect(await findBadge('10 km', runner)).toMatchObject({
+      unlockedAt: server.getDate().toISOString(),
+      progress: 1,
+    });
   });
 
   it('notifies once when several evaluations find the badge earned', async () => {
@@ -88,7 +91,9 @@ describe('matches', () => {
     await playMatch(server, winner, loser, { mode: 'friendly' });
 
     expect(await listUnlockedNames(loser)).toEqual(['First serve']);
-    expect([(await findBadge('5 wins', winner))?.value, (await findBadge('5 wins', loser))?.value]).toEqual([1, 0]);
+    expect([(await findBadge('5 wins', winner))?.value, (await findBadge('5 wins', loser))?.value]).toEqual([
+      1, 0,
+    ]);
   });
 
   it('unlocks nothing for an unfinished match', async () => {
@@ -118,7 +123,11 @@ describe('visibility', () => {
     ['private', { owner: 200, follower: 404, stranger: 404, blocked: 404 }],
   ] as const)('answers the viewers of a %s athlete with %o', async (defaultVisibility, expectedStatuses) => {
     const owner = await createUser(server, { defaultVisibility });
-    const [follower, stranger, blocked] = [await createUser(server), await createUser(server), await createUser(server)];
+    const [follower, stranger, blocked] = [
+      await createUser(server),
+      await createUser(server),
+      await createUser(server),
+    ];
     await followUser(server, follower, owner);
     await blockUser(server, owner, blocked);
 

@@ -17,7 +17,7 @@ it('runs other jobs while a mail job waits', async () => {
   );
   const otherJob = jobs.defineJob('test-other', () => Promise.resolve(runTypes.push('other')));
   // pg-boss compares a job's start with the database's clock.
-  server.setDate('2020-01-01T00:00:00Z');
+  server.setDate(new Date());
   await jobs.startWorkers();
   await database.runTransaction((transaction) => mailJob.enqueue(transaction, {}));
   await expect.poll(() => runTypes, { timeout: 10_000 }).toContain('mail');

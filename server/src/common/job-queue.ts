@@ -9,7 +9,7 @@ type QueueName = (typeof QUEUE_NAMES)[number];
 
 const BATCH_SIZE = 10;
 // pg-boss discards a due job after this time, so it exceeds any outage.
-const RETENTION_MINUTES = 100 * 365 * 24 * 60;
+const RETENTION_MINUTES = 10 * 365 * 24 * 60;
 
 export interface JobData {
   type: string;

@@ -32,6 +32,11 @@ export class MatchParticipationService {
       await withdrawProposal(transaction, match, userId);
       if (findParticipant(match, userId)?.hasAccepted) return [];
       await markAccepted(transaction, matchId, userId);
+      const isLastToAccept = match.participants.every(
+        (other) => other.hasAccepted || other.user?.id === userId,
+      );
+      if (match.access === 'public' && countVacancies(match) === 0 && isLastToAccept)
+        return [{ type: 'matchFilled' }];
       return [
         { type: 'matchAccepted', actorId: userId, userIds: match.organiserId ? [match.organiserId] : [] },
       ];

@@ -181,6 +181,15 @@ describe('joining', () => {
     expect(await listNotifications(server, ana, 'matchFilled')).toHaveLength(1);
     expect(await listNotifications(server, rui, 'matchFilled')).toHaveLength(1);
   });
+
+  it('tells everyone when an invitee takes the last vacancy', async () => {
+    const match = await createPublicMatch();
+    await runMatchAction(server, ana, match, 'participants', { userId: rui.id });
+
+    await runMatchAction(server, rui, match, 'accept');
+
+    expect(await listNotifications(server, ana, 'matchFilled')).toHaveLength(1);
+  });
 });
 
 describe('a public match', () => {

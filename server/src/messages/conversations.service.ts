@@ -2,7 +2,15 @@ import type { Context } from '../common/context';
 import { NotFoundError, ValidationError } from '../common/errors';
 import { createPage, type InstantCursor, type Page } from '../common/pagination';
 import type { UsersService } from '../users/users.service';
-import { advanceReadPosition, countUnreadMessages, findAccess, findConversation, listConversations, upsertDirectConversation, upsertMatchConversation } from './conversations.repository';
+import {
+  advanceReadPosition,
+  countUnreadMessages,
+  findAccess,
+  findConversation,
+  listConversations,
+  upsertDirectConversation,
+  upsertMatchConversation,
+} from './conversations.repository';
 import type { ConversationDto, ConversationTarget } from './dto/message.dto';
 import { toConversation } from './message.mapper';
 
@@ -13,7 +21,10 @@ export class ConversationsService {
   ) {}
 
   async openConversation(userId: string, target: ConversationTarget): Promise<ConversationDto> {
-    const { id } = 'userId' in target ? await this.openDirectConversation(userId, target.userId) : await this.openMatchConversation(userId, target.matchId);
+    const { id } =
+      'userId' in target
+        ? await this.openDirectConversation(userId, target.userId)
+        : await this.openMatchConversation(userId, target.matchId);
     return this.getConversation(userId, id);
   }
 
@@ -40,7 +51,11 @@ export class ConversationsService {
     await this.context.database.runTransaction(async (transaction) => {
       const access = await findAccess(transaction, userId, conversationId);
       if (!access?.isVisible) throw new NotFoundError('conversation', conversationId);
-      const position = { conversationId, userId, sequenceNumber: Math.min(sequenceNumber, access.lastSequenceNumber) };
+      const position = {
+        conversationId,
+        userId,
+        sequenceNumber: Math.min(sequenceNumber, access.lastSequenceNumber),
+      };
       if (await advanceReadPosition(transaction, position)) {
         this.context.realtime.emitToUsers(transaction, access.audienceIds, 'message:read', position);
       }

@@ -12,7 +12,10 @@ it('answers 429 to a message over the rate limit', async () => {
   const conversationId = await openConversation(server, sender, { userId: (await createUser(server)).id });
   for (const text of ['One', 'Two', 'Three']) await sendMessage(server, sender, conversationId, { text });
 
-  const { status } = await server.sendRequest(sender, 'post', `/conversations/${conversationId}/messages`, { id: randomUUID(), text: 'Four' });
+  const { status } = await server.sendRequest(sender, 'post', `/conversations/${conversationId}/messages`, {
+    id: randomUUID(),
+    text: 'Four',
+  });
 
   expect(status).toBe(429);
 });

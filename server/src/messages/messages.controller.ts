@@ -3,7 +3,14 @@ import { createPageSchema, instantPageQuerySchema } from '../common/pagination';
 import { defineRoute, type Route } from '../common/route';
 import { idParamsSchema } from '../common/schemas';
 import type { ConversationsService } from './conversations.service';
-import { conversationSchema, conversationTargetSchema, messageQuerySchema, messageSchema, newMessageSchema, readPositionSchema } from './dto/message.dto';
+import {
+  conversationSchema,
+  conversationTargetSchema,
+  messageQuerySchema,
+  messageSchema,
+  newMessageSchema,
+  readPositionSchema,
+} from './dto/message.dto';
 import type { MessagesService } from './messages.service';
 
 const conversationAction = { access: 'user', params: idParamsSchema } as const;

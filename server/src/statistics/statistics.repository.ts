@@ -29,7 +29,12 @@ function selectCountedActivities(viewerId: string, userId: string): Sql {
 }
 
 /** Returns undefined for a user whom the viewer cannot find, and UTC for one without a city. */
-export function findLocalDate(executor: Executor, viewerId: string, userId: string, now: Date): Promise<{ timeZone: string; localDate: string } | undefined> {
+export function findLocalDate(
+  executor: Executor,
+  viewerId: string,
+  userId: string,
+  now: Date,
+): Promise<{ timeZone: string; localDate: string } | undefined> {
   return executor.queryFirst(sql`
     SELECT coalesce(city.time_zone, 'UTC') AS time_zone,
       to_char(${now}::timestamptz AT TIME ZONE coalesce(city.time_zone, 'UTC'), 'YYYY-MM-DD') AS local_date
@@ -37,7 +42,12 @@ export function findLocalDate(executor: Executor, viewerId: string, userId: stri
     WHERE u.id = ${userId} AND ${isUserVisibleTo(viewerId, 'u')}`);
 }
 
-export function listTotals(executor: Executor, viewerId: string, userId: string, filter: TotalsFilter): Promise<TotalsRow[]> {
+export function listTotals(
+  executor: Executor,
+  viewerId: string,
+  userId: string,
+  filter: TotalsFilter,
+): Promise<TotalsRow[]> {
   const isRecent = sql`occurred_at >= ${filter.recentPaceSince}`;
   return executor.queryRows(sql`
     WITH records AS (
@@ -62,7 +72,11 @@ export function listTotals(executor: Executor, viewerId: string, userId: string,
 }
 
 /** Of equal values, the earliest holds the record. */
-export function listPersonalBests(executor: Executor, viewerId: string, userId: string): Promise<(PersonalBest & { sport: Sport })[]> {
+export function listPersonalBests(
+  executor: Executor,
+  viewerId: string,
+  userId: string,
+): Promise<(PersonalBest & { sport: Sport })[]> {
   return executor.queryRows(sql`
     SELECT DISTINCT ON (best.kind, a.sport, best.distance_m) a.sport, best.*, a.id AS activity_id, a.started_at
     FROM (${selectCountedActivities(viewerId, userId)}) a CROSS JOIN LATERAL (
@@ -74,7 +88,11 @@ export function listPersonalBests(executor: Executor, viewerId: string, userId: 
       CASE WHEN best.kind = 'time' THEN best.value ELSE -best.value END, a.started_at`);
 }
 
-export async function replaceBestEfforts(transaction: Transaction, activityId: string, efforts: BestEffort[]): Promise<void> {
+export async function replaceBestEfforts(
+  transaction: Transaction,
+  activityId: string,
+  efforts: BestEffort[],
+): Promise<void> {
   await transaction.execute(sql`DELETE FROM best_efforts WHERE activity_id = ${activityId}`);
   await transaction.execute(sql`
     INSERT INTO best_efforts (activity_id, distance_m, elapsed_s)

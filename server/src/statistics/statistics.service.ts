@@ -6,7 +6,15 @@ import { listPeriodStartDates } from './periods';
 import { findLocalDate, listPersonalBests, listTotals } from './statistics.repository';
 
 const RECENT_PACE_WINDOW_MS = 90 * DAY_MS;
-const EMPTY_TOTALS: Totals = { activityCount: 0, distanceM: 0, movingS: 0, elevGainM: 0, winCount: 0, drawCount: 0, lossCount: 0 };
+const EMPTY_TOTALS: Totals = {
+  activityCount: 0,
+  distanceM: 0,
+  movingS: 0,
+  elevGainM: 0,
+  winCount: 0,
+  drawCount: 0,
+  lossCount: 0,
+};
 
 export class StatisticsService {
   constructor(private readonly context: Context) {}

@@ -17,15 +17,20 @@ describe('periods', () => {
   it.each([
     ['Paris', CITY_IDS.paris, '2025-01-01'],
     ['Lisbon', CITY_IDS.lisbon, '2024-12-01'],
-  ])('puts a run at 2024-12-31T23:00Z of an athlete in %s in the local month', async (_cityName, cityId, expectedStartDate) => {
-    server.setDate('2025-01-15T12:00:00Z');
-    const runner = await createUser(server, { cityId });
+  ])(
+    'puts a run at 2024-12-31T23:00Z of an athlete in %s in the local month',
+    async (_cityName, cityId, expectedStartDate) => {
+      server.setDate('2025-01-15T12:00:00Z');
+      const runner = await createUser(server, { cityId });
 
-    await uploadActivity(server, runner, { startedAt: '2024-12-31T23:00:00Z' });
+      await uploadActivity(server, runner, { startedAt: '2024-12-31T23:00:00Z' });
 
-    const activeMonths = (await findSport('run', runner))?.months.filter(({ activityCount }) => activityCount > 0);
-    expect(activeMonths).toMatchObject([{ startDate: expectedStartDate, distanceM: 5000 }]);
-  });
+      const activeMonths = (await findSport('run', runner))?.months.filter(
+        ({ activityCount }) => activityCount > 0,
+      );
+      expect(activeMonths).toMatchObject([{ startDate: expectedStartDate, distanceM: 5000 }]);
+    },
+  );
 
   it('starts a week at local midnight on Monday', async () => {
     const runner = await createUser(server, { cityId: CITY_IDS.newYork });
@@ -45,7 +50,10 @@ describe('periods', () => {
     await uploadActivity(server, runner, { durationS: 2400, startedAt: '2025-06-01T08:00:00Z' });
     await uploadActivity(server, runner, { durationS: 1500 });
 
-    expect(await findSport('run', runner)).toMatchObject({ totals: { activityCount: 2, movingS: 3900 }, recentPaceSPerKm: expect.closeTo(300) as number });
+    expect(await findSport('run', runner)).toMatchObject({
+      totals: { activityCount: 2, movingS: 3900 },
+      recentPaceSPerKm: expect.closeTo(300) as number,
+    });
   });
 });
 
@@ -70,7 +78,9 @@ describe('personal bests', () => {
     await server.fetchBody(athlete, 'patch', `/activities/${id}`, { sport: 'ride' });
 
     expect(await findSport('run', athlete)).toBeUndefined();
-    expect((await findSport('ride', athlete))?.personalBests.filter(({ kind }) => kind === 'time')).toMatchObject([{ distanceM: 5000 }]);
+    expect(
+      (await findSport('ride', athlete))?.personalBests.filter(({ kind }) => kind === 'time'),
+    ).toMatchObject([{ distanceM: 5000 }]);
   });
 
   it('ignores a run that is too fast', async () => {
@@ -90,7 +100,11 @@ describe('match record', () => {
     await playMatch(server, opponent, player);
     await playMatch(server, player, opponent, { isConfirmed: false });
 
-    expect((await findSport('tennis', player))?.totals).toMatchObject({ winCount: 1, drawCount: 0, lossCount: 1 });
+    expect((await findSport('tennis', player))?.totals).toMatchObject({
+      winCount: 1,
+      drawCount: 0,
+      lossCount: 1,
+    });
   });
 
   it('hides a result against a private athlete from a stranger', async () => {
@@ -107,18 +121,27 @@ describe('visibility', () => {
     ['owner', 7000, 4000],
     ['follower', 3000, 2000],
     ['stranger', 1000, 1000],
-  ] as const)('gives the %s a total of %i m and a longest run of %i m', async (role, expectedTotalM, expectedLongestM) => {
-    const viewers = { owner: await createUser(server), follower: await createUser(server), stranger: await createUser(server) };
-    await followUser(server, viewers.follower, viewers.owner);
-    await uploadActivity(server, viewers.owner, { distanceM: 1000, visibility: 'public' });
-    await uploadActivity(server, viewers.owner, { distanceM: 2000, visibility: 'followers' });
-    await uploadActivity(server, viewers.owner, { distanceM: 4000, visibility: 'private' });
+  ] as const)(
+    'gives the %s a total of %i m and a longest run of %i m',
+    async (role, expectedTotalM, expectedLongestM) => {
+      const viewers = {
+        owner: await createUser(server),
+        follower: await createUser(server),
+        stranger: await createUser(server),
+      };
+      await followUser(server, viewers.follower, viewers.owner);
+      await uploadActivity(server, viewers.owner, { distanceM: 1000, visibility: 'public' });
+      await uploadActivity(server, viewers.owner, { distanceM: 2000, visibility: 'followers' });
+      await uploadActivity(server, viewers.owner, { distanceM: 4000, visibility: 'private' });
 
-    const statistics = await findSport('run', viewers.owner, viewers[role]);
+      const statistics = await findSport('run', viewers.owner, viewers[role]);
 
-    expect(statistics?.totals.distanceM).toBe(expectedTotalM);
-    expect(statistics?.personalBests.find(({ kind }) => kind === 'distance')?.value).toBeCloseTo(expectedLongestM);
-  });
+      expect(statistics?.totals.distanceM).toBe(expectedTotalM);
+      expect(statistics?.personalBests.find(({ kind }) => kind === 'distance')?.value).toBeCloseTo(
+        expectedLongestM,
+      );
+    },
+  );
 
   it('answers a blocked athlete with 404', async () => {
     const [owner, blocked] = [await createUser(server), await createUser(server)];

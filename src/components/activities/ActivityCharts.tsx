@@ -85,7 +85,7 @@ export function ActivityCharts({ sport, chartPoints, cursor, onCursorChange }: A
   );
 }
 
-export function createAltitudeChart(chartPoints: Pick<ChartPoint, "distanceM" | "altM">[]) {
+export function createAltitudeChart(chartPoints: Pick<ChartPoint, 'distanceM' | 'altM'>[]) {
   const points = chartPoints.flatMap(({ distanceM, altM }) =>
     altM === null ? [] : [{ x: distanceM, y: altM }],
   );

@@ -25,6 +25,7 @@ export interface ActivityRowData {
   sport: ActivitySport;
   title: string;
   visibility: Visibility;
+  source: 'phone' | 'watch';
   startedAt: Date;
   distanceM: number;
   movingS: number;
@@ -70,6 +71,9 @@ export function ActivityRow({ activity, status, onPress }: ActivityRowProps) {
             {status}
             {visibility !== 'public' && (
               <Pill label={visibilityTitle} icon={visibilityIcon} color={colors.textSecondary} />
+            )}
+            {activity.source === 'watch' && (
+              <Pill label="Watch" icon="watch-outline" color={colors.textSecondary} />
             )}
             {exclusionReason && (
               <Pill label={EXCLUSION_LABELS[exclusionReason]} icon="alert-circle" color={colors.warning} />

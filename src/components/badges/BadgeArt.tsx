@@ -28,7 +28,15 @@ function formatEmblem({ metric, threshold }: BadgeRule): string {
 }
 
 /** A hexagon with the rule's threshold, or with the sport's icon for a first activity or match. */
-export const BadgeArt = memo(function BadgeArt({ badge, isUnlocked, size }: { badge: BadgeAppearance; isUnlocked: boolean; size: number }) {
+export const BadgeArt = memo(function BadgeArt({
+  badge,
+  isUnlocked,
+  size,
+}: {
+  badge: BadgeAppearance;
+  isUnlocked: boolean;
+  size: number;
+}) {
   const { sport, rule } = badge;
   const color = isUnlocked ? getBadgeColor(badge) : colors.textSecondary;
   const emblem = formatEmblem(rule);
@@ -36,16 +44,37 @@ export const BadgeArt = memo(function BadgeArt({ badge, isUnlocked, size }: { ba
   return (
     <Column aria-hidden align="center" justify="center" style={{ width: size, height: size }}>
       <Svg viewBox="0 0 100 100" width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Path d={OUTER_HEXAGON} fill={isUnlocked ? withOpacity(color, 0.16) : colors.surface} stroke={isUnlocked ? color : colors.border} strokeWidth={3.5} strokeLinejoin="round" />
+        <Path
+          d={OUTER_HEXAGON}
+          fill={isUnlocked ? withOpacity(color, 0.16) : colors.surface}
+          stroke={isUnlocked ? color : colors.border}
+          strokeWidth={3.5}
+          strokeLinejoin="round"
+        />
         <Path d={UPPER_FACET} fill={color} fillOpacity={isUnlocked ? 0.1 : 0.04} />
-        <Path d={INNER_HEXAGON} fill="none" stroke={color} strokeOpacity={isUnlocked ? 0.55 : 0.14} strokeWidth={1.2} />
+        <Path
+          d={INNER_HEXAGON}
+          fill="none"
+          stroke={color}
+          strokeOpacity={isUnlocked ? 0.55 : 0.14}
+          strokeWidth={1.2}
+        />
       </Svg>
       {rule.threshold === 1 ? (
         <SportIcon sport={sport} size={size * 0.38} color={color} />
       ) : (
         <>
-          {rule.metric === 'totalElevGainM' ? <Icon name="triangle" size={size * 0.16} color={color} /> : <SportIcon sport={sport} size={size * 0.18} color={color} />}
-          <Text variant="wordmark" color={color} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.1, marginBottom: size * 0.08, paddingHorizontal: 2 }}>
+          {rule.metric === 'totalElevGainM' ? (
+            <Icon name="triangle" size={size * 0.16} color={color} />
+          ) : (
+            <SportIcon sport={sport} size={size * 0.18} color={color} />
+          )}
+          <Text
+            variant="wordmark"
+            color={color}
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * 1.1, marginBottom: size * 0.08, paddingHorizontal: 2 }}
+          >
             {emblem}
           </Text>
         </>

@@ -20,16 +20,30 @@ export function BadgeGrid({ badges, onSelect }: { badges: Badge[]; onSelect: (ba
           key={badge.id}
           aria-label={`${badge.name}, ${badge.isUnlocked ? 'unlocked' : `locked, ${badge.progressText}`}`}
           onPress={() => onSelect(badge)}
-          style={{ width: `${100 / columnCount}%`, paddingHorizontal: 2, alignItems: 'center', gap: spacing.xs }}
+          style={{
+            width: `${100 / columnCount}%`,
+            paddingHorizontal: 2,
+            alignItems: 'center',
+            gap: spacing.xs,
+          }}
         >
           <BadgeArt badge={badge} isUnlocked={badge.isUnlocked} size={72} />
-          <Text variant="caption" align="center" color={badge.isUnlocked ? colors.text : colors.textSecondary}>
+          <Text
+            variant="caption"
+            align="center"
+            color={badge.isUnlocked ? colors.text : colors.textSecondary}
+          >
             {badge.name}
           </Text>
           {!badge.isUnlocked && badge.progress > 0 && (
             <>
               <View aria-hidden style={{ width: 56 }}>
-                <ProgressBar label={badge.name} fraction={badge.progress} color={getBadgeColor(badge)} height={5} />
+                <ProgressBar
+                  label={badge.name}
+                  fraction={badge.progress}
+                  color={getBadgeColor(badge)}
+                  height={5}
+                />
               </View>
               <Text variant="tiny" align="center" color={colors.textSecondary}>
                 {badge.progressText}

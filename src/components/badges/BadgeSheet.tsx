@@ -21,10 +21,19 @@ export function BadgeSheet({ badge, onClose }: { badge: Badge | undefined; onClo
           </Text>
         </Column>
         {badge.unlockedAt ? (
-          <Pill icon="checkmark-circle" color={colors.success} label={`Unlocked on ${formatDate(badge.unlockedAt)}`} />
+          <Pill
+            icon="checkmark-circle"
+            color={colors.success}
+            label={`Unlocked on ${formatDate(badge.unlockedAt)}`}
+          />
         ) : (
           <>
-            <ProgressBar label={badge.name} fraction={badge.progress} color={getBadgeColor(badge)} height={8} />
+            <ProgressBar
+              label={badge.name}
+              fraction={badge.progress}
+              color={getBadgeColor(badge)}
+              height={8}
+            />
             <Text variant="cardTitleSmall">{badge.progressText}</Text>
           </>
         )}

@@ -4,5 +4,12 @@ import { IconButton } from '../ui';
 
 export function MessagesButton() {
   const navigation = useNavigation();
-  return <IconButton icon="chatbubble-outline" label="Messages" unreadCount={useUnreadMessageCount()} onPress={() => navigation.navigate('ConversationList')} />;
+  return (
+    <IconButton
+      icon="chatbubble-outline"
+      label="Messages"
+      unreadCount={useUnreadMessageCount()}
+      onPress={() => navigation.navigate('ConversationList')}
+    />
+  );
 }

@@ -16,9 +16,13 @@ export function MessagesProvider({ children }: PropsWithChildren) {
   const { socket } = useAccount();
   const queryClient = useQueryClient();
   const outbox = useRunningOutbox();
-  const refreshConversations = () => void queryClient.invalidateQueries({ queryKey: messageKeys.conversations });
+  const refreshConversations = () =>
+    void queryClient.invalidateQueries({ queryKey: messageKeys.conversations });
 
-  useSocketEvent<ApiSchemas['Message']>('message:new', (message) => void receiveMessage(queryClient, message));
+  useSocketEvent<ApiSchemas['Message']>(
+    'message:new',
+    (message) => void receiveMessage(queryClient, message),
+  );
   useSocketEvent('message:read', refreshConversations);
   // Also the first connection can follow a screen's request, and a message can arrive in between.
   useSubscription(socket.connect$, () => {
@@ -49,9 +53,16 @@ function useRunningOutbox(): MessageOutbox {
         onSent: (message) => void receiveMessage(queryClient, message),
         onRefused: ({ conversationId }) => {
           void queryClient.invalidateQueries({ queryKey: messageKeys.conversations });
-          const isThreadOpen = queryClient.getQueryCache().find({ queryKey: messageKeys.getThreadKey(conversationId) })?.isActive();
+          const isThreadOpen = queryClient
+            .getQueryCache()
+            .find({ queryKey: messageKeys.getThreadKey(conversationId) })
+            ?.isActive();
           if (isThreadOpen) return;
-          showToast({ message: "A message wasn't sent.", tone: 'error', action: { label: 'View', onPress: () => openPath(`/messages/${conversationId}`) } });
+          showToast({
+            message: "A message wasn't sent.",
+            tone: 'error',
+            action: { label: 'View', onPress: () => openPath(`/messages/${conversationId}`) },
+          });
         },
       }),
   );

@@ -82,6 +82,8 @@ function OfflineDetailProvider({ children }: PropsWithChildren) {
   const waitingActivities = usePendingActivities().filter(({ syncState }) => syncState !== 'refused');
   const [sport, otherSport] = new Set(waitingActivities.map((activity) => activity.sport));
   const count = waitingActivities.length;
-  const detail = sport ? `${otherSport ? `${count} activities` : formatCount(count, sport)} waiting to sync` : null;
+  const detail = sport
+    ? `${otherSport ? `${count} activities` : formatCount(count, sport)} waiting to sync`
+    : null;
   return <OfflineDetailContext value={detail}>{children}</OfflineDetailContext>;
 }

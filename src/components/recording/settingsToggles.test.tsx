@@ -3,7 +3,8 @@ import { buildOwnProfile } from '../../../test/builders/users';
 import { createSignedInDevice, pressControl, renderScreen, type TestDevice } from '../../../test/renderApp';
 
 const findSwitch = (name: string, checked: boolean) => screen.findByRole('switch', { name, checked });
-const listProfileChanges = ({ server }: TestDevice) => server.listRequests('patch', '/me').map(({ body }) => body);
+const listProfileChanges = ({ server }: TestDevice) =>
+  server.listRequests('patch', '/me').map(({ body }) => body);
 
 async function reopenOn(device: TestDevice, name: 'Settings' | 'Record'): Promise<void> {
   screen.unmount();

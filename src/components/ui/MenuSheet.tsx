@@ -12,14 +12,16 @@ export interface MenuItem {
   onPress: () => void;
 }
 
-interface MenuSheetProps extends Omit<SheetProps, 'children'> {
+interface MenuSheetProps extends SheetProps {
   /** A `false` item is left out. */
   items: (MenuItem | false)[];
 }
 
-export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
+/** Its children are shown above the items. */
+export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps) {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <Column>
         {items
           .filter((item) => item !== false)

@@ -4,7 +4,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { VisibilityPicker } from '../../components/profile/VisibilityPicker';
-import { Button, CardsSkeleton, Field, FormError, FormField, Header, QueryView, Screen, ScrollContent, SegmentedControl } from '../../components/ui';
+import {
+  Button,
+  CardsSkeleton,
+  Field,
+  FormError,
+  FormField,
+  Header,
+  QueryView,
+  Screen,
+  ScrollContent,
+  SegmentedControl,
+} from '../../components/ui';
 import { useActivity, useUpdateActivity } from '../../hooks/useActivities';
 import { useToast } from '../../hooks/useAppContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -42,7 +53,12 @@ function ActivityForm({ activity }: { activity: Activity }) {
   const update = useUpdateActivity(activity.id);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { title: activity.title, notes: activity.notes ?? '', sport: activity.sport, visibility: activity.visibility },
+    defaultValues: {
+      title: activity.title,
+      notes: activity.notes ?? '',
+      sport: activity.sport,
+      visibility: activity.visibility,
+    },
   });
   const { field: sport } = useController({ control, name: 'sport' });
   const { field: visibility } = useController({ control, name: 'visibility' });
@@ -59,11 +75,20 @@ function ActivityForm({ activity }: { activity: Activity }) {
   );
 
   return (
-    <Screen header={header} footer={<Button label="Save changes" flex={1} isLoading={update.isPending} onPress={submitForm} />}>
+    <Screen
+      header={header}
+      footer={<Button label="Save changes" flex={1} isLoading={update.isPending} onPress={submitForm} />}
+    >
       <ScrollContent>
         <FormError error={update.error} onRetry={submitForm} />
         <FormField control={control} name="title" label="Title" returnKeyType="done" />
-        <FormField control={control} name="notes" label="Notes" placeholder="How did it go? Only you see this." multiline />
+        <FormField
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="How did it go? Only you see this."
+          multiline
+        />
         <Field label="Sport">
           <SegmentedControl options={SPORT_OPTIONS} value={sport.value} onChange={sport.onChange} />
         </Field>

@@ -2,7 +2,16 @@ import type { ActivitySport } from '@outdo/domain';
 import { useState } from 'react';
 import { ActivityRow, SportFilter } from '../../components/activities';
 import { PendingActivityList } from '../../components/recording/PendingActivityList';
-import { CardsSkeleton, Column, EmptyState, Gutter, Header, PagedList, Screen, Text } from '../../components/ui';
+import {
+  CardsSkeleton,
+  Column,
+  EmptyState,
+  Gutter,
+  Header,
+  PagedList,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useActivityList } from '../../hooks/useActivities';
 import { usePendingActivities } from '../../hooks/useUploadQueue';
@@ -11,7 +20,8 @@ import type { ScreenProps } from '../../routes';
 import { spacing } from '../../theme';
 import { toDateTime } from '../../utils/dates';
 
-const formatMonth = (activity?: ActivitySummary) => activity && toDateTime(activity.startedAt).toFormat('LLLL yyyy');
+const formatMonth = (activity?: ActivitySummary) =>
+  activity && toDateTime(activity.startedAt).toFormat('LLLL yyyy');
 
 export function ActivityListScreen({ route, navigation }: ScreenProps<'ActivityList'>) {
   const { userId: viewerId } = useAccount();
@@ -19,7 +29,9 @@ export function ActivityListScreen({ route, navigation }: ScreenProps<'ActivityL
   const isOwn = userId === viewerId;
   const [sport, setSport] = useState<ActivitySport>();
   const activities = useActivityList(userId, sport);
-  const hasPendingActivity = usePendingActivities().some((pending) => isOwn && (!sport || pending.sport === sport));
+  const hasPendingActivity = usePendingActivities().some(
+    (pending) => isOwn && (!sport || pending.sport === sport),
+  );
   const pluralNoun = sport ? `${sport}s` : 'activities';
 
   const renderRow = (activity: ActivitySummary, index: number) => {
@@ -31,7 +43,10 @@ export function ActivityListScreen({ route, navigation }: ScreenProps<'ActivityL
             {month}
           </Text>
         )}
-        <ActivityRow activity={activity} onPress={() => navigation.push('ActivityDetail', { activityId: activity.id })} />
+        <ActivityRow
+          activity={activity}
+          onPress={() => navigation.push('ActivityDetail', { activityId: activity.id })}
+        />
       </Column>
     );
   };
@@ -42,7 +57,10 @@ export function ActivityListScreen({ route, navigation }: ScreenProps<'ActivityL
       sports={sport ? [sport] : ['run', 'ride']}
       title={`No ${pluralNoun} yet`}
       message="Record one to see your route, splits and best efforts here."
-      action={{ label: `Record a ${sport ?? 'run'}`, onPress: () => navigation.navigate('Record', { sport }) }}
+      action={{
+        label: `Record a ${sport ?? 'run'}`,
+        onPress: () => navigation.navigate('Record', { sport }),
+      }}
     />
   ) : (
     <EmptyState

@@ -8,8 +8,8 @@ import type { ScreenProps } from '../../routes';
 import { spacing } from '../../theme';
 import { DateField } from './form/DateField';
 import { LocationFields } from './form/LocationFields';
-import { toLocationFields } from './form/matchDraft';
-import { useSuggestedDates } from './form/useSuggestedDates';
+import { toLocationFields } from '../../components/matches/matchDraft';
+import { useSuggestedDates } from '../../hooks/useSuggestedDates';
 import { MatchLoader } from './MatchLoader';
 
 export function MatchEditScreen({ route }: ScreenProps<'MatchEdit'>) {

@@ -28,10 +28,10 @@ import {
   type MatchDraft,
   selectDefaultSport,
   toNewMatch,
-} from './form/matchDraft';
+} from '../../components/matches/matchDraft';
 import { FormatField, LevelField, ModeField } from './form/RulesFields';
 import { TeamsField } from './form/TeamsField';
-import { useSuggestedDates } from './form/useSuggestedDates';
+import { useSuggestedDates } from '../../hooks/useSuggestedDates';
 
 const ACCESS_OPTIONS = [
   { value: 'invite', label: 'Invite athletes' },

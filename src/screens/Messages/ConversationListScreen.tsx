@@ -20,7 +20,12 @@ export function ConversationListScreen({ navigation }: ScreenProps<'Conversation
       <PagedList
         query={conversations}
         getKey={({ id }) => id}
-        renderItem={(conversation) => <ConversationRow conversation={conversation} onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })} />}
+        renderItem={(conversation) => (
+          <ConversationRow
+            conversation={conversation}
+            onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
+          />
+        )}
         empty={
           <EmptyState
             icon="chatbubbles"
@@ -31,7 +36,11 @@ export function ConversationListScreen({ navigation }: ScreenProps<'Conversation
           />
         }
       />
-      <RecipientSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} onSelect={(userId) => navigation.navigate('Conversation', { userId })} />
+      <RecipientSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        onSelect={(userId) => navigation.navigate('Conversation', { userId })}
+      />
     </Screen>
   );
 }

@@ -6,7 +6,10 @@ import { formatDay } from '../../utils/dates';
 /** Messages of one sender form a group while each follows the last within this time. */
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
-export type Delivery = { state: 'sending' } | { state: 'refused'; reason: string } | { state: 'stored'; label: string; isRead: boolean };
+export type Delivery =
+  | { state: 'sending' }
+  | { state: 'refused'; reason: string }
+  | { state: 'stored'; label: string; isRead: boolean };
 
 interface ThreadMessage {
   id: string;
@@ -66,7 +69,12 @@ function isSameDay(left: Date, right: Date): boolean {
 }
 
 /** Returns the stored messages and then the unsent ones, oldest first. */
-export function createThreadRows(conversation: Conversation, messages: Message[], outboxEntries: OutboxEntry[], viewerId: string): ThreadRow[] {
+export function createThreadRows(
+  conversation: Conversation,
+  messages: Message[],
+  outboxEntries: OutboxEntry[],
+  viewerId: string,
+): ThreadRow[] {
   // The socket can deliver a message before its request is acknowledged.
   const storedIds = new Set(messages.map(({ id }) => id));
   const threadMessages = [
@@ -77,7 +85,10 @@ export function createThreadRows(conversation: Conversation, messages: Message[]
     const previousMessage = threadMessages[index - 1];
     return {
       ...message,
-      dayLabel: previousMessage && isSameDay(previousMessage.sentAt, message.sentAt) ? null : formatDay(message.sentAt),
+      dayLabel:
+        previousMessage && isSameDay(previousMessage.sentAt, message.sentAt)
+          ? null
+          : formatDay(message.sentAt),
       isFirstInGroup: !isSameGroup(previousMessage, message),
       isLastInGroup: !isSameGroup(message, threadMessages[index + 1]),
     };

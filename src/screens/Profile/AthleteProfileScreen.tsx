@@ -19,7 +19,12 @@ export function AthleteProfileScreen({ route }: ScreenProps<'AthleteProfile'>) {
       footer={otherAthlete && <CompetitionActions athlete={otherAthlete} />}
     >
       <QueryView query={profile} skeleton={<ProfileSkeleton />}>
-        {(loadedAthlete) => <ProfileContent athlete={loadedAthlete} actions={otherAthlete && <SocialActions athlete={otherAthlete} />} />}
+        {(loadedAthlete) => (
+          <ProfileContent
+            athlete={loadedAthlete}
+            actions={otherAthlete && <SocialActions athlete={otherAthlete} />}
+          />
+        )}
       </QueryView>
     </Screen>
   );

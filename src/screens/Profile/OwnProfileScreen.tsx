@@ -17,7 +17,11 @@ export function OwnProfileScreen() {
       header={
         <TabHeader title={<Spacer />}>
           <IconButton icon="pencil" label="Edit profile" onPress={() => navigation.navigate('ProfileForm')} />
-          <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
         </TabHeader>
       }
     >

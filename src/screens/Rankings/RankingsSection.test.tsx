@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildMatch } from '../../../test/builders/matches';
 import { buildPage, buildUserSummary, LISBON } from '../../../test/builders/users';
 import { createSignedInDevice, pressControl, renderScreen } from '../../../test/renderApp';
 import type { ApiSchemas } from '../../services/api.types';
@@ -70,4 +71,27 @@ it('offers a way in for the current season only', async () => {
 
   await screen.findByText('Nobody was ranked');
   expect(screen.queryByText("You're not ranked yet")).toBeNull();
+});
+
+it("invites a row's athlete with one more tap", async () => {
+  const device = await createSignedInDevice();
+  const rival = { ...buildViewerEntry(0), rank: 1, user: buildUserSummary('Rui Costa') };
+  device.server
+    .handle('get', '/rankings', () => ({
+      ...buildPage([rival]),
+      viewerEntry: null,
+      entryCount: 1,
+      topic: 'ranking:test',
+    }))
+    .handle('post', '/matches', () => buildMatch());
+  await renderScreen(device, 'Tabs', { screen: 'Compete', params: { section: 'rankings' } });
+
+  await pressControl(/1st, Rui Costa/);
+  await screen.findByText(/^Tennis · /);
+  await pressControl('Invite to play');
+
+  expect(device.server.listRequests('post', '/matches')[0]?.body).toMatchObject({
+    sport: 'tennis',
+    teams: [{ memberIds: ['user-maya'] }, { memberIds: ['user-rui'] }],
+  });
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ActivitySport, isTooFast, LIMITS, processTrack, VISIBILITIES } from '@outdo/domain';
+import { isTooFast, LIMITS, processTrack, VISIBILITIES } from '@outdo/domain';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -26,6 +26,7 @@ import { useRecordingState, useRecordingStore, useSaveRecording } from '../../ho
 import type { RootRoutes } from '../../routes';
 import type { Recording } from '../../store/recording/Recording';
 import { colors, radii } from '../../theme';
+import { createDefaultTitle } from '../../utils/activityTitle';
 import { createTextField } from '../../utils/formSchemas';
 
 const RECORDER_ROUTE_NAMES = ['Record', 'RecordingSummary'];
@@ -36,13 +37,6 @@ const summarySchema = z.object({
   notes: createTextField(LIMITS.longTextLength),
   visibility: z.enum(VISIBILITIES),
 });
-
-function createDefaultTitle(sport: ActivitySport, startDate: Date): string {
-  const hour = startDate.getHours();
-  if (hour < 5 || hour >= 22) return `Night ${sport}`;
-  if (hour < 12) return `Morning ${sport}`;
-  return hour < 17 ? `Afternoon ${sport}` : `Evening ${sport}`;
-}
 
 export function RecordingSummaryScreen() {
   // The form outlives the store's recording, which saving clears just before the screen closes.

@@ -3,7 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SportFilter } from '../../components/activities';
-import { CardsSkeleton, EmptyState, Gutter, IconButton, PagedList, Row, SectionHeader } from '../../components/ui';
+import {
+  CardsSkeleton,
+  EmptyState,
+  Gutter,
+  IconButton,
+  PagedList,
+  Row,
+  SectionHeader,
+} from '../../components/ui';
 import { useNearbyCenter } from '../../hooks/useNearbyCenter';
 import { useNearbySegments } from '../../hooks/useSegments';
 import { spacing } from '../../theme';
@@ -41,7 +49,10 @@ export function RoutesSection() {
           renderItem={(segment) => <SegmentCard segment={segment} />}
           header={
             <View style={{ paddingVertical: spacing.md }}>
-              <SectionHeader title={`Near ${centerLabel}`} action={items.length > 0 ? createAction : undefined} />
+              <SectionHeader
+                title={`Near ${centerLabel}`}
+                action={items.length > 0 ? createAction : undefined}
+              />
             </View>
           }
           skeleton={<CardsSkeleton heights={[98, 98, 98, 98]} />}

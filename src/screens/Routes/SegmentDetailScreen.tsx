@@ -2,7 +2,20 @@ import { formatCount, formatDuration } from '@outdo/domain';
 import { useState } from 'react';
 import { AthleteActionsSheet } from '../../components/athletes';
 import { Leaderboard } from '../../components/leaderboard';
-import { CardsSkeleton, Column, EmptyState, getVisibleData, Header, IconButton, QueryView, Row, Screen, ScrollContent, SegmentedControl, Text } from '../../components/ui';
+import {
+  CardsSkeleton,
+  Column,
+  EmptyState,
+  getVisibleData,
+  Header,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+  ScrollContent,
+  SegmentedControl,
+  Text,
+} from '../../components/ui';
 import { useConfirmation, useToast } from '../../hooks/useAppContext';
 import { useDeleteSegment, useSegment, useSegmentLeaderboard } from '../../hooks/useSegments';
 import type { UserSummary } from '../../models/user.model';
@@ -64,7 +77,14 @@ export function SegmentDetailScreen({ route, navigation }: ScreenProps<'SegmentD
     <Screen
       header={
         <Header title="Route">
-          {segment.createdBy && <IconButton icon="trash-outline" label="Remove route" disabled={deletion.isPending} onPress={deleteSegment} />}
+          {segment.createdBy && (
+            <IconButton
+              icon="trash-outline"
+              label="Remove route"
+              disabled={deletion.isPending}
+              onPress={deleteSegment}
+            />
+          )}
         </Header>
       }
     >
@@ -87,7 +107,9 @@ export function SegmentDetailScreen({ route, navigation }: ScreenProps<'SegmentD
               </Text>
               <Text variant="secondary">{formatCount(athleteCount, 'athlete')}</Text>
             </Row>
-            {athleteCount > 0 && <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setScope} />}
+            {athleteCount > 0 && (
+              <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+            )}
           </Column>
         }
         empty={

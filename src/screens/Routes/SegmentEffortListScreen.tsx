@@ -1,7 +1,18 @@
 import { formatDuration } from '@outdo/domain';
 import { CardHeading } from '../../components/activities';
 import { LineChart } from '../../components/charts';
-import { Card, CardsSkeleton, Column, EmptyState, Header, PagedList, Pill, Row, Screen, Text } from '../../components/ui';
+import {
+  Card,
+  CardsSkeleton,
+  Column,
+  EmptyState,
+  Header,
+  PagedList,
+  Pill,
+  Row,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { useOwnEfforts, useSegment } from '../../hooks/useSegments';
 import type { OwnEffort } from '../../models/segment.model';
 import type { ScreenProps } from '../../routes';
@@ -9,7 +20,8 @@ import { colors, spacing } from '../../theme';
 import { formatDate, formatDay } from '../../utils/dates';
 
 function describeExclusion({ exclusionReason, visibility }: OwnEffort): string | null {
-  if (exclusionReason) return `${exclusionReason === 'tooFast' ? 'Too fast' : 'Recorded twice'}, so it doesn't count`;
+  if (exclusionReason)
+    return `${exclusionReason === 'tooFast' ? 'Too fast' : 'Recorded twice'}, so it doesn't count`;
   if (visibility === 'public') return null;
   return `${visibility === 'private' ? 'Private' : 'For followers'}, so it isn't ranked`;
 }
@@ -37,7 +49,9 @@ export function SegmentEffortListScreen({ route, navigation }: ScreenProps<'Segm
             )}
           </Column>
           {effort.elapsedS === bestS && <Pill label="Best" icon="medal" color={colors.gold} />}
-          {effort.elapsedS > bestS && <Text variant="secondary">+{formatDuration(effort.elapsedS - bestS)}</Text>}
+          {effort.elapsedS > bestS && (
+            <Text variant="secondary">+{formatDuration(effort.elapsedS - bestS)}</Text>
+          )}
           <Text variant="cardTitleSmall">{formatDuration(effort.elapsedS)}</Text>
         </Row>
       </Card>
@@ -67,7 +81,10 @@ export function SegmentEffortListScreen({ route, navigation }: ScreenProps<'Segm
             icon="stopwatch-outline"
             title="No times yet"
             message="Follow the whole route while you record, and it's timed for you."
-            action={{ label: 'Start recording', onPress: () => navigation.navigate('Record', { sport: segment?.sport }) }}
+            action={{
+              label: 'Start recording',
+              onPress: () => navigation.navigate('Record', { sport: segment?.sport }),
+            }}
           />
         }
       />
@@ -84,7 +101,13 @@ function ProgressCard({ efforts }: { efforts: OwnEffort[] }) {
       <CardHeading title="Progress" detail="Higher is faster" />
       <LineChart
         label={`Chart of your last ${counted.length} times`}
-        series={[{ points: counted.map(({ elapsedS }, x) => ({ x, y: elapsedS })), color: colors.accent, hasEndDot: true }]}
+        series={[
+          {
+            points: counted.map(({ elapsedS }, x) => ({ x, y: elapsedS })),
+            color: colors.accent,
+            hasEndDot: true,
+          },
+        ]}
         isYInverted
         xTicks={[0, counted.length - 1]}
         formatX={(index) => formatDate(counted[index]?.startedAt ?? new Date())}

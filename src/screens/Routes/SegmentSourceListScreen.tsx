@@ -20,7 +20,10 @@ export function SegmentSourceListScreen({ navigation }: ScreenProps<'SegmentSour
         gap={spacing.sm}
         getKey={(activity) => activity.id}
         renderItem={(activity) => (
-          <ActivityRow activity={activity} onPress={() => navigation.navigate('SegmentForm', { activityId: activity.id })} />
+          <ActivityRow
+            activity={activity}
+            onPress={() => navigation.navigate('SegmentForm', { activityId: activity.id })}
+          />
         )}
         skeleton={<CardsSkeleton heights={[98, 98, 98, 98]} />}
         empty={

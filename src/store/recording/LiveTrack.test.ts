@@ -35,7 +35,11 @@ it('gives the same points for batches that arrive in any order and any number of
 });
 
 it('keeps the order of a fix that continues the path with a wrong timestamp', () => {
-  const fixes = [...buildFixes(0, 60), ...buildFixes(61, 61, { t: START_TIME_MS + 20_500 }), ...buildFixes(62, 90)];
+  const fixes = [
+    ...buildFixes(0, 60),
+    ...buildFixes(61, 61, { t: START_TIME_MS + 20_500 }),
+    ...buildFixes(62, 90),
+  ];
 
   expect(createTrack(fixes).getRawTrack().points).toEqual(fixes);
 });

@@ -1,7 +1,10 @@
 import { buildFixes, START_TIME_MS } from '../../../test/builders/recording';
 import { addHeartRate } from './heartRate';
 
-const buildSample = (offsetS: number, beatsPerMinute: number) => ({ t: START_TIME_MS + offsetS * 1000, beatsPerMinute });
+const buildSample = (offsetS: number, beatsPerMinute: number) => ({
+  t: START_TIME_MS + offsetS * 1000,
+  beatsPerMinute,
+});
 
 it('gives each point the nearest sample, rounded', () => {
   const points = addHeartRate(buildFixes(0, 3), [buildSample(3, 150.4), buildSample(0, 120)]);

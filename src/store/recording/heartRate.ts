@@ -13,7 +13,10 @@ export function addHeartRate(points: TrackPoint[], samples: HeartRateSample[]): 
   let sampleIndex = 0;
   return points.map((point) => {
     const getOffsetMs = (index: number) => Math.abs((orderedSamples[index]?.t ?? Infinity) - point.t);
-    while (sampleIndex + 1 < orderedSamples.length && getOffsetMs(sampleIndex + 1) <= getOffsetMs(sampleIndex))
+    while (
+      sampleIndex + 1 < orderedSamples.length &&
+      getOffsetMs(sampleIndex + 1) <= getOffsetMs(sampleIndex)
+    )
       sampleIndex++;
     const sample = orderedSamples[sampleIndex];
     return sample && getOffsetMs(sampleIndex) <= MAX_SAMPLE_OFFSET_MS

@@ -83,6 +83,7 @@ export const activitySummarySchema = z
     sport: activitySportSchema,
     title: z.string(),
     visibility: visibilitySchema,
+    source: z.enum(ACTIVITY_SOURCES),
     startedAt: instantSchema,
     distanceM: z.number(),
     durationS: z.int(),
@@ -101,7 +102,6 @@ export const activitySummarySchema = z
 export const activitySchema = activitySummarySchema
   .extend({
     user: userSummarySchema,
-    source: z.enum(ACTIVITY_SOURCES),
     syncState: z.literal('synced'),
     maxSpeedMps: z.number(),
     avgHr: z.int().nullable().describe('For the owner only'),

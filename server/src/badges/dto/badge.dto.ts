@@ -9,7 +9,9 @@ export const badgeSchema = z
     sport: sportSchema,
     rule: z.object({ metric: z.enum(BADGE_METRICS), threshold: z.int() }),
     unlockedAt: instantSchema.nullable(),
-    value: z.int().describe("The rule's metric over the records that the viewer may see, up to the threshold"),
+    value: z
+      .int()
+      .describe("The rule's metric over the records that the viewer may see, up to the threshold"),
     progress: z.number().describe('From 0 to 1'),
   })
   .meta({ id: 'Badge' });

@@ -12,6 +12,9 @@ export class Message {
   @Column('integer') sequenceNumber!: number;
   @Index() @ReferencesUser() @Column('uuid') senderId!: string;
   @Column('text') text!: string;
-  @Index({ where: 'media_id IS NOT NULL' }) @ForeignKey(() => MediaRecord, { onDelete: 'SET NULL' }) @Column('uuid', { nullable: true }) mediaId!: string | null;
+  @Index({ where: 'media_id IS NOT NULL' })
+  @ForeignKey(() => MediaRecord, { onDelete: 'SET NULL' })
+  @Column('uuid', { nullable: true })
+  mediaId!: string | null;
   @Column('timestamptz') sentAt!: Date;
 }

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { instantSchema, sportSchema } from '../../common/schemas';
 
 const totalsSchema = z
-  .object({ activityCount: z.int(), distanceM: z.number(), movingS: z.int(), elevGainM: z.number(), winCount: z.int(), drawCount: z.int(), lossCount: z.int() })
+  .object({
+    activityCount: z.int(),
+    distanceM: z.number(),
+    movingS: z.int(),
+    elevGainM: z.number(),
+    winCount: z.int(),
+    drawCount: z.int(),
+    lossCount: z.int(),
+  })
   .meta({ id: 'StatisticsTotals' });
 
 const periodSchema = z
@@ -31,7 +39,10 @@ const sportStatisticsSchema = z
   .meta({ id: 'SportStatistics' });
 
 export const statisticsSchema = z
-  .object({ timeZone: z.string(), sports: z.array(sportStatisticsSchema).describe('Each sport with a record that the viewer may see') })
+  .object({
+    timeZone: z.string(),
+    sports: z.array(sportStatisticsSchema).describe('Each sport with a record that the viewer may see'),
+  })
   .meta({ id: 'Statistics' });
 
 export type Totals = z.infer<typeof totalsSchema>;

@@ -14,7 +14,12 @@ export function ActivityHeading({ activity, isOwn }: { activity: Activity; isOwn
         <Touchable
           aria-label={activity.user.displayName}
           onPress={() => openAthlete(activity.userId)}
-          style={{ minHeight: heights.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm }}
+          style={{
+            minHeight: heights.touchTarget,
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: spacing.sm,
+          }}
         >
           <Avatar user={activity.user} size={32} />
           <Text variant="bodyStrong" numberOfLines={1}>

@@ -40,7 +40,11 @@ export function ActivityMenu({ activity, isOwn, isOpen, onClose, onReport }: Act
   };
 
   const ownItems: (MenuItem | false)[] = [
-    { label: 'Edit', icon: 'create-outline', onPress: () => navigation.navigate('ActivityForm', { activityId }) },
+    {
+      label: 'Edit',
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('ActivityForm', { activityId }),
+    },
     activity.visibility !== 'private' && {
       label: 'Post to feed',
       icon: 'newspaper-outline',
@@ -57,5 +61,12 @@ export function ActivityMenu({ activity, isOwn, isOpen, onClose, onReport }: Act
     { label: 'View profile', icon: 'person-outline', onPress: () => openAthlete(activity.userId) },
     { label: 'Report', icon: 'flag-outline', isDestructive: true, onPress: onReport },
   ];
-  return <MenuSheet title={activity.title} isOpen={isOpen} onClose={onClose} items={isOwn ? ownItems : otherItems} />;
+  return (
+    <MenuSheet
+      title={activity.title}
+      isOpen={isOpen}
+      onClose={onClose}
+      items={isOwn ? ownItems : otherItems}
+    />
+  );
 }

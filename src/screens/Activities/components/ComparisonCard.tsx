@@ -13,7 +13,13 @@ const TREND_ICONS = {
 
 const BASIS_LABELS = { sameRoute: 'Same route', similarDistance: 'Similar distance' };
 
-export function ComparisonCard({ activity, comparison }: { activity: Activity; comparison: ActivityComparison }) {
+export function ComparisonCard({
+  activity,
+  comparison,
+}: {
+  activity: Activity;
+  comparison: ActivityComparison;
+}) {
   const navigation = useNavigation();
   const { trend, title } = describeComparison(activity, comparison);
   return (
@@ -22,7 +28,9 @@ export function ComparisonCard({ activity, comparison }: { activity: Activity; c
         leading={<Icon {...TREND_ICONS[trend]} size={22} />}
         title={title}
         subtitle={`${BASIS_LABELS[comparison.basis]}, ${formatDate(new Date(comparison.startedAt))}`}
-        onPress={() => navigation.dispatch(StackActions.push('ActivityDetail', { activityId: comparison.activityId }))}
+        onPress={() =>
+          navigation.dispatch(StackActions.push('ActivityDetail', { activityId: comparison.activityId }))
+        }
       />
     </ListCard>
   );

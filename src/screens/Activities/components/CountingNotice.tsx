@@ -5,7 +5,7 @@ import type { Activity } from '../../../models/activity.model';
 import { colors } from '../../../theme';
 
 const VISIBILITY_MESSAGES = {
-  followers: "For followers, so it counts in invite-only challenges but not on public leaderboards.",
+  followers: 'For followers, so it counts in invite-only challenges but not on public leaderboards.',
   private: "Private, so it doesn't count in challenges, rankings or route leaderboards.",
 };
 
@@ -14,7 +14,12 @@ export function CountingNotice({ activity }: { activity: Activity }) {
   const navigation = useNavigation();
   const { sport, visibility, exclusionReason } = activity;
   const editButton = (
-    <Button label="Edit" variant="secondary" isSmall onPress={() => navigation.navigate('ActivityForm', { activityId: activity.id })} />
+    <Button
+      label="Edit"
+      variant="secondary"
+      isSmall
+      onPress={() => navigation.navigate('ActivityForm', { activityId: activity.id })}
+    />
   );
 
   if (exclusionReason === 'tooFast') {
@@ -38,5 +43,11 @@ export function CountingNotice({ activity }: { activity: Activity }) {
     );
   }
   if (visibility === 'public') return null;
-  return <Notice icon={VISIBILITY_OPTIONS[visibility].icon} message={VISIBILITY_MESSAGES[visibility]} action={editButton} />;
+  return (
+    <Notice
+      icon={VISIBILITY_OPTIONS[visibility].icon}
+      message={VISIBILITY_MESSAGES[visibility]}
+      action={editButton}
+    />
+  );
 }

@@ -4,7 +4,7 @@ import { useMatchMutation } from '../../../hooks/useMatches';
 import type { Match } from '../../../models/match.model';
 
 import { DateField } from '../form/DateField';
-import { useSuggestedDates } from '../form/useSuggestedDates';
+import { useSuggestedDates } from '../../../hooks/useSuggestedDates';
 
 /** Open for as long as it is mounted. */
 export function ProposeTimeSheet({ match, onClose }: { match: Match; onClose: () => void }) {

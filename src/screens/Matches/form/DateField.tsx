@@ -2,7 +2,7 @@ import { Chip, ChipRow, Field, Icon, Row, Text } from '../../../components/ui';
 import { useGateways } from '../../../hooks/useAppContext';
 import { colors, spacing } from '../../../theme';
 import { formatMatchDate } from '../../../utils/matchText';
-import type { SuggestedDates } from './useSuggestedDates';
+import type { SuggestedDates } from '../../../hooks/useSuggestedDates';
 
 interface DateFieldProps {
   value: Date;

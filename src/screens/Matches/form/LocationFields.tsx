@@ -1,7 +1,7 @@
 import { LIMITS, type Sport } from '@outdo/domain';
 import { Field, TextField } from '../../../components/ui';
 import { VenuePicker } from '../../../components/venues/VenuePicker';
-import type { LocationDraft } from './matchDraft';
+import type { LocationDraft } from '../../../components/matches/matchDraft';
 
 interface LocationFieldsProps {
   sport: Sport;

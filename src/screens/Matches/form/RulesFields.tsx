@@ -12,7 +12,11 @@ import {
 } from '@outdo/domain';
 import { Chip, ChipGroup, ChipRow, Field, SegmentedControl, Text } from '../../../components/ui';
 import { describeSetCount, FORMAT_LABELS, MODE_LABELS } from '../../../utils/matchText';
-import { type ChangeMatchDraft, createSetSettings, type MatchDraft } from './matchDraft';
+import {
+  type ChangeMatchDraft,
+  createSetSettings,
+  type MatchDraft,
+} from '../../../components/matches/matchDraft';
 
 const MODE_OPTIONS = MATCH_MODES.map((value) => ({ value, label: MODE_LABELS[value] }));
 const MODE_HINTS = {

@@ -6,7 +6,11 @@ import { useCurrentUser } from '../../../hooks/useAccount';
 import type { UserSummary } from '../../../models/user.model';
 import { spacing } from '../../../theme';
 import { describeTeamSize } from '../../../utils/matchText';
-import { type ChangeMatchDraft, getMaxOpponentCount, type MatchDraft } from './matchDraft';
+import {
+  type ChangeMatchDraft,
+  getMaxOpponentCount,
+  type MatchDraft,
+} from '../../../components/matches/matchDraft';
 import { ParticipantPickerSheet } from './ParticipantPickerSheet';
 
 type Side = 'teammates' | 'opponents';

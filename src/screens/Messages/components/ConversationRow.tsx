@@ -8,22 +8,36 @@ import { colors, spacing } from '../../../theme';
 import { formatTimeAgo } from '../../../utils/dates';
 import { ConversationAvatar } from './ConversationAvatar';
 
-function createPreview({ lastMessage, match }: Conversation, unsentEntry: OutboxEntry | undefined, viewerId: string): string {
-  if (unsentEntry) return `${unsentEntry.refusalReason ? 'Not sent' : 'Sending'}: ${unsentEntry.text || 'Photo'}`;
+function createPreview(
+  { lastMessage, match }: Conversation,
+  unsentEntry: OutboxEntry | undefined,
+  viewerId: string,
+): string {
+  if (unsentEntry)
+    return `${unsentEntry.refusalReason ? 'Not sent' : 'Sending'}: ${unsentEntry.text || 'Photo'}`;
   if (!lastMessage) return 'No messages';
   const text = lastMessage.text || 'Photo';
   if (lastMessage.senderId === viewerId) return `You: ${text}`;
   return match ? `${getFirstName(lastMessage.senderName)}: ${text}` : text;
 }
 
-export function ConversationRow({ conversation, onPress }: { conversation: Conversation; onPress: () => void }) {
+export function ConversationRow({
+  conversation,
+  onPress,
+}: {
+  conversation: Conversation;
+  onPress: () => void;
+}) {
   const { title, unreadCount, lastMessageAt } = conversation;
   const unsentEntry = useOutboxEntries(conversation.id).at(-1);
   const preview = createPreview(conversation, unsentEntry, useAccount().userId);
   const isUnread = unreadCount > 0;
   const previewColor = isUnread ? colors.text : colors.textSecondary;
   return (
-    <Touchable aria-label={isUnread ? `${title}, ${unreadCount} unread, ${preview}` : `${title}, ${preview}`} onPress={onPress}>
+    <Touchable
+      aria-label={isUnread ? `${title}, ${unreadCount} unread, ${preview}` : `${title}, ${preview}`}
+      onPress={onPress}
+    >
       <Row gap={spacing.md} style={{ paddingVertical: 10 }}>
         <ConversationAvatar conversation={conversation} size={52} />
         <Column flex={1} gap={2}>
@@ -38,7 +52,12 @@ export function ConversationRow({ conversation, onPress }: { conversation: Conve
             )}
           </Row>
           <Row gap={spacing.sm}>
-            <Text variant={isUnread ? 'secondaryStrong' : 'secondary'} color={unsentEntry?.refusalReason ? colors.error : previewColor} numberOfLines={1} style={{ flex: 1 }}>
+            <Text
+              variant={isUnread ? 'secondaryStrong' : 'secondary'}
+              color={unsentEntry?.refusalReason ? colors.error : previewColor}
+              numberOfLines={1}
+              style={{ flex: 1 }}
+            >
               {preview}
             </Text>
             <CountBadge count={unreadCount} />

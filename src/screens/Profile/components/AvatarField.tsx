@@ -15,15 +15,29 @@ export function AvatarField() {
     if (photo) setAvatar.mutate(photo);
   };
   const removePhoto = async () => {
-    const isConfirmed = await requestConfirmation({ title: 'Remove your photo?', message: 'Other athletes see your initials instead.', confirmLabel: 'Remove', isDestructive: true });
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove your photo?',
+      message: 'Other athletes see your initials instead.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
     if (isConfirmed) setAvatar.mutate(null);
   };
   return (
     <Column align="center" gap={spacing.md}>
       <Avatar user={user} size={96} ringColor={colors.accent} />
       <Row gap={spacing.sm} justify="center" isWrapping>
-        <Button label={user.avatarUrl ? 'Change photo' : 'Add a photo'} icon="camera-outline" variant="secondary" isSmall isLoading={setAvatar.isPending} onPress={changePhoto} />
-        {user.avatarUrl && !setAvatar.isPending ? <Button label="Remove photo" variant="destructive" isSmall onPress={removePhoto} /> : null}
+        <Button
+          label={user.avatarUrl ? 'Change photo' : 'Add a photo'}
+          icon="camera-outline"
+          variant="secondary"
+          isSmall
+          isLoading={setAvatar.isPending}
+          onPress={changePhoto}
+        />
+        {user.avatarUrl && !setAvatar.isPending ? (
+          <Button label="Remove photo" variant="destructive" isSmall onPress={removePhoto} />
+        ) : null}
       </Row>
     </Column>
   );

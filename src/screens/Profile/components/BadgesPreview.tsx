@@ -10,9 +10,16 @@ import type { AthleteProfile } from '../../../models/user.model';
 /** Returns the newest unlocked badges, then the closest locked ones, at least one of which is included. */
 function pickPreviewBadges(badges: Badge[], athlete: AthleteProfile, count: number): Badge[] {
   const unlockedBadges = listUnlockedBadges(badges);
-  const introductoryBadges = badges.filter((badge) => badge.rule.threshold === 1 && athlete.sports.some(({ sport }) => sport === badge.sport));
-  const lockedBadges = [...listStartedBadges(badges), ...introductoryBadges, ...badges].filter((badge) => !badge.isUnlocked);
-  return [...new Set([...unlockedBadges.slice(0, count - 1), ...lockedBadges, ...unlockedBadges])].slice(0, count);
+  const introductoryBadges = badges.filter(
+    (badge) => badge.rule.threshold === 1 && athlete.sports.some(({ sport }) => sport === badge.sport),
+  );
+  const lockedBadges = [...listStartedBadges(badges), ...introductoryBadges, ...badges].filter(
+    (badge) => !badge.isUnlocked,
+  );
+  return [...new Set([...unlockedBadges.slice(0, count - 1), ...lockedBadges, ...unlockedBadges])].slice(
+    0,
+    count,
+  );
 }
 
 export function BadgesPreview({ athlete }: { athlete: AthleteProfile }) {
@@ -24,7 +31,10 @@ export function BadgesPreview({ athlete }: { athlete: AthleteProfile }) {
   return (
     <QueryView query={badges} skeleton={<CardsSkeleton heights={[130]} />} isCompact>
       {({ items }) => (
-        <Section title="Badges" action={{ label: `${listUnlockedBadges(items).length} of ${items.length}`, onPress: openBadgeList }}>
+        <Section
+          title="Badges"
+          action={{ label: `${listUnlockedBadges(items).length} of ${items.length}`, onPress: openBadgeList }}
+        >
           <BadgeGrid badges={pickPreviewBadges(items, athlete, columnCount)} onSelect={setSelectedBadge} />
           <BadgeSheet badge={selectedBadge} onClose={() => setSelectedBadge(undefined)} />
         </Section>

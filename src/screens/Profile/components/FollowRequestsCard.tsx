@@ -14,7 +14,11 @@ export function FollowRequestsCard() {
     <ListCard>
       <ListRow
         leading={<AvatarStack users={data.items.slice(0, MAX_AVATAR_COUNT)} />}
-        title={hasNextPage ? `${data.items.length}+ follow requests` : formatCount(data.items.length, 'follow request')}
+        title={
+          hasNextPage
+            ? `${data.items.length}+ follow requests`
+            : formatCount(data.items.length, 'follow request')
+        }
         onPress={() => navigation.navigate('FollowRequests')}
       />
     </ListCard>

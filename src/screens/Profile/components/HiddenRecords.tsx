@@ -10,7 +10,13 @@ export function HiddenRecords({ athlete: { firstName, followState } }: { athlete
   }[followState];
   return (
     <Card padding={0}>
-      <EmptyState isCompact icon="lock-closed" color={colors.textSecondary} title="These records aren't public" message={message} />
+      <EmptyState
+        isCompact
+        icon="lock-closed"
+        color={colors.textSecondary}
+        title="These records aren't public"
+        message={message}
+      />
     </Card>
   );
 }

@@ -40,7 +40,14 @@ function PersonalBestTile({ best }: { best: PersonalBest }) {
   const navigation = useNavigation();
   const { label, value, unit } = createBestFigure(best);
   return (
-    <Card padding={14} gap={2} style={{ flexBasis: '40%', flexGrow: 1 }} onPress={() => navigation.dispatch(StackActions.push('ActivityDetail', { activityId: best.activityId }))}>
+    <Card
+      padding={14}
+      gap={2}
+      style={{ flexBasis: '40%', flexGrow: 1 }}
+      onPress={() =>
+        navigation.dispatch(StackActions.push('ActivityDetail', { activityId: best.activityId }))
+      }
+    >
       <Row justify="space-between">
         <Text variant="label">{label}</Text>
         <Icon name="medal-outline" size={16} color={colors.gold} />
@@ -51,7 +58,13 @@ function PersonalBestTile({ best }: { best: PersonalBest }) {
   );
 }
 
-function MatchRecord({ userId, statistics: { sport, totals } }: { userId: string; statistics: SportStatistics }) {
+function MatchRecord({
+  userId,
+  statistics: { sport, totals },
+}: {
+  userId: string;
+  statistics: SportStatistics;
+}) {
   const navigation = useNavigation();
   const rating = useRatings(userId).data?.items.find((candidate) => candidate.sport === sport);
   const shares = [
@@ -67,16 +80,29 @@ function MatchRecord({ userId, statistics: { sport, totals } }: { userId: string
             { value: totals.winCount, label: 'Won' },
             ...(totals.drawCount > 0 ? [{ value: totals.drawCount, label: 'Drawn' }] : []),
             { value: totals.lossCount, label: 'Lost' },
-            { value: Math.round((100 * totals.winCount) / countMatches(totals)), unit: '%', label: 'Win rate' },
+            {
+              value: Math.round((100 * totals.winCount) / countMatches(totals)),
+              unit: '%',
+              label: 'Win rate',
+            },
           ]}
         />
         <Row gap={3}>
           {shares.map(({ count, color }) => (
-            <View key={color} style={{ flex: count, height: 8, borderRadius: radii.full, backgroundColor: color }} />
+            <View
+              key={color}
+              style={{ flex: count, height: 8, borderRadius: radii.full, backgroundColor: color }}
+            />
           ))}
         </Row>
         {rating && rating.matchCount > 0 && (
-          <Button label="Rating history" icon="trending-up" variant="secondary" isSmall onPress={() => navigation.dispatch(StackActions.push('RatingHistory', { userId, sport }))} />
+          <Button
+            label="Rating history"
+            icon="trending-up"
+            variant="secondary"
+            isSmall
+            onPress={() => navigation.dispatch(StackActions.push('RatingHistory', { userId, sport }))}
+          />
         )}
       </Card>
     </Section>

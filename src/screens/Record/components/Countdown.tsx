@@ -22,7 +22,11 @@ export function Countdown({ sport, remainingS, onCancel }: CountdownProps) {
   }, [haptics, remainingS]);
 
   return (
-    <Screen coverSport={sport} coverHeight={360} footer={<Button label="Cancel" variant="secondary" flex={1} onPress={onCancel} />}>
+    <Screen
+      coverSport={sport}
+      coverHeight={360}
+      footer={<Button label="Cancel" variant="secondary" flex={1} onPress={onCancel} />}
+    >
       <Column flex={1} align="center" justify="center" gap={spacing.xl}>
         <Column align="center" justify="center" style={styles.ring}>
           <Animated.View key={remainingS} entering={ZoomIn.duration(220)}>

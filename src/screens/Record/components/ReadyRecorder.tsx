@@ -37,7 +37,13 @@ export function ReadyRecorder({ initialSport }: { initialSport?: ActivitySport }
       gpsQuality={gpsQuality}
       position={fix}
       controls={
-        <Button label={`Start ${sport}`} icon="play" flex={1} isLoading={start.isPending} onPress={() => start.mutate()} />
+        <Button
+          label={`Start ${sport}`}
+          icon="play"
+          flex={1}
+          isLoading={start.isPending}
+          onPress={() => start.mutate()}
+        />
       }
     >
       <Column gap={spacing.xs} style={{ paddingTop: spacing.xs }}>

@@ -64,7 +64,12 @@ export function RecorderLayout(props: RecorderLayoutProps) {
       <View style={[styles.mapArea, { paddingTop: insets.top, minHeight: insets.top + MIN_MAP_HEIGHT }]}>
         {map}
         <Row justify="space-between" gap={spacing.sm} style={styles.header}>
-          <IconButton icon="chevron-down" label={closeLabel} variant="solid" onPress={() => navigation.goBack()} />
+          <IconButton
+            icon="chevron-down"
+            label={closeLabel}
+            variant="solid"
+            onPress={() => navigation.goBack()}
+          />
           {gpsQuality && (
             <View role="status" style={styles.gpsPill}>
               <Pill {...GPS_PILLS[gpsQuality]} variant="dark" />

@@ -17,7 +17,10 @@ export function SegmentCard({ segment }: { segment: NearbySegment }) {
     formatCount(segment.athleteCount, 'athlete'),
   ];
   return (
-    <Card padding={spacing.md} onPress={() => navigation.navigate('SegmentDetail', { segmentId: segment.id })}>
+    <Card
+      padding={spacing.md}
+      onPress={() => navigation.navigate('SegmentDetail', { segmentId: segment.id })}
+    >
       <Row gap={spacing.md}>
         <RouteThumbnail sport={sport} routes={routes} />
         <Column flex={1} gap={spacing.xs}>
@@ -29,9 +32,17 @@ export function SegmentCard({ segment }: { segment: NearbySegment }) {
           </Row>
           <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
           <Row gap={spacing.xs} isWrapping>
-            {recordElapsedS !== null && <Pill icon="trophy" label={formatDuration(recordElapsedS)} color={colors.gold} />}
-            {viewerBestElapsedS !== null && <Pill label={`You ${formatDuration(viewerBestElapsedS)}`} color={colors.accent} />}
-            <Pill icon="navigate" label={formatDistance(segment.distanceToStartM)} color={colors.textSecondary} />
+            {recordElapsedS !== null && (
+              <Pill icon="trophy" label={formatDuration(recordElapsedS)} color={colors.gold} />
+            )}
+            {viewerBestElapsedS !== null && (
+              <Pill label={`You ${formatDuration(viewerBestElapsedS)}`} color={colors.accent} />
+            )}
+            <Pill
+              icon="navigate"
+              label={formatDistance(segment.distanceToStartM)}
+              color={colors.textSecondary}
+            />
           </Row>
         </Column>
       </Row>

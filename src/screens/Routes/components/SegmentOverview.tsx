@@ -55,7 +55,9 @@ export function SegmentOverview({ segment }: { segment: Segment }) {
             leading={<Icon name="medal" size={22} color={colors.gold} />}
             title={`Your best is ${formatDuration(viewerBestElapsedS)}`}
             subtitle={`${formatSportSpeed(sport, distanceM / viewerBestElapsedS)} · See all your times`}
-            onPress={() => navigation.dispatch(StackActions.push('SegmentEffortList', { segmentId: segment.id }))}
+            onPress={() =>
+              navigation.dispatch(StackActions.push('SegmentEffortList', { segmentId: segment.id }))
+            }
           />
         )}
       </ListCard>

@@ -28,8 +28,20 @@ export function TrimControl({ trim }: { trim: SegmentTrim }) {
 
   const moveEnd = (end: RangeEnd, distanceM: number): SegmentRange =>
     end === 'startDistanceM'
-      ? { ...range, startDistanceM: Math.max(0, Math.min(Math.round(distanceM), Math.floor(range.endDistanceM) - MIN_SEGMENT_DISTANCE_M)) }
-      : { ...range, endDistanceM: Math.min(totalM, Math.max(Math.round(distanceM), Math.ceil(range.startDistanceM) + MIN_SEGMENT_DISTANCE_M)) };
+      ? {
+          ...range,
+          startDistanceM: Math.max(
+            0,
+            Math.min(Math.round(distanceM), Math.floor(range.endDistanceM) - MIN_SEGMENT_DISTANCE_M),
+          ),
+        }
+      : {
+          ...range,
+          endDistanceM: Math.min(
+            totalM,
+            Math.max(Math.round(distanceM), Math.ceil(range.startDistanceM) + MIN_SEGMENT_DISTANCE_M),
+          ),
+        };
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -45,9 +57,20 @@ export function TrimControl({ trim }: { trim: SegmentTrim }) {
     <Column gap={spacing.xs}>
       <GestureDetector gesture={dragGesture} touchAction="pan-y">
         <View testID="trim-slider" onLayout={handleLayout} style={styles.slider}>
-          <View style={[styles.rail, { left: HANDLE_SIZE / 2, width: railWidth, backgroundColor: colors.surfaceSelected }]} />
           <View
-            style={[styles.rail, { left: HANDLE_SIZE / 2 + toX(range.startDistanceM), width: toX(range.endDistanceM - range.startDistanceM) }]}
+            style={[
+              styles.rail,
+              { left: HANDLE_SIZE / 2, width: railWidth, backgroundColor: colors.surfaceSelected },
+            ]}
+          />
+          <View
+            style={[
+              styles.rail,
+              {
+                left: HANDLE_SIZE / 2 + toX(range.startDistanceM),
+                width: toX(range.endDistanceM - range.startDistanceM),
+              },
+            ]}
           />
           {ENDS.map(({ end, color }) => (
             <View key={end} style={[styles.handle, { left: toX(range[end]), backgroundColor: color }]} />
@@ -59,11 +82,19 @@ export function TrimControl({ trim }: { trim: SegmentTrim }) {
           <Text variant="bodyStrong" style={{ flex: 1 }}>
             {label}
           </Text>
-          <IconButton icon="remove" label={`Move ${label.toLowerCase()} back`} onPress={() => trim.commitRange(moveEnd(end, range[end] - BUTTON_STEP_M))} />
+          <IconButton
+            icon="remove"
+            label={`Move ${label.toLowerCase()} back`}
+            onPress={() => trim.commitRange(moveEnd(end, range[end] - BUTTON_STEP_M))}
+          />
           <Text variant="cardTitleSmall" align="center" style={{ minWidth: 84 }}>
             {formatKilometres(range[end], 2)} km
           </Text>
-          <IconButton icon="add" label={`Move ${label.toLowerCase()} forward`} onPress={() => trim.commitRange(moveEnd(end, range[end] + BUTTON_STEP_M))} />
+          <IconButton
+            icon="add"
+            label={`Move ${label.toLowerCase()} forward`}
+            onPress={() => trim.commitRange(moveEnd(end, range[end] + BUTTON_STEP_M))}
+          />
         </Row>
       ))}
     </Column>
@@ -73,5 +104,12 @@ export function TrimControl({ trim }: { trim: SegmentTrim }) {
 const styles = StyleSheet.create({
   slider: { height: heights.touchTarget, justifyContent: 'center' },
   rail: { position: 'absolute', height: 6, borderRadius: radii.full, backgroundColor: colors.accent },
-  handle: { position: 'absolute', width: HANDLE_SIZE, height: HANDLE_SIZE, borderRadius: radii.full, borderWidth: 3, borderColor: colors.text },
+  handle: {
+    position: 'absolute',
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
+    borderRadius: radii.full,
+    borderWidth: 3,
+    borderColor: colors.text,
+  },
 });

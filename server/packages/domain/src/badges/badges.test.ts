@@ -17,16 +17,26 @@ it('describes the "10 km" badge as a running total', () => {
 });
 
 it('earns a badge exactly from its threshold', () => {
-  const property = fc.property(fc.constantFrom(...BADGES), fc.integer({ min: -1, max: 1000 }), (badge, offset) => {
-    const metricValue = { sport: badge.sport, metric: badge.rule.metric, value: badge.rule.threshold + offset };
-    return isBadgeEarned(badge, [metricValue]) === offset >= 0;
-  });
+  const property = fc.property(
+    fc.constantFrom(...BADGES),
+    fc.integer({ min: -1, max: 1000 }),
+    (badge, offset) => {
+      const metricValue = {
+        sport: badge.sport,
+        metric: badge.rule.metric,
+        value: badge.rule.threshold + offset,
+      };
+      return isBadgeEarned(badge, [metricValue]) === offset >= 0;
+    },
+  );
 
   fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
 it('earns no badge from the metric of another sport', () => {
-  const earnedBadges = BADGES.filter((badge) => isBadgeEarned(badge, [{ sport: 'ride', metric: 'totalDistanceM', value: 10_000 }]));
+  const earnedBadges = BADGES.filter((badge) =>
+    isBadgeEarned(badge, [{ sport: 'ride', metric: 'totalDistanceM', value: 10_000 }]),
+  );
 
   expect(earnedBadges).toEqual([]);
 });

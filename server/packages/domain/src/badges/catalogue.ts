@@ -1,6 +1,13 @@
 import { type Sport, SPORTS } from '../sports';
 
-export const BADGE_METRICS = ['activityCount', 'totalDistanceM', 'longestDistanceM', 'totalElevGainM', 'matchCount', 'winCount'] as const;
+export const BADGE_METRICS = [
+  'activityCount',
+  'totalDistanceM',
+  'longestDistanceM',
+  'totalElevGainM',
+  'matchCount',
+  'winCount',
+] as const;
 export type BadgeMetric = (typeof BADGE_METRICS)[number];
 
 export interface BadgeRule {
@@ -87,5 +94,10 @@ const BADGE_ROWS: Record<Sport, [name: string, metric: BadgeMetric, threshold: n
 
 /** Every personal badge, by sport and then roughly by difficulty. */
 export const BADGES: readonly BadgeDefinition[] = SPORTS.flatMap((sport) =>
-  BADGE_ROWS[sport].map(([name, metric, threshold]) => ({ id: `${sport}-${metric}-${threshold}`, sport, name, rule: { metric, threshold } })),
+  BADGE_ROWS[sport].map(([name, metric, threshold]) => ({
+    id: `${sport}-${metric}-${threshold}`,
+    sport,
+    name,
+    rule: { metric, threshold },
+  })),
 );

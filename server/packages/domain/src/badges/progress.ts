@@ -10,8 +10,13 @@ export interface BadgeMetricValue {
 }
 
 /** Returns the value of the badge's metric, rounded to a whole unit and capped at its threshold. */
-export function calculateBadgeValue({ sport, rule }: BadgeDefinition, metricValues: BadgeMetricValue[]): number {
-  const metricValue = metricValues.find((candidate) => candidate.sport === sport && candidate.metric === rule.metric);
+export function calculateBadgeValue(
+  { sport, rule }: BadgeDefinition,
+  metricValues: BadgeMetricValue[],
+): number {
+  const metricValue = metricValues.find(
+    (candidate) => candidate.sport === sport && candidate.metric === rule.metric,
+  );
   return Math.min(rule.threshold, Math.round(metricValue?.value ?? 0));
 }
 
@@ -20,10 +25,17 @@ export function isBadgeEarned(badge: BadgeDefinition, metricValues: BadgeMetricV
 }
 
 /** Returns what unlocks the badge: "Run 10 km in total". */
-export function describeBadge({ sport, rule: { metric, threshold } }: Pick<BadgeDefinition, 'sport' | 'rule'>): string {
+export function describeBadge({
+  sport,
+  rule: { metric, threshold },
+}: Pick<BadgeDefinition, 'sport' | 'rule'>): string {
   const { label } = SPORT_CATALOGUE[sport];
   const sportName = label.toLowerCase();
-  const confirmedMatches = formatCount(threshold, `confirmed ${sportName} match`, `confirmed ${sportName} matches`);
+  const confirmedMatches = formatCount(
+    threshold,
+    `confirmed ${sportName} match`,
+    `confirmed ${sportName} matches`,
+  );
   return {
     activityCount: `Record ${formatCount(threshold, sportName)}`,
     totalDistanceM: `${label} ${formatDistance(threshold)} in total`,

@@ -138,7 +138,11 @@ it('finds an effort that runs parallel at 30 m', () => {
 });
 
 it('follows a segment through a U-turn', () => {
-  const outAndBack: Waypoint[] = [[0, 0], [500, 0], [100, 0]];
+  const outAndBack: Waypoint[] = [
+    [0, 0],
+    [500, 0],
+    [100, 0],
+  ];
 
   expect(findTimes(outAndBack, buildTrack({ waypoints: outAndBack, intervalS: 1 }))).toEqual([270]);
 });

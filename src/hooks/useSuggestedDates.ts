@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useSharedFreeTimes } from '../../../hooks/useAvailability';
-import { toDateTime } from '../../../utils/dates';
+import { useSharedFreeTimes } from './useAvailability';
+import { toDateTime } from '../utils/dates';
 
 const MAX_SUGGESTION_COUNT = 4;
 const MIN_NOTICE_MS = 3600_000;

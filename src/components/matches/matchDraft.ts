@@ -10,9 +10,9 @@ import {
   type Sport,
   SPORT_CATALOGUE,
 } from '@outdo/domain';
-import type { UserSport } from '../../../models/user.model';
-import type { MatchRoutes, RematchSettings } from '../../../routes/match.routes';
-import type { NewMatch } from '../../../services/matches.service';
+import type { UserSport } from '../../models/user.model';
+import type { MatchRoutes, RematchSettings } from '../../routes/match.routes';
+import type { NewMatch } from '../../services/matches.service';
 
 const DEFAULT_RACE_TEAM_COUNT = 4;
 

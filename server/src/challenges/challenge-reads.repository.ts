@@ -1,5 +1,6 @@
 import { type ChallengeState, normalizeSearchText } from '@outdo/domain';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
+import { matchAnyOf } from '../common/array.sql';
 import type { Executor } from '../common/database';
 import { PAGE_QUERY_LIMIT } from '../common/pagination';
 import { hasWordPrefixes } from '../common/search.sql';
@@ -78,7 +79,7 @@ export function listChallengeRows(
 ): Promise<ChallengeRow[]> {
   return executor.queryRows(sql`
     SELECT ${selectChallengeColumns(viewerId)} FROM challenges c ${joinViewerState(viewerId)}
-    WHERE c.id = ANY (${challengeIds}) ORDER BY c.ends_at, c.id`);
+    WHERE c.id = ${matchAnyOf(challengeIds)} ORDER BY c.ends_at, c.id`);
 }
 
 /** Lists invitations, then active and upcoming challenges by their next deadline, then finished ones, latest first. */

@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { matchAnyOf } from '../common/array.sql';
 import type { Executor } from '../common/database';
 import { PAGE_QUERY_LIMIT } from '../common/pagination';
 import { selectVisibleUserSummary, type UserSummaryRow } from '../users/user.sql';
@@ -30,7 +31,7 @@ export function listStandings(executor: Executor, viewerId: string, keys: string
         WHERE next.leaderboard_id = l.id AND next.sort_key < e.sort_key AND e.value IS NOT NULL
         ORDER BY next.sort_key DESC, next.user_id DESC LIMIT 1) AS next_entry
     FROM leaderboards l LEFT JOIN leaderboard_entries e ON e.leaderboard_id = l.id AND e.user_id = ${viewerId}
-    WHERE l.key = ANY (${keys})`);
+    WHERE l.key = ${matchAnyOf(keys, 'text')}`);
 }
 
 const selectLeaderboardId = (key: string) => sql`(SELECT id FROM leaderboards WHERE key = ${key})`;

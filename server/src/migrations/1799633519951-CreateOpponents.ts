@@ -39,7 +39,9 @@ export class CreateOpponents1799633519951 implements MigrationInterface {
         INCLUDE (level, availability_mask, rating, deviation, match_count, last_active_at, training_by_audience)
         WHERE is_open_to_play;
       CREATE INDEX opponent_candidates_level_strength
-        ON opponent_candidates (sport, city_id, level, strength, user_id) WHERE is_open_to_play;
+        ON opponent_candidates (sport, city_id, level, strength, user_id)
+        INCLUDE (availability_mask, rating, deviation, match_count, last_active_at, training_by_audience)
+        WHERE is_open_to_play;
     `);
   }
 

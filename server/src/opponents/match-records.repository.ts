@@ -1,5 +1,6 @@
 import type { Sport } from '@outdo/domain';
 import sql from 'sql-template-tag';
+import { matchAnyOf } from '../common/array.sql';
 import type { Executor } from '../common/database';
 import type { MatchRecord } from './dto/opponent.dto';
 
@@ -17,7 +18,6 @@ export function listMatchRecords(
   opponentIds: string[],
 ): Promise<MatchRecordRow[]> {
   // OFFSET 0 makes the plan start from the viewer's matches, not from those of every opponent.
-  // The subquery around `opponentIds` hides their number, which lets PostgreSQL reuse one plan.
   return executor.queryRows(sql`
     SELECT opponent.user_id AS opponent_id, m.sport,
       count(*) FILTER (WHERE own.result = 'win') AS win_count,
@@ -27,6 +27,6 @@ export function listMatchRecords(
     CROSS JOIN LATERAL (SELECT user_id, result FROM match_participants
       WHERE match_id = own.match_id AND team_index <> own.team_index OFFSET 0) opponent
     JOIN matches m ON m.id = own.match_id
-    WHERE own.user_id = ${viewerId} AND opponent.user_id = ANY (ARRAY(SELECT unnest(${opponentIds}::uuid[]))) AND m.is_counted
+    WHERE own.user_id = ${viewerId} AND opponent.user_id = ${matchAnyOf(opponentIds)} AND m.is_counted
     GROUP BY opponent.user_id, m.sport`);
 }

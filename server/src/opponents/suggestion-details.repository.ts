@@ -1,5 +1,6 @@
 import type { MatchResult, Sport } from '@outdo/domain';
 import sql from 'sql-template-tag';
+import { matchAnyOf } from '../common/array.sql';
 import type { Executor } from '../common/database';
 import { isRecordVisibleTo } from '../common/visibility.sql';
 import type { UserSummaryRow } from '../users/user.sql';
@@ -31,7 +32,6 @@ export function listSuggestionDetails(
   userIds: string[],
 ): Promise<SuggestionDetailsRow[]> {
   // `IS TRUE` makes PostgreSQL hash the viewer's followees once, instead of joining them for every athlete.
-  // The subquery around `userIds` hides their number, which lets PostgreSQL reuse one plan.
   const followeeIds = sql`(SELECT followee_id FROM follows WHERE follower_id = ${viewerId})`;
   return executor.queryRows(sql`
     SELECT u.id, u.display_name, u.avatar_media_id, (SELECT name FROM cities WHERE id = u.city_id) AS city_name,
@@ -42,7 +42,7 @@ export function listSuggestionDetails(
     FROM (
       SELECT id, display_name, avatar_media_id, city_id,
         ${isRecordVisibleTo(viewerId, 'users', 'users.default_visibility')} IS TRUE AS has_visible_records
-      FROM users WHERE id = ANY (ARRAY(SELECT unnest(${userIds}::uuid[]))) OFFSET 0) u
+      FROM users WHERE id = ${matchAnyOf(userIds)} OFFSET 0) u
     CROSS JOIN LATERAL (
       SELECT json_agg(json_build_object('result', result, 'followedOpponentIds', followed_opponent_ids) ORDER BY id) AS results,
         max(played_at) AS last_played_at

@@ -1,6 +1,7 @@
 import type { AttachmentType } from '@outdo/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { isChallengeVisibleTo } from '../challenges/challenge.sql';
+import { matchAnyOf } from '../common/array.sql';
 import type { Executor, Transaction } from '../common/database';
 import {
   hasMatchParticipant,
@@ -36,5 +37,5 @@ export async function listVisibleMatches(
   // The subquery hides the array's length, for which PostgreSQL would plan the statement on every call.
   return executor.queryRows(sql`
     SELECT ${selectMatchColumns(viewerId, 'm')} FROM matches m
-    WHERE m.id = ANY (ARRAY(SELECT unnest(${matchIds}::uuid[]))) AND ${isResultVisibleTo(viewerId, 'm')}`);
+    WHERE m.id = ${matchAnyOf(matchIds)} AND ${isResultVisibleTo(viewerId, 'm')}`);
 }

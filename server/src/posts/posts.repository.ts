@@ -1,4 +1,5 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import { matchAnyOf } from '../common/array.sql';
 import type { Executor, Transaction } from '../common/database';
 import { type InstantCursor, PAGE_QUERY_LIMIT } from '../common/pagination';
 import type { Post } from './entities/post.entity';
@@ -123,7 +124,7 @@ export function listFeedPosts(
   return executor.queryRows(sql`
     SELECT ${selectPostColumns(viewerId)} FROM posts p
     CROSS JOIN LATERAL (SELECT * FROM users WHERE id = p.author_id OFFSET 0) author
-    WHERE p.id = ANY (${candidateIds}) AND ${isInFeedOf(viewerId)}
+    WHERE p.id = ${matchAnyOf(candidateIds)} AND ${isInFeedOf(viewerId)}
     ORDER BY p.created_at DESC, p.id DESC LIMIT ${PAGE_QUERY_LIMIT}`);
 }
 

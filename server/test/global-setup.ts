@@ -2,12 +2,6 @@ import { execFileSync } from 'node:child_process';
 import type { TestProject } from 'vitest/node';
 import { createScratchDatabase, dropDatabase } from '../dev/scratch-database';
 
-declare module 'vitest' {
-  interface ProvidedContext {
-    templateDatabaseUrl: string;
-  }
-}
-
 /** Migrates one template database, which each test file clones. */
 export default async function createTemplateDatabase(project: TestProject): Promise<() => Promise<void>> {
   const databaseUrl = await createScratchDatabase('template');

@@ -11,6 +11,12 @@ import { addMilliseconds } from '../src/common/clock';
 import type { Route } from '../src/common/route';
 import type { Config } from '../src/config/config';
 
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateDatabaseUrl: string;
+  }
+}
+
 export const TEST_START_DATE = new Date('2027-01-15T12:00:00Z');
 
 /** A user, who gets a valid token whatever the clock says; a literal token; or null for none. */

@@ -5,7 +5,6 @@ import { challengeErrorMessages } from './challenge';
 import type { ErrorMessages } from './ErrorMessages';
 import { matchErrorMessages } from './match';
 import { messageErrorMessages } from './message';
-import { opponentErrorMessages } from './opponent';
 import { postErrorMessages } from './post';
 import { venueErrorMessages } from './venue';
 
@@ -14,13 +13,13 @@ const ERROR_MESSAGES: ErrorMessages = {
   unauthorized: 'Your session has ended. Sign in again.',
   invalid_request: "Something in there isn't right. Check it and try again.",
   payload_too_large: "That's too large to send.",
+  forbidden: "You can't do that here.",
   rate_limited: "That's a lot in a short time. Wait a few minutes and try again.",
   ...accountErrorMessages,
   ...activityErrorMessages,
   ...challengeErrorMessages,
   ...matchErrorMessages,
   ...messageErrorMessages,
-  ...opponentErrorMessages,
   ...postErrorMessages,
   ...venueErrorMessages,
 };

@@ -17,7 +17,7 @@ function listReceivedFileNames(): string[] {
   return directory.exists ? directory.list().map(({ name }) => name) : [];
 }
 
-export const watchAdapter: WatchGateway = {
+export const appleWatchAdapter: WatchGateway = {
   async getStatus() {
     if (!(await getIsPaired())) return 'notPaired';
     return (await getIsWatchAppInstalled()) ? 'ready' : 'notInstalled';

@@ -1,3 +1,0 @@
-import type { ErrorMessages } from './ErrorMessages';
-
-export const opponentErrorMessages: ErrorMessages = {};

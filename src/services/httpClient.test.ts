@@ -8,9 +8,9 @@ async function startUnansweredUpload() {
   const server = new MemoryServer();
   server.httpAdapter = (config) => {
     requestConfig = config;
-    return new Promise((_resolve, reject) =>
-      config.signal?.addEventListener?.('abort', () => reject(new CanceledError())),
-    );
+    return new Promise((_resolve, reject) => {
+      config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+    });
   };
   createHttpClient(server)
     .post('/media', { body: new FormData() })

@@ -22,7 +22,13 @@ export function buildBadges(valuesByName: Record<string, number> = {}): ApiSchem
   return BADGES.map((badge) => {
     const value = valuesByName[badge.name] ?? 0;
     const progress = value / badge.rule.threshold;
-    return { ...badge, value, progress, unlockedAt: progress === 1 ? '2026-12-20T09:00:00.000Z' : null };
+    return {
+      ...badge,
+      iconUrl: `http://memory.invalid/badges/${badge.id}/icon`,
+      value,
+      progress,
+      unlockedAt: progress === 1 ? '2026-12-20T09:00:00.000Z' : null,
+    };
   });
 }
 

@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import { createPageSchema } from '../common/pagination';
 import { defineRoute, type Route } from '../common/route';
 import { idParamsSchema } from '../common/schemas';
+import { renderBadgeIcon } from './badge-icon';
 import type { BadgesService } from './badges.service';
 import { badgeSchema } from './dto/badge.dto';
 
@@ -18,6 +20,20 @@ export function createBadgeRoutes(badges: BadgesService): Route[] {
         items: await badges.listBadges(userId, params.id),
         nextCursor: null,
       }),
+    }),
+    defineRoute({
+      operationId: 'getBadgeIcon',
+      summary: "Read a badge's emblem",
+      method: 'get',
+      path: '/badges/{id}/icon',
+      access: 'public',
+      params: z.object({ id: z.string() }),
+      rawContentType: 'image/svg+xml',
+      handle: ({ params, response }) => {
+        const icon = renderBadgeIcon(params.id);
+        response.type('svg').set('Cross-Origin-Resource-Policy', 'cross-origin').send(icon);
+        return Promise.resolve();
+      },
     }),
   ];
 }

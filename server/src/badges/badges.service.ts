@@ -31,7 +31,8 @@ export class BadgesService {
     return BADGES.map((badge) => {
       const unlockedAt = unlockTimes.get(badge.id) ?? null;
       const value = unlockedAt ? badge.rule.threshold : calculateBadgeValue(badge, metricValues);
-      return { ...badge, unlockedAt, value, progress: value / badge.rule.threshold };
+      const iconUrl = `${this.context.config.PUBLIC_URL}/badges/${badge.id}/icon`;
+      return { ...badge, iconUrl, unlockedAt, value, progress: value / badge.rule.threshold };
     });
   }
 

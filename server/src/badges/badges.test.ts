@@ -147,3 +147,12 @@ describe('visibility', () => {
     expect(await findBadge('10 km', runner, await createUser(server))).toMatchObject({ value: 2000 });
   });
 });
+
+it("serves an emblem at a badge's iconUrl", async () => {
+  const user = await createUser(server);
+  const { items } = await server.fetchBody<Page<BadgeDto>>(user, 'get', `/users/${user.id}/badges`);
+
+  const response = await fetch(server.url + new URL(items[0]?.iconUrl ?? '').pathname);
+
+  expect(await response.text()).toContain('>First run</text>');
+});

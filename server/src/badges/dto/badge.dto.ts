@@ -7,6 +7,7 @@ export const badgeSchema = z
     id: z.string(),
     name: z.string(),
     sport: sportSchema,
+    iconUrl: z.string().describe('A plain SVG emblem, for a client that does not draw badges itself'),
     rule: z.object({ metric: z.enum(BADGE_METRICS), threshold: z.int() }),
     unlockedAt: instantSchema.nullable(),
     value: z

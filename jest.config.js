@@ -25,6 +25,8 @@ const createProject = (platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Each test file loads the whole app, so a worker is replaced once it has grown this large.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),
     createProject('android', ['**/src/adapters/**/*.test.ts?(x)']),

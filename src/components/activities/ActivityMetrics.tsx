@@ -23,11 +23,21 @@ interface ActivityMetricsProps {
 export function ActivityMetrics({ sport, metrics, isCompact }: ActivityMetricsProps) {
   const isNarrow = useIsNarrowWindow();
   const variant = isCompact || isNarrow ? 'cardTitleSmall' : 'cardTitle';
+  const hasClimb = metrics.elevGainM !== null;
   return (
     <Row justify="space-between" gap={spacing.sm} isWrapping>
       <Stat variant={variant} label="Distance" value={formatKilometres(metrics.distanceM, 2)} unit="km" />
-      <Stat variant={variant} label="Time" value={formatDuration(metrics.movingS)} />
-      <Stat variant={variant} {...describeSpeed(sport, metrics.avgSpeedMps)} />
+      <Stat
+        variant={variant}
+        align={hasClimb ? 'left' : 'center'}
+        label="Time"
+        value={formatDuration(metrics.movingS)}
+      />
+      <Stat
+        variant={variant}
+        align={hasClimb ? 'left' : 'right'}
+        {...describeSpeed(sport, metrics.avgSpeedMps)}
+      />
       {metrics.elevGainM !== null && (
         <Stat variant={variant} label="Climb" value={Math.round(metrics.elevGainM)} unit="m" />
       )}

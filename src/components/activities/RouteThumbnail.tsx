@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sportThemes } from '../../theme';
 import { RouteDrawing } from '../map';
 import { Icon } from '../ui';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
-export const THUMBNAIL_SIZE = 72;
+const REGULAR_SIZE = 72;
+const NARROW_SIZE = 52;
 
 export function RouteThumbnail({ sport, routes }: { sport: ActivitySport; routes: Coordinate[][] }) {
+  const size = useIsNarrowWindow() ? NARROW_SIZE : REGULAR_SIZE;
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { width: size, height: size }]}>
       <RouteDrawing routes={routes} color={sportThemes[sport].color} style={StyleSheet.absoluteFill} />
       {routes.length === 0 && <Icon name="eye-off-outline" color={colors.textSecondary} />}
     </View>
@@ -17,8 +20,6 @@ export function RouteThumbnail({ sport, routes }: { sport: ActivitySport; routes
 
 const styles = StyleSheet.create({
   frame: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
     borderRadius: radii.control,
     overflow: 'hidden',
     alignItems: 'center',

@@ -7,3 +7,4 @@ export * from './CardHeading';
 export * from './RouteThumbnail';
 export * from './SplitsCard';
 export * from './SportFilter';
+export * from './useIsNarrowWindow';

@@ -50,16 +50,24 @@ export function PendingScoreCard({ score, inbox }: { score: PendingScore; inbox:
           <Button
             label="Open match"
             variant="tinted"
+            style={{ flexGrow: 1 }}
             isSmall
             onPress={() => openPath(`/matches/${matchId}`)}
           />
           <Button
             label="Retry"
             variant="secondary"
+            style={{ flexGrow: 1 }}
             isSmall
             onPress={() => inbox.retryScore(id).catch(reportFailure)}
           />
-          <Button label="Discard" variant="destructive" isSmall onPress={confirmDiscard} />
+          <Button
+            label="Discard"
+            variant="destructive"
+            style={{ flexGrow: 1 }}
+            isSmall
+            onPress={confirmDiscard}
+          />
         </Row>
       )}
     </Card>

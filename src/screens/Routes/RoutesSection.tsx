@@ -2,7 +2,7 @@ import type { ActivitySport } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { SportFilter } from '../../components/activities';
+import { SportFilter, useIsNarrowWindow } from '../../components/activities';
 import {
   CardsSkeleton,
   EmptyState,
@@ -24,6 +24,7 @@ export function RoutesSection() {
   const [isMapShown, setIsMapShown] = useState(false);
   const { center, label: centerLabel } = useNearbyCenter();
   const segments = useNearbySegments(center, sport);
+  const isNarrow = useIsNarrowWindow();
   const items = segments.data?.items ?? [];
   const createAction = { label: 'Create a route', onPress: () => navigation.navigate('SegmentSourceList') };
 
@@ -63,6 +64,7 @@ export function RoutesSection() {
               title="No routes here yet"
               message={`None starts within 10 km. Turn a stretch of your own ${sport ?? 'run or ride'} into the first, and set the time to beat.`}
               action={createAction}
+              isCompact={isNarrow}
             />
           }
         />

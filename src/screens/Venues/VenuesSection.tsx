@@ -1,12 +1,14 @@
 import { SPORT_CATALOGUE } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useIsNarrowWindow } from '../../components/activities';
 import {
   CardsSkeleton,
   Chip,
   Column,
   EmptyState,
   Gutter,
+  IconButton,
   PagedList,
   Row,
   SectionHeader,
@@ -28,9 +30,10 @@ export function VenuesSection() {
   const venues = useNearbyVenues(filters);
   const filterSummary = describeFilters(filters);
   const items = venues.data?.items ?? [];
+  const isUnavailable = venues.isError && items.length === 0;
   return (
     <>
-      <Gutter style={{ paddingBottom: spacing.xs }}>
+      <Gutter style={{ paddingBottom: spacing.sm }}>
         <Row gap={spacing.sm} justify="space-between">
           <Column style={{ flexShrink: 1 }}>
             <Chip
@@ -42,7 +45,7 @@ export function VenuesSection() {
               onPress={() => setIsFilterSheetOpen(true)}
             />
           </Column>
-          <Chip
+          <IconButton
             icon={isMapShown ? 'list-outline' : 'map-outline'}
             label={isMapShown ? 'List' : 'Map'}
             onPress={() => setIsMapShown(!isMapShown)}
@@ -60,7 +63,7 @@ export function VenuesSection() {
           header={
             <Column gap={spacing.lg} style={{ paddingBottom: spacing.md }}>
               <VenueShortcuts />
-              <SectionHeader title={`Near ${centerLabel}`} />
+              {!isUnavailable && <SectionHeader title={`Near ${centerLabel}`} />}
             </Column>
           }
           skeleton={<CardsSkeleton heights={[160, 160, 160]} />}
@@ -79,8 +82,10 @@ export function VenuesSection() {
 
 function NoVenues({ onClearFilters }: { onClearFilters?: () => void }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   return onClearFilters ? (
     <EmptyState
+      isCompact={isNarrow}
       icon="options-outline"
       title="No venues match"
       message="Nothing within 50 km fits those filters."
@@ -88,6 +93,7 @@ function NoVenues({ onClearFilters }: { onClearFilters?: () => void }) {
     />
   ) : (
     <EmptyState
+      isCompact={isNarrow}
       icon="location-outline"
       sports={['tennis', 'padel', 'football']}
       title="No venues here yet"

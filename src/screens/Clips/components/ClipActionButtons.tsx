@@ -1,4 +1,4 @@
-import { useIsNarrowWindow } from '../../../components/activities/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../../components/activities';
 import { Button } from '../../../components/ui';
 import type { ClipAction } from '../hooks/useClipActions';
 

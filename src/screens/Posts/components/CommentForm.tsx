@@ -13,6 +13,7 @@ export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?:
   const createComment = useCreateComment(postId);
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
+  const canSend = hasText && !createComment.isPending;
   const remainingLength = LIMITS.commentLength - text.length;
   useDiscardGuard(hasText);
 
@@ -34,12 +35,13 @@ export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?:
             isLabelHidden
             placeholder="Add a comment"
             multiline
+            numberOfLines={text === '' ? 1 : undefined}
             autoFocus={autoFocus}
             value={text}
             onChangeText={setText}
             maxLength={LIMITS.commentLength}
             hint={remainingLength <= HINT_THRESHOLD ? `${remainingLength} left` : undefined}
-            style={{ minHeight: heights.touchTarget, maxHeight: MAX_FIELD_HEIGHT }}
+            style={{ minHeight: heights.touchTarget, maxHeight: MAX_FIELD_HEIGHT, paddingVertical: 11 }}
           />
         </Column>
         <IconButton
@@ -47,10 +49,10 @@ export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?:
           label="Send comment"
           variant="plain"
           size={heights.touchTarget + 2}
-          color={colors.textOnAccent}
-          disabled={!hasText || createComment.isPending}
+          color={canSend ? colors.textOnAccent : colors.text}
+          disabled={!canSend}
           onPress={sendComment}
-          style={{ backgroundColor: colors.accent }}
+          style={{ backgroundColor: canSend ? colors.accent : colors.surfaceSelected }}
         />
       </Row>
     </Column>

@@ -28,7 +28,7 @@ interface RecorderLayoutProps extends PropsWithChildren {
   gpsQuality: GpsQuality | null;
   routes?: Coordinate[][];
   position: Coordinate | null;
-  /** Floats over the map, just above the panel. */
+  /** Centred on the panel's top edge, where it does not cover the route. */
   badge?: ReactNode;
   /** The buttons, side by side. Give each a `flex`. */
   controls: ReactNode;
@@ -86,11 +86,11 @@ export function RecorderLayout(props: RecorderLayoutProps) {
             )}
           </View>
         </Row>
-        <Column align="center" role="status" style={{ padding: spacing.md }}>
-          {badge}
-        </Column>
       </View>
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
+        <Column align="center" role="status" style={styles.badge}>
+          {badge}
+        </Column>
         <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.panelContent}>
           {children}
         </ScrollView>
@@ -104,7 +104,7 @@ export function RecorderLayout(props: RecorderLayoutProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  mapArea: { flexGrow: 1, justifyContent: 'space-between' },
+  mapArea: { flexGrow: 1 },
   header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   gpsPill: { flexShrink: 1, padding: 3, borderRadius: radii.full, backgroundColor: colors.background },
   panel: {
@@ -117,5 +117,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
+  badge: { position: 'absolute', top: -spacing.md, left: 0, right: 0, zIndex: 1, pointerEvents: 'none' },
   panelContent: { gap: spacing.lg, paddingHorizontal: PANEL_GUTTER, paddingVertical: spacing.lg },
 });

@@ -7,6 +7,8 @@ import type { NearbySegment } from '../../../models/segment.model';
 import { colors, spacing } from '../../../theme';
 import { decodeRoutes } from '../../../utils/polyline';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function SegmentCard({ segment }: { segment: NearbySegment }) {
   const navigation = useNavigation();
   const { sport, polyline, elevGainM, recordElapsedS, viewerBestElapsedS } = segment;
@@ -14,7 +16,7 @@ export function SegmentCard({ segment }: { segment: NearbySegment }) {
   const facts = [
     formatDistance(segment.distanceM),
     elevGainM !== null && (elevGainM > 0 ? `${Math.round(elevGainM)} m climb` : 'Flat'),
-    formatCount(segment.athleteCount, 'athlete'),
+    formatCount(segment.athleteCount, 'athlete').replace(' ', NO_BREAK_SPACE),
   ];
   return (
     <Card

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsNarrowWindow } from '../../../components/activities';
 import { Button, Column, Notice } from '../../../components/ui';
 import { useConfirmation, useToast } from '../../../hooks/useAppContext';
 import { useCancelBooking } from '../../../hooks/useBookings';
@@ -29,6 +30,7 @@ function BookingActions({ booking }: { booking: Booking }) {
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const cancellation = useCancelBooking();
+  const isNarrow = useIsNarrowWindow();
   const noun = booking.state === 'requested' ? 'request' : 'booking';
 
   const confirmCancellation = async () => {
@@ -52,7 +54,7 @@ function BookingActions({ booking }: { booking: Booking }) {
       <Column gap={spacing.xs}>
         <Button
           label="Find an opponent for this slot"
-          icon="people-outline"
+          icon={isNarrow ? undefined : 'people-outline'}
           variant="secondary"
           isSmall
           onPress={() => findOpponent(booking)}

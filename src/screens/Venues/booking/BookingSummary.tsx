@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useIsNarrowWindow } from '../../../components/activities';
 import { Card, Column, CoverArt, Icon, Row, Text, Touchable } from '../../../components/ui';
 import type { Booking } from '../../../models/venue.model';
 import { colors, spacing } from '../../../theme';
@@ -15,7 +16,8 @@ interface BookingSummaryProps extends PropsWithChildren {
 /** A booking's state, time and venue in a card, above its children. */
 export function BookingSummary({ booking, onOpenVenue, children }: BookingSummaryProps) {
   const { venue } = booking;
-  const timeVariant = booking.isActive ? 'cardTitle' : 'cardTitleSmall';
+  const isNarrow = useIsNarrowWindow();
+  const timeVariant = booking.isActive && !isNarrow ? 'cardTitle' : 'cardTitleSmall';
   const venueRow = (
     <Row gap={spacing.sm}>
       <Column flex={1}>

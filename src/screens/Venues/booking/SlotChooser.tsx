@@ -105,7 +105,7 @@ function SlotFullNotice({ venue, flow }: SlotChooserProps) {
           <Button
             variant="secondary"
             isSmall
-            style={{ paddingHorizontal: spacing.md }}
+            style={{ flexGrow: 1, paddingHorizontal: spacing.md }}
             key={slot.id}
             label={`${formatSlotStart(slot.startsAt, venue.timeZone)} · ${slot.courtName}`}
             onPress={() => flow.selectSlot(slot)}

@@ -14,9 +14,9 @@ export function VenueHero({ venue }: { venue: Venue }) {
     <Column gap={spacing.sm} justify="flex-end" style={{ minHeight: 220 }}>
       <Row gap={spacing.sm} isWrapping>
         {venue.sports.map((sport) => (
-          <Pill key={sport} sport={sport} label={SPORT_CATALOGUE[sport].label} />
+          <Pill key={sport} sport={sport} label={SPORT_CATALOGUE[sport].label} variant="dark" />
         ))}
-        <OpeningPill venue={venue} />
+        <OpeningPill venue={venue} variant="dark" />
       </Row>
       <Column>
         <Text variant="hero" role="heading">

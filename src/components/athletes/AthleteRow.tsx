@@ -17,18 +17,21 @@ export function describeAthlete({ cityName, sports }: Pick<Athlete, 'cityName' |
 
 export function AthleteRow({
   athlete,
+  isCompact,
   trailing,
   onPress,
 }: {
   athlete: Athlete;
+  /** Omits the sports and shrinks the avatar, to leave width for two buttons in `trailing`. */
+  isCompact?: boolean;
   trailing?: ReactNode;
   onPress?: () => void;
 }) {
   return (
     <ListRow
-      leading={<Avatar user={athlete} size={44} />}
+      leading={<Avatar user={athlete} size={isCompact ? 36 : 44} />}
       title={athlete.displayName}
-      subtitle={describeAthlete(athlete)}
+      subtitle={isCompact ? (athlete.cityName ?? undefined) : describeAthlete(athlete)}
       trailing={trailing}
       onPress={onPress}
     />

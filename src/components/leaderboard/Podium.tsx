@@ -13,9 +13,9 @@ export const PODIUM_SIZE = 3;
 const COLUMN_ORDER = [1, 0, 2];
 
 function getRankStyle(rank: number) {
-  if (rank === 1) return { color: colors.gold, avatarSize: 62, stepHeight: 80 };
-  if (rank === 2) return { color: colors.silver, avatarSize: 50, stepHeight: 66 };
-  return { color: colors.bronze, avatarSize: 50, stepHeight: 58 };
+  if (rank === 1) return { color: colors.gold, avatarSize: 62, stepPadding: 26 };
+  if (rank === 2) return { color: colors.silver, avatarSize: 50, stepPadding: 12 };
+  return { color: colors.bronze, avatarSize: 50, stepPadding: 4 };
 }
 
 interface PodiumProps {
@@ -47,7 +47,7 @@ function PodiumStep({
 }: Omit<PodiumProps, 'entries'> & { entry: LeaderboardEntry }) {
   const { user, value } = entry;
   const rank = entry.rank ?? PODIUM_SIZE;
-  const { color, avatarSize, stepHeight } = getRankStyle(rank);
+  const { color, avatarSize, stepPadding } = getRankStyle(rank);
   const name = getEntryName(entry, useAccount().userId);
   const onPress = user && onSelectUser ? () => onSelectUser(user) : undefined;
   const Container = onPress ? Touchable : View;
@@ -65,7 +65,7 @@ function PodiumStep({
       </Text>
       <LinearGradient
         colors={[withOpacity(color, 0.26), withOpacity(color, 0)]}
-        style={[styles.step, { minHeight: stepHeight, borderColor: color }]}
+        style={[styles.step, { paddingBottom: stepPadding, borderColor: color }]}
       >
         <Text variant="unit" color={color}>
           {formatOrdinal(rank).toUpperCase()}
@@ -77,7 +77,7 @@ function PodiumStep({
 }
 
 function VacantStep({ rank }: { rank: number }) {
-  const { avatarSize, stepHeight } = getRankStyle(rank);
+  const { avatarSize, stepPadding } = getRankStyle(rank);
   return (
     <View style={styles.column}>
       <View style={[styles.vacantAvatar, { width: avatarSize + 8, height: avatarSize + 8 }]} />
@@ -86,9 +86,12 @@ function VacantStep({ rank }: { rank: number }) {
       </Text>
       <LinearGradient
         colors={[colors.surfaceRaised, withOpacity(colors.surfaceRaised, 0)]}
-        style={[styles.step, { minHeight: stepHeight, borderColor: colors.surfaceSelected }]}
+        style={[styles.step, { paddingBottom: stepPadding, borderColor: colors.surfaceSelected }]}
       >
         <Text variant="unit">{formatOrdinal(rank).toUpperCase()}</Text>
+        <Text variant="cardTitleSmall" color={colors.textSecondary} aria-hidden>
+          –
+        </Text>
       </LinearGradient>
     </View>
   );

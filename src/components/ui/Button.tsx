@@ -57,6 +57,7 @@ export function Button({
       {...props}
       style={[
         styles.button,
+        flex !== undefined && styles.flexButton,
         { flex, minHeight: isSmall ? heights.touchTarget : heights.button },
         appearance.style,
         style,
@@ -102,4 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
+  /** `flex` sets the width, so less padding only lets a longer label fit on one line. */
+  flexButton: { paddingHorizontal: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import type { Sport } from '@outdo/domain';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 import { ApiError, ConnectionError } from '../../services/ApiError';
 import { getErrorMessage } from '../../services/errorMessages';
@@ -9,6 +9,9 @@ import { Button } from './Button';
 import { Icon, type IconName, SportIcon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
+
+/** Below this window height, the outer rings would push the action out of the viewport. */
+const MIN_HEIGHT_FOR_RINGS = 640;
 
 const ORBIT_POSITIONS = [
   { left: 0, top: 22 },
@@ -38,6 +41,8 @@ export function EmptyState({
   isCompact,
   children,
 }: EmptyStateProps) {
+  const { height } = useWindowDimensions();
+  const hasRings = !isCompact && height >= MIN_HEIGHT_FOR_RINGS;
   const createRing = (size: number, borderOpacity: number, fillOpacity: number) => ({
     width: size,
     height: size,
@@ -46,15 +51,13 @@ export function EmptyState({
     backgroundColor: withOpacity(color, fillOpacity),
   });
   const core = (
-    <Ring style={createRing(isCompact ? 56 : 80, 0, 0.16)}>
-      <Icon name={icon} size={isCompact ? 26 : 36} color={color} />
+    <Ring style={createRing(hasRings ? 80 : 56, 0, 0.16)}>
+      <Icon name={icon} size={hasRings ? 36 : 26} color={color} />
     </Ring>
   );
   return (
     <Column align="center" justify="center" gap={spacing.lg} style={{ flexGrow: 1, padding: spacing.xl }}>
-      {isCompact ? (
-        core
-      ) : (
+      {hasRings ? (
         <Ring style={createRing(168, 0.14, 0.02)}>
           <Ring style={createRing(124, 0.28, 0.04)}>{core}</Ring>
           {sports.map((sport, index) => (
@@ -63,6 +66,8 @@ export function EmptyState({
             </View>
           ))}
         </Ring>
+      ) : (
+        core
       )}
       <Column gap={spacing.xs}>
         <Text variant={isCompact ? 'cardTitleSmall' : 'cardTitle'} align="center" role="heading">

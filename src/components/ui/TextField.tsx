@@ -74,8 +74,9 @@ export function TextField({
 }
 
 interface SearchFieldProps {
-  /** Also the placeholder. */
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   onChangeText: (value: string) => void;
   autoFocus?: boolean;
@@ -86,7 +87,7 @@ export function SearchField(props: SearchFieldProps) {
     <TextField
       {...props}
       isLabelHidden
-      placeholder={props.label}
+      placeholder={props.placeholder ?? props.label}
       icon="search"
       autoCorrect={false}
       returnKeyType="search"

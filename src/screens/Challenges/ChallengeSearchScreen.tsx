@@ -67,7 +67,12 @@ export function ChallengeSearchScreen({ navigation }: ScreenProps<'ChallengeSear
       <Gutter style={{ paddingBottom: spacing.md }}>
         <Row gap={spacing.sm}>
           <Column flex={1}>
-            <SearchField label="Search challenges" value={searchText} onChangeText={setSearchText} />
+            <SearchField
+              label="Search challenges"
+              placeholder="Search"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
           </Column>
           <Chip
             label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}

@@ -1,28 +1,51 @@
+import { useIsNarrowWindow } from '../../components/activities/useIsNarrowWindow';
 import { AthleteRow } from '../../components/athletes';
 import { Button, EmptyState, Header, IconButton, PagedList, Row, Screen } from '../../components/ui';
 import { useApproveFollower, useDeclineFollower, useFollowRequests } from '../../hooks/useFollows';
 import { useOpenAthlete } from '../../hooks/useOpenAthlete';
 import type { Athlete } from '../../models/user.model';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 
 export function FollowRequestsScreen() {
   const requests = useFollowRequests();
   const approveFollower = useApproveFollower();
   const declineFollower = useDeclineFollower();
   const openAthlete = useOpenAthlete();
+  const isNarrow = useIsNarrowWindow();
 
-  const renderActions = ({ id, displayName }: Athlete) => (
-    <Row gap={spacing.sm}>
-      <IconButton icon="close" label={`Decline ${displayName}`} onPress={() => declineFollower.mutate(id)} />
-      <Button
-        isSmall
-        label="Approve"
-        aria-label={`Approve ${displayName}`}
-        isLoading={approveFollower.isPending && approveFollower.variables === id}
-        onPress={() => approveFollower.mutate(id)}
-      />
-    </Row>
-  );
+  const renderActions = ({ id, displayName }: Athlete) => {
+    const approveLabel = `Approve ${displayName}`;
+    const isApproving = approveFollower.isPending && approveFollower.variables === id;
+    const approveRequest = () => approveFollower.mutate(id);
+    return (
+      <Row gap={spacing.sm}>
+        <IconButton
+          icon="close"
+          label={`Decline ${displayName}`}
+          onPress={() => declineFollower.mutate(id)}
+        />
+        {isNarrow ? (
+          <IconButton
+            icon="checkmark"
+            label={approveLabel}
+            variant="plain"
+            color={colors.textOnAccent}
+            disabled={isApproving}
+            onPress={approveRequest}
+            style={{ backgroundColor: colors.accent }}
+          />
+        ) : (
+          <Button
+            isSmall
+            label="Approve"
+            aria-label={approveLabel}
+            isLoading={isApproving}
+            onPress={approveRequest}
+          />
+        )}
+      </Row>
+    );
+  };
 
   return (
     <Screen header={<Header title="Follow requests" />}>
@@ -32,6 +55,7 @@ export function FollowRequestsScreen() {
         renderItem={(athlete) => (
           <AthleteRow
             athlete={athlete}
+            isCompact={isNarrow}
             onPress={() => openAthlete(athlete.id)}
             trailing={renderActions(athlete)}
           />

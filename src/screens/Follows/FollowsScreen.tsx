@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from '../../components/activities/useIsNarrowWindow';
 import { AthleteRow, FollowButton } from '../../components/athletes';
 import {
   EmptyState,
@@ -31,11 +32,13 @@ export function FollowsScreen({ route, navigation }: ScreenProps<'Follows'>) {
   const removeFollower = useRemoveFollower();
   const openAthlete = useOpenAthlete();
   const openPath = useOpenPath();
+  const isNarrow = useIsNarrowWindow();
+  const canRemoveFollowers = isOwnList && relation === 'followers';
 
   const renderActions = (athlete: Athlete) => (
     <Row>
       <FollowButton athlete={athlete} />
-      {isOwnList && relation === 'followers' && (
+      {canRemoveFollowers && (
         <IconButton
           icon="close"
           variant="plain"
@@ -85,6 +88,7 @@ export function FollowsScreen({ route, navigation }: ScreenProps<'Follows'>) {
         renderItem={(athlete) => (
           <AthleteRow
             athlete={athlete}
+            isCompact={isNarrow && canRemoveFollowers}
             onPress={() => openAthlete(athlete.id)}
             trailing={renderActions(athlete)}
           />

@@ -55,7 +55,9 @@ function TypeOption({
       onPress={onPress}
       style={{
         flex: 1,
-        padding: spacing.md,
+        paddingVertical: spacing.md,
+        paddingLeft: spacing.md,
+        paddingRight: spacing.xs,
         borderRadius: radii.control,
         borderWidth: 1,
         borderColor: isSelected ? colors.accent : colors.border,

@@ -58,7 +58,7 @@ function InvitationButtons({ match }: FooterProps) {
   return (
     <>
       <IconButton icon="close" label="Decline" size={heights.button} onPress={leaveMatch} />
-      <Button label="Another time" variant="secondary" flex={1} onPress={() => setIsProposing(true)} />
+      <Button label="Another time" variant="secondary" flex={1.5} onPress={() => setIsProposing(true)} />
       <Button label="Accept" flex={1} isLoading={accept.isPending} onPress={() => accept.mutate()} />
       {isProposing && <ProposeTimeSheet match={match} onClose={() => setIsProposing(false)} />}
     </>
@@ -79,7 +79,7 @@ function ProposalButtons({ match }: FooterProps) {
       />
       <Button
         label="Accept new time"
-        flex={1.25}
+        flex={1.2}
         isLoading={accept.isPending}
         onPress={() => accept.mutate()}
       />
@@ -116,12 +116,7 @@ function ApprovalButtons({ match }: FooterProps) {
       ) : (
         <Button label="I didn’t play this" variant="secondary" flex={1} onPress={denyResult} />
       )}
-      <Button
-        label="Confirm score"
-        flex={1.15}
-        isLoading={confirm.isPending}
-        onPress={() => confirm.mutate()}
-      />
+      <Button label="Confirm score" flex={1} isLoading={confirm.isPending} onPress={() => confirm.mutate()} />
       <DisputeSheet
         match={match}
         isOpen={isDisputing}
@@ -148,7 +143,7 @@ function RematchButtons({ match }: FooterProps) {
       <Button
         label={match.state === 'confirmed' ? 'Rematch' : 'Set it up again'}
         icon="refresh"
-        flex={1.15}
+        flex={1}
         onPress={openRematch}
       />
     </>

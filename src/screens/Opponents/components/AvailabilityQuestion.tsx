@@ -20,7 +20,7 @@ export function AvailabilityQuestion({ profile }: { profile: ApiSchemas['Playing
           <Text variant="cardTitle" role="heading">
             When can you play?
           </Text>
-          <Text variant="secondary">Athletes who are free when you are come first.</Text>
+          <Text variant="secondary">Athletes with the same free times come first.</Text>
         </Column>
         <AvailabilityGrid value={availabilityMask} onChange={setAvailabilityMask} />
         <OpenToPlayCard value={isOpenToPlay ?? profile.isOpenToPlay} onChange={setIsOpenToPlay} />

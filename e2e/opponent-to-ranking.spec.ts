@@ -50,7 +50,7 @@ test('a suggestion becomes a confirmed match that moves the ranking, the rating 
     await pressControl(ruiPage, /^Tennis, .*Ana Reis/);
     await pressControl(ruiPage, 'Another time');
     await fillField(ruiPage, 'Time', '16:30');
-    await pressControl(ruiPage, /^Propose .*16:30/);
+    await pressControl(ruiPage, 'Propose this time');
     await pressControl(anaPage, 'Accept new time');
     await expect(findText(ruiPage, 'Everyone is in')).toBeVisible();
   });

@@ -24,7 +24,7 @@ test('location that cannot record', async ({ openApp }) => {
     await setLocationAccess(page, access);
     await pressControl(page, 'Record', 'tab');
     await expect(findText(page, title)).toBeVisible();
-    await captureScreen(page, `record-location-${name}`);
+    await captureScreen(page, `recording/location-${name}`);
     await pressControl(page, 'Close');
   }
 });
@@ -32,45 +32,45 @@ test('location that cannot record', async ({ openApp }) => {
 test('the recorder before the start', async ({ openApp }) => {
   const page = await openApp(await signInAthlete('maya@outdo.test'), '/record');
   await expect(findText(page, 'GPS good')).toBeVisible();
-  await captureScreen(page, 'record-ready');
+  await captureScreen(page, 'recording/ready');
   await pressControl(page, 'Close');
 
   await startCountdown(page, ROUTE);
-  await captureScreen(page, 'record-countdown');
+  await captureScreen(page, 'recording/countdown');
   await advanceReplay(page, 15);
   await holdToFinish(page);
-  await captureScreen(page, 'record-discard');
+  await captureScreen(page, 'recording/discard');
 });
 
 test('a run in progress', async ({ openApp }) => {
   const page = await openApp(await signInAthlete('maya@outdo.test'));
   await startRecording(page, ROUTE);
   await advanceReplay(page, 1500);
-  await captureScreen(page, 'record-live');
+  await captureScreen(page, 'recording/live');
   await advanceReplay(page, 20, 'noSignal');
-  await captureScreen(page, 'record-no-signal');
+  await captureScreen(page, 'recording/no-signal');
   await advanceReplay(page, 10, 'standing');
-  await captureScreen(page, 'record-auto-paused');
+  await captureScreen(page, 'recording/auto-paused');
   await advanceReplay(page, 20);
   await pressControl(page, 'Minimise');
-  await captureScreen(page, 'record-minimised');
+  await captureScreen(page, 'recording/minimised');
   await pressControl(page, /Back to your run/);
   await pressControl(page, 'Pause');
-  await captureScreen(page, 'record-paused');
+  await captureScreen(page, 'recording/paused');
 
   await page.reload();
   await expect(findText(page, /your run is safe/)).toBeVisible();
-  await captureScreen(page, 'record-recovered');
+  await captureScreen(page, 'recording/recovered');
   await pressControl(page, 'Save');
   await fillField(page, 'Title', 'Avenida loop');
-  await captureScreen(page, 'record-summary');
+  await captureScreen(page, 'recording/summary');
 });
 
 test('a long ride in progress', async ({ openApp }) => {
   const page = await openApp(await createAthlete('Ana Reis'));
   await startRecording(page, { distanceM: 300_000, durationS: 40_000 }, 'ride');
   await advanceReplay(page, 36_000);
-  await captureScreen(page, 'record-long-ride');
+  await captureScreen(page, 'recording/long-ride');
 });
 
 test('a run that counts in a challenge', async ({ openApp }) => {
@@ -92,14 +92,14 @@ test('a run that counts in a challenge', async ({ openApp }) => {
   await startRecording(page, ROUTE);
   await advanceReplay(page, 1752);
   await expect(page.getByRole('progressbar', { name: 'Progress in 20K week' })).toBeVisible();
-  await captureScreen(page, 'record-live-challenge');
+  await captureScreen(page, 'recording/live-challenge');
   await advanceReplay(page, ROUTE.durationS);
   await holdToFinish(page);
   await pressControl(page, 'Save run');
   const badgeCard = page.getByText(/badges unlocked/i);
   await badgeCard.waitFor();
   await badgeCard.waitFor({ state: 'hidden' });
-  await captureScreen(page, 'record-saved');
+  await captureScreen(page, 'recording/saved');
 });
 
 test('a run that has not synced', async ({ openApp }) => {
@@ -110,9 +110,9 @@ test('a run that has not synced', async ({ openApp }) => {
   await page.context().setOffline(true);
   await pressControl(page, 'Save run');
   await expect(findText(page, 'Run saved')).toBeVisible();
-  await captureScreen(page, 'record-saved-offline');
+  await captureScreen(page, 'recording/saved-offline');
   await pressControl(page, /^View run/);
-  await captureScreen(page, 'pending-activity');
+  await captureScreen(page, 'recording/pending-activity');
 
   await page.route(`${API_URL}/activities`, (route) =>
     route.fulfill({
@@ -122,7 +122,7 @@ test('a run that has not synced', async ({ openApp }) => {
   );
   await page.context().setOffline(false);
   await expect(findText(page, "Couldn't sync")).toBeVisible();
-  await captureScreen(page, 'pending-activity-refused');
+  await captureScreen(page, 'recording/pending-activity-refused');
   await openLink(page, '/record');
-  await captureScreen(page, 'record-ready-with-unsent');
+  await captureScreen(page, 'recording/ready-with-unsent');
 });

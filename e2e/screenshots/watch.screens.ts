@@ -50,11 +50,11 @@ test('the stand-in watch', async ({ openApp }) => {
 
   await pressControl(face, 'Keep score');
   await pressControl(face, 'Score for You');
-  await captureScreen(page, 'watch-stand-in-scorer');
+  await captureScreen(page, 'watch/stand-in-scorer');
   await pressControl(face, 'Finish');
 
   await pressControl(face, 'Run');
   await expect(findText(face, /^0\.[3-9]/)).toBeVisible();
   await pressControl(face, 'Pause');
-  await captureScreen(page, 'watch-stand-in-run');
+  await captureScreen(page, 'watch/stand-in-run');
 });

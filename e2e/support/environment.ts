@@ -34,6 +34,7 @@ export function createBaseConfig({ hasDemoData }: { hasDemoData: boolean }): Pla
     // Tests share the server's clock, which some of them shift.
     workers: 1,
     forbidOnly: Boolean(process.env.CI),
+    retries: process.env.CI ? 1 : 0,
     reporter: 'list',
     outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
     use: {

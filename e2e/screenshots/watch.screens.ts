@@ -18,13 +18,13 @@ async function createAthleteWithMatch() {
 test('watch status in Settings', async ({ openApp }) => {
   const { ana } = await createAthleteWithMatch();
   const page = await openApp(ana, '/settings');
-  await captureAtText(page, 'Tennis v Rui Costa', 'watch-ready');
+  await captureAtText(page, 'Tennis v Rui Costa', 'watch/ready');
 
   await page.evaluate(() => window.outdoGateways.watch.setStatus('notInstalled'));
-  await captureAtText(page, "Outdo isn't on your watch yet", 'watch-not-installed');
+  await captureAtText(page, "Outdo isn't on your watch yet", 'watch/not-installed');
 
   await page.evaluate(() => window.outdoGateways.watch.setStatus('notPaired'));
-  await captureAtText(page, 'No Apple Watch paired', 'watch-not-paired');
+  await captureAtText(page, 'No Apple Watch paired', 'watch/not-paired');
 });
 
 test('results that did not reach the server', async ({ openApp }) => {
@@ -33,20 +33,20 @@ test('results that did not reach the server', async ({ openApp }) => {
   await waitForWatchContext(page, match.id);
   await page.context().setOffline(true);
   await scoreWatchMatch(page, match.id, '111110000000' + '11000000');
-  await captureAtText(page, 'Waiting to sync', 'watch-score-waiting');
+  await captureAtText(page, 'Waiting to sync', 'watch/score-waiting');
 
   await submitResult(rui, match);
   await page.context().setOffline(false);
-  await captureAtText(page, 'Someone already entered a score', 'watch-score-refused');
+  await captureAtText(page, 'Someone already entered a score', 'watch/score-refused');
 
   await page.evaluate(() => window.outdoGateways.watch.deliverFile('result', '{"version":2}'));
-  await captureAtText(page, "from your watch didn't save", 'watch-result-failed');
+  await captureAtText(page, "from your watch didn't save", 'watch/result-failed');
 });
 
 test('the stand-in watch', async ({ openApp }) => {
   const page = await openApp((await createAthleteWithMatch()).ana);
   const face = await openWatchFace(page);
-  await captureAtText(page, 'Keep score', 'watch-stand-in-home');
+  await captureAtText(page, 'Keep score', 'watch/stand-in-home');
 
   await pressControl(face, 'Keep score');
   await pressControl(face, 'Score for You');

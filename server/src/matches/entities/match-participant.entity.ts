@@ -5,6 +5,7 @@ import { Match, ReferencesOptionalUser } from './match.entity';
 
 @Entity('match_participants')
 @Index(['matchId', 'userId'], { unique: true })
+@Index('match_participants_sides', { synchronize: false })
 @Index(['userId', 'historyDate', 'matchId'])
 @Index(['userId'], { where: 'history_date IS NULL OR NOT has_accepted' })
 export class MatchParticipant {

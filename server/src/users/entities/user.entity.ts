@@ -6,6 +6,7 @@ import { City } from '../../cities/entities/city.entity';
 @Index(['searchName', 'id'])
 @Index(['cityId', 'searchName', 'id'])
 @Index('users_name_words', { synchronize: false })
+@Index('users_visibility', { synchronize: false })
 export class User {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('text', { nullable: true, unique: true }) email!: string | null;

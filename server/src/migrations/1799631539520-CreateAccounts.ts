@@ -5,6 +5,8 @@ export class CreateAccounts1799631539520 implements MigrationInterface {
     await queryRunner.query(`
       CREATE EXTENSION IF NOT EXISTS cube;
       CREATE EXTENSION IF NOT EXISTS earthdistance;
+      -- Autovacuum evaluates index expressions with an empty search_path, where this function fails.
+      ALTER FUNCTION ll_to_earth(float8, float8) SET search_path = public;
       CREATE TABLE "cities" ("id" integer NOT NULL,
         "name" text NOT NULL,
         "search_name" text COLLATE "C" NOT NULL,

@@ -3,6 +3,7 @@ import { createPageSchema } from '../common/pagination';
 import { defineRoute, type Route } from '../common/route';
 import { idParamsSchema } from '../common/schemas';
 import type { ActivitiesService } from './activities.service';
+import type { ActivityReadsService } from './activity-reads.service';
 import {
   activityAnalysisSchema,
   activityChangesSchema,
@@ -15,7 +16,7 @@ import {
 
 const recordAction = { access: 'user', params: idParamsSchema } as const;
 
-export function createActivityRoutes(activities: ActivitiesService): Route[] {
+export function createActivityRoutes(activities: ActivitiesService, reads: ActivityReadsService): Route[] {
   return [
     defineRoute({
       operationId: 'uploadActivity',
@@ -41,7 +42,7 @@ export function createActivityRoutes(activities: ActivitiesService): Route[] {
       method: 'get',
       path: '/activities/{id}',
       response: activitySchema,
-      handle: ({ userId, params }) => activities.getActivity(userId, params.id),
+      handle: ({ userId, params }) => reads.getActivity(userId, params.id),
     }),
     defineRoute({
       ...recordAction,
@@ -69,7 +70,7 @@ export function createActivityRoutes(activities: ActivitiesService): Route[] {
       method: 'get',
       path: '/activities/{id}/track',
       response: activityTrackSchema,
-      handle: ({ userId, params }) => activities.getTrack(userId, params.id),
+      handle: ({ userId, params }) => reads.getTrack(userId, params.id),
     }),
     defineRoute({
       ...recordAction,
@@ -78,7 +79,7 @@ export function createActivityRoutes(activities: ActivitiesService): Route[] {
       method: 'get',
       path: '/activities/{id}/analysis',
       response: activityAnalysisSchema,
-      handle: ({ userId, params }) => activities.getAnalysis(userId, params.id),
+      handle: ({ userId, params }) => reads.getAnalysis(userId, params.id),
     }),
     defineRoute({
       ...recordAction,
@@ -88,7 +89,7 @@ export function createActivityRoutes(activities: ActivitiesService): Route[] {
       path: '/users/{id}/activities',
       query: activityListQuerySchema,
       response: createPageSchema(activitySummarySchema),
-      handle: ({ userId, params, query }) => activities.listActivities(userId, params.id, query),
+      handle: ({ userId, params, query }) => reads.listActivities(userId, params.id, query),
     }),
   ];
 }

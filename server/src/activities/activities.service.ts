@@ -5,50 +5,27 @@ import {
   type ProcessedTrack,
   processTrack,
   type TrackPoint,
-  trimRouteEnds,
 } from '@outdo/domain';
 import { MINUTE_MS } from '../common/clock';
 import type { Context } from '../common/context';
-import type { Executor, Transaction } from '../common/database';
-import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '../common/errors';
-import { createPage, type Page } from '../common/pagination';
+import type { Transaction } from '../common/database';
+import { ConflictError, NotFoundError, ValidationError } from '../common/errors';
 import { TransactionHook } from '../common/transaction-hook';
-import { toUserSummary } from '../users/user.mapper';
 import { lockUsers } from '../users/users.repository';
-import type { UsersService } from '../users/users.service';
 import {
   type ActivityHeader,
   type ChangedActivity,
   deleteActivity,
-  findActivityDetail,
   findIdUse,
   findUploadSettings,
-  findVisibleActivityHeader,
   insertActivity,
-  listActivities,
   updateActivity,
   updateDuplicateStates,
 } from './activities.repository';
-import { selectComparison } from './activity-comparison';
+import type { ActivityReadsService } from './activity-reads.service';
 import { createActivityRows, createAnalyses } from './activity-rows';
-import {
-  findStoredTrack,
-  findVisibleAnalysis,
-  insertTrack,
-  listComparisonCandidates,
-  type StoredTrack,
-  updateAnalyses,
-} from './activity-tracks.repository';
-import { toActivitySummary } from './activity.mapper';
-import type {
-  ActivityAnalysisDto,
-  ActivityChanges,
-  ActivityDto,
-  ActivityListQuery,
-  ActivitySummary,
-  ActivityTrackDto,
-  ActivityUpload,
-} from './dto/activity.dto';
+import { insertTrack, updateAnalyses } from './activity-tracks.repository';
+import type { ActivityChanges, ActivityDto, ActivityUpload } from './dto/activity.dto';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
@@ -69,7 +46,7 @@ export interface TrackProcessedEvent {
   hiddenZones: Coordinate[];
 }
 
-/** Every hook runs under `lockUsers`. */
+/** Uploads, edits and deletions. Every hook runs under `lockUsers`. */
 export class ActivitiesService {
   /** Runs last in an upload, an edit or a deletion. */
   readonly onActivitiesChanged = new TransactionHook<ActivitiesChangedEvent>();
@@ -80,7 +57,7 @@ export class ActivitiesService {
 
   constructor(
     private readonly context: Context,
-    private readonly users: UsersService,
+    private readonly reads: ActivityReadsService,
   ) {}
 
   /** Repeating an upload changes nothing, and returns the stored activity. */
@@ -98,13 +75,13 @@ export class ActivitiesService {
         throw new ConflictError('activity_deleted', `activity ${upload.id} was deleted`);
       return !idUse;
     });
-    return { activity: await this.getActivity(userId, upload.id), isNew };
+    return { activity: await this.reads.getActivity(userId, upload.id), isNew };
   }
 
   async updateActivity(userId: string, activityId: string, changes: ActivityChanges): Promise<ActivityDto> {
     await this.context.database.runTransaction(async (transaction) => {
       await lockUsers(transaction, [userId]);
-      const activity = await this.getOwnActivityHeader(transaction, userId, activityId);
+      const activity = await this.reads.getOwnActivityHeader(transaction, userId, activityId);
       const { sport = activity.sport } = changes;
       await updateActivity(
         transaction,
@@ -114,88 +91,17 @@ export class ActivitiesService {
       if (sport !== activity.sport) await this.reprocessTrack(transaction, { ...activity, sport });
       await this.publishChange(transaction, activity, { activities: [activity, { ...activity, sport }] });
     });
-    return this.getActivity(userId, activityId);
+    return this.reads.getActivity(userId, activityId);
   }
 
   async deleteActivity(userId: string, activityId: string): Promise<void> {
     await this.context.database.runTransaction(async (transaction) => {
       await lockUsers(transaction, [userId]);
-      const activity = await this.getOwnActivityHeader(transaction, userId, activityId);
+      const activity = await this.reads.getOwnActivityHeader(transaction, userId, activityId);
       await this.onActivityDeleting.runHandlers(transaction, { userId, activityId });
       await deleteActivity(transaction, activity);
       await this.publishChange(transaction, activity, { activities: [activity] });
     });
-  }
-
-  async getActivity(viewerId: string, activityId: string): Promise<ActivityDto> {
-    const row = await findActivityDetail(this.context.database, viewerId, activityId);
-    if (!row) throw new NotFoundError('activity', activityId);
-    const { summary, user, ...details } = row;
-    return {
-      ...toActivitySummary(summary),
-      ...details,
-      user: toUserSummary(user, this.context.mediaUrls),
-      syncState: 'synced',
-    };
-  }
-
-  async listActivities(
-    viewerId: string,
-    userId: string,
-    query: ActivityListQuery,
-  ): Promise<Page<ActivitySummary>> {
-    const rows = await listActivities(this.context.database, viewerId, userId, query);
-    if (rows.length === 0) await this.users.getVisibleUser(viewerId, userId);
-    return createPage(
-      rows.map(({ summary }) => toActivitySummary(summary)),
-      (activity) => [activity.startedAt, activity.id],
-      (activity) => activity,
-    );
-  }
-
-  async getTrack(viewerId: string, activityId: string): Promise<ActivityTrackDto> {
-    const { database } = this.context;
-    const { userId } = await this.getVisibleActivityHeader(database, viewerId, activityId);
-    const { points, pauses, hiddenZones } = await this.getStoredTrack(database, activityId);
-    if (userId === viewerId) return { points, pauses };
-    const samples = trimRouteEnds(processTrack(points, pauses).samples, hiddenZones);
-    return { points: samples.map(({ lat, lon, t, altM }) => ({ lat, lon, t, altM })), pauses: [] };
-  }
-
-  async getAnalysis(viewerId: string, activityId: string): Promise<ActivityAnalysisDto> {
-    const { database } = this.context;
-    const row = await findVisibleAnalysis(database, viewerId, activityId);
-    if (!row) throw new NotFoundError('activity', activityId);
-    const candidates = row.userId === viewerId ? await listComparisonCandidates(database, activityId) : [];
-    return { ...row.analysis, comparison: selectComparison(row, candidates) };
-  }
-
-  async getVisibleActivityHeader(
-    executor: Executor,
-    viewerId: string,
-    activityId: string,
-  ): Promise<ActivityHeader> {
-    const activity = await findVisibleActivityHeader(executor, viewerId, activityId);
-    if (!activity) throw new NotFoundError('activity', activityId);
-    return activity;
-  }
-
-  async getOwnActivityHeader(
-    executor: Executor,
-    userId: string,
-    activityId: string,
-  ): Promise<ActivityHeader> {
-    const activity = await this.getVisibleActivityHeader(executor, userId, activityId);
-    if (activity.userId !== userId)
-      throw new ForbiddenError('not_activity_owner', `activity ${activityId} belongs to another user`);
-    return activity;
-  }
-
-  /** The caller checks access. */
-  async getStoredTrack(executor: Executor, activityId: string): Promise<StoredTrack> {
-    const track = await findStoredTrack(executor, activityId);
-    if (!track) throw new NotFoundError('activity', activityId);
-    return track;
   }
 
   private assertNotInFuture(points: TrackPoint[]): void {
@@ -239,7 +145,7 @@ export class ActivitiesService {
     transaction: Transaction,
     { id, userId, sport }: ActivityHeader,
   ): Promise<void> {
-    const { points, pauses, hiddenZones } = await this.getStoredTrack(transaction, id);
+    const { points, pauses, hiddenZones } = await this.reads.getStoredTrack(transaction, id);
     const track = processTrack(points, pauses);
     await updateActivity(transaction, id, { exclusionReason: isTooFast(track, sport) ? 'tooFast' : null });
     await updateAnalyses(transaction, id, createAnalyses(track, hiddenZones, sport));

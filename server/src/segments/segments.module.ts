@@ -12,7 +12,7 @@ export function createSegmentsModule(
   { activities, leaderboards }: { activities: ActivitiesModule; leaderboards: LeaderboardsModule },
 ) {
   const efforts = new SegmentEffortsService(context, leaderboards.service);
-  const service = new SegmentsService(context, activities.service, leaderboards.service, efforts);
+  const service = new SegmentsService(context, activities.reads, leaderboards.service, efforts);
 
   activities.service.onTrackProcessed.addHandler((transaction, event) =>
     efforts.matchActivity(transaction, event),

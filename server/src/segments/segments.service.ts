@@ -1,5 +1,5 @@
 import { calculateDistance, NEARBY_SEGMENT_RADIUS_M, PAGE_SIZE, processTrack } from '@outdo/domain';
-import type { ActivitiesService } from '../activities/activities.service';
+import type { ActivityReadsService } from '../activities/activity-reads.service';
 import type { Context } from '../common/context';
 import { ForbiddenError, NotFoundError } from '../common/errors';
 import { createPage, type InstantCursor, type Page } from '../common/pagination';
@@ -30,7 +30,7 @@ import {
 export class SegmentsService {
   constructor(
     private readonly context: Context,
-    private readonly activities: ActivitiesService,
+    private readonly activities: ActivityReadsService,
     private readonly leaderboards: LeaderboardsService,
     private readonly efforts: SegmentEffortsService,
   ) {}

@@ -44,7 +44,7 @@ export const seedStep: DemoStep = async (demo) => {
       routeName,
       startedAt: demo.getLocalDate(-86 - index, 8),
     });
-    const { points } = await modules.activities.service.getStoredTrack(context.database, activity.id);
+    const { points } = await modules.activities.reads.getStoredTrack(context.database, activity.id);
     const { samples } = processTrack(points);
     await modules.segments.service.createSegment(userId, {
       activityId: activity.id,

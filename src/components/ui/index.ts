@@ -24,6 +24,7 @@ export * from './ProgressBar';
 export * from './QueryView';
 export * from './Screen';
 export * from './Section';
+export * from './SectionedScreen';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';

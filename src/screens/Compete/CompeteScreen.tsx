@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
-import { Gutter, Screen, SegmentedControl, TabHeader } from '../../components/ui';
+import { SectionedScreen } from '../../components/ui';
 import type { TabRoutes } from '../../routes';
 import { ChallengesHeaderAction, ChallengesSection } from '../Challenges/ChallengesSection';
 import { MatchesHeaderAction, MatchesSection } from '../Matches/MatchesSection';
@@ -20,26 +20,13 @@ const SECTIONS = [
 ] as const;
 
 export function CompeteScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Compete'>) {
-  const { value, Content, HeaderAction } =
-    SECTIONS.find((section) => section.value === route.params?.section) ?? SECTIONS[0];
   return (
-    <Screen
-      isTab
-      header={
-        <TabHeader title="Compete">
-          <NotificationsButton />
-          <HeaderAction />
-        </TabHeader>
-      }
-    >
-      <Gutter>
-        <SegmentedControl
-          options={SECTIONS}
-          value={value}
-          onChange={(section) => navigation.setParams({ section })}
-        />
-      </Gutter>
-      <Content />
-    </Screen>
+    <SectionedScreen
+      title="Compete"
+      headerActions={<NotificationsButton />}
+      sections={SECTIONS}
+      selectedValue={route.params?.section}
+      onSelect={(section) => navigation.setParams({ section })}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { MessagesButton } from '../../components/messages/MessagesButton';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
-import { Gutter, Screen, SegmentedControl, TabHeader } from '../../components/ui';
+import { SectionedScreen } from '../../components/ui';
 import type { TabRoutes } from '../../routes';
 import { RoutesSection } from '../Routes/RoutesSection';
 import { VenuesSection } from '../Venues/VenuesSection';
@@ -14,26 +14,18 @@ const SECTIONS = [
 ] as const;
 
 export function DiscoverScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Discover'>) {
-  const { value, Content } =
-    SECTIONS.find((section) => section.value === route.params?.section) ?? SECTIONS[0];
   return (
-    <Screen
-      isTab
-      header={
-        <TabHeader title="Discover">
+    <SectionedScreen
+      title="Discover"
+      headerActions={
+        <>
           <NotificationsButton />
           <MessagesButton />
-        </TabHeader>
+        </>
       }
-    >
-      <Gutter>
-        <SegmentedControl
-          options={SECTIONS}
-          value={value}
-          onChange={(section) => navigation.setParams({ section })}
-        />
-      </Gutter>
-      <Content />
-    </Screen>
+      sections={SECTIONS}
+      selectedValue={route.params?.section}
+      onSelect={(section) => navigation.setParams({ section })}
+    />
   );
 }

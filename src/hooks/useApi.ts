@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -11,22 +10,31 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { type ClassConstructor, plainToInstance } from 'class-transformer';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Page } from '../services/api.types';
 import { getErrorMessage } from '../services/errorMessages';
 import { useToast } from './useAppContext';
+import { useFocusCheck } from './useFocusCheck';
 
 // The cache holds JSON, so that it can be stored on the device; models are created when it is read.
 
+type ScreenQueryOptions<Json, Data> = Omit<UseQueryOptions<Json, Error, Data>, 'enabled'> & {
+  enabled?: boolean;
+};
+
 /** A query that runs while its screen has focus, and refetches stale data when the screen regains it. */
-export function useScreenQuery<Json, Data = Json>(options: UseQueryOptions<Json, Error, Data>) {
-  return useQuery({ ...options, subscribed: useIsFocused() });
+export function useScreenQuery<Json, Data = Json>({
+  enabled = true,
+  ...options
+}: ScreenQueryOptions<Json, Data>) {
+  const hasFocus = useFocusCheck();
+  return useQuery({ ...options, enabled: enabled && hasFocus });
 }
 
 /** Like `useScreenQuery`, for one record that becomes an instance of `model`. */
 export function useModelQuery<Json extends object, Model>(
   model: ClassConstructor<Model>,
-  options: Omit<UseQueryOptions<Json, Error, Model>, 'select'>,
+  options: Omit<ScreenQueryOptions<Json, Model>, 'select'>,
 ) {
   const select = useCallback((json: Json) => plainToInstance(model, json), [model]);
   return useScreenQuery({ ...options, select });
@@ -40,31 +48,36 @@ interface PagedQueryOptions<PageJson> {
   isSearch?: boolean;
 }
 
+/** The cache keeps the identity of unchanged JSON, so a like or a further page converts only what is new. */
+function createPageSelector<PageJson extends Page<object>, Model>(model: ClassConstructor<Model>) {
+  const instances = new WeakMap<object, Model>();
+  const getInstance = (json: object) => {
+    const instance = instances.get(json) ?? plainToInstance(model, json);
+    instances.set(json, instance);
+    return instance;
+  };
+  return ({ pages }: InfiniteData<PageJson>) => ({
+    items: pages.flatMap((page) => page.items).map(getInstance),
+    firstPage: pages[0] as PageJson,
+  });
+}
+
 /** A cursor-paged list. `data.items` holds the loaded pages' items as instances of `model`. */
 export function usePagedQuery<PageJson extends Page<object>, Model>(
   model: ClassConstructor<Model>,
-  { queryKey, fetchPage, enabled, isSearch = false }: PagedQueryOptions<PageJson>,
+  { queryKey, fetchPage, enabled = true, isSearch = false }: PagedQueryOptions<PageJson>,
 ) {
-  const select = useCallback(
-    ({ pages }: InfiniteData<PageJson>) => ({
-      items: plainToInstance(
-        model,
-        pages.flatMap((page) => page.items),
-      ),
-      firstPage: pages[0] as PageJson,
-    }),
-    [model],
-  );
+  const hasFocus = useFocusCheck();
+  const select = useMemo(() => createPageSelector<PageJson, Model>(model), [model]);
   return useInfiniteQuery({
     queryKey,
-    enabled,
+    enabled: enabled && hasFocus,
     select,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: isSearch ? keepPreviousData : undefined,
     meta: { isPersisted: !isSearch },
-    subscribed: useIsFocused(),
   });
 }
 

@@ -1,10 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { asyncScheduler, EMPTY, throttleTime } from 'rxjs';
+import { asyncScheduler, EMPTY, Observable, takeUntil, throttleTime } from 'rxjs';
 import { LeaderboardEntry, type LeaderboardPage } from '../models/leaderboard.model';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './useApi';
+import { useFocusCheck } from './useFocusCheck';
 import { useSubscription } from './useSubscription';
 
 /** A busy leaderboard changes many times a second; each viewer refetches it at most this often. */
@@ -13,13 +14,20 @@ const MIN_REFETCH_INTERVAL_MS = 1000;
 /** Calls `listener` when the leaderboard may have changed, while the screen has focus. */
 export function useLeaderboardUpdates(topic: string | undefined, listener: () => void): void {
   const { socket } = useAccount();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const hasFocus = useFocusCheck();
   const update$ = useMemo(() => {
-    if (!topic || !isFocused) return EMPTY;
+    if (!topic || !hasFocus()) return EMPTY;
+    const blur$ = new Observable<void>((subscriber) =>
+      navigation.addListener('blur', () => subscriber.next()),
+    );
     return socket
       .observeTopic(topic)
-      .pipe(throttleTime(MIN_REFETCH_INTERVAL_MS, asyncScheduler, { leading: true, trailing: true }));
-  }, [socket, topic, isFocused]);
+      .pipe(
+        throttleTime(MIN_REFETCH_INTERVAL_MS, asyncScheduler, { leading: true, trailing: true }),
+        takeUntil(blur$),
+      );
+  }, [socket, navigation, topic, hasFocus]);
   useSubscription(update$, listener);
 }
 

@@ -1,12 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { plainToInstance } from 'class-transformer';
 import { createContext, useContext, useMemo } from 'react';
 import { Match } from '../models/match.model';
 import type { UpcomingItem } from '../models/watch.model';
-import { createMatchesService } from '../services/matches.service';
 import type { WatchInbox } from '../store/watchInbox.store';
 import { listUpcomingItems } from '../services/watchContext';
-import { useAccount, useService } from './useAccount';
+import { useAccount } from './useAccount';
+import { useActiveMatchItems } from './useActiveMatchItems';
 import { useUpcomingBookings } from './useBookings';
 
 export const WatchInboxContext = createContext<WatchInbox | null>(null);
@@ -19,20 +18,14 @@ export function useWatchInbox(): WatchInbox | null {
 /** The items that the watch lists, or null during the first load. It also works outside the navigator. */
 export function useWatchUpcomingItems(): UpcomingItem[] | null {
   const { userId } = useAccount();
-  const { listActiveMatches } = useService(createMatchesService);
-  const { data: bookings, isPending: areBookingsPending } = useUpcomingBookings();
-  const { data: matches, isPending: areMatchesPending } = useQuery({
-    queryKey: ['matches', 'watch'],
-    // A match that has started moves from `upcoming` to `actionRequired` until it has a score.
-    queryFn: async () => {
-      const pages = await Promise.all([listActiveMatches('upcoming'), listActiveMatches('actionRequired')]);
-      return pages.flatMap(({ items }) => items);
-    },
-  });
-  const isPending = areBookingsPending || areMatchesPending;
-  return useMemo(
-    () =>
-      isPending ? null : listUpcomingItems(plainToInstance(Match, matches ?? []), bookings ?? [], userId),
-    [isPending, matches, bookings, userId],
-  );
+  const bookings = useUpcomingBookings();
+  const upcomingMatches = useActiveMatchItems('upcoming');
+  // A match that has started moves from `upcoming` to `actionRequired` until it has a score.
+  const startedMatches = useActiveMatchItems('actionRequired');
+  const isPending = bookings.isPending || upcomingMatches.isPending || startedMatches.isPending;
+  return useMemo(() => {
+    if (isPending) return null;
+    const matches = plainToInstance(Match, [...(upcomingMatches.data ?? []), ...(startedMatches.data ?? [])]);
+    return listUpcomingItems(matches, bookings.data ?? [], userId);
+  }, [isPending, upcomingMatches.data, startedMatches.data, bookings.data, userId]);
 }

@@ -1,12 +1,11 @@
 import { SPORT_CATALOGUE } from '@outdo/domain';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect } from 'react';
 import type { Reminder } from '../../gateways/device.gateways';
-import { useService } from '../../hooks/useAccount';
+import { useActiveMatchItems } from '../../hooks/useActiveMatchItems';
 import { useGateways } from '../../hooks/useAppContext';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
 import type { ApiSchemas } from '../../services/api.types';
-import { createMatchesService } from '../../services/matches.service';
 import { formatTime } from '../../utils/dates';
 import { describeLocation } from '../../utils/matchText';
 
@@ -16,11 +15,7 @@ const REMINDER_LEAD_MS = 3600_000;
 export function MatchesProvider({ children }: PropsWithChildren) {
   const queryClient = useQueryClient();
   const { localNotifications } = useGateways();
-  const { listActiveMatches } = useService(createMatchesService);
-  const upcomingMatches = useQuery({
-    queryKey: ['matches', 'reminders'],
-    queryFn: () => listActiveMatches('upcoming'),
-  }).data?.items;
+  const upcomingMatches = useActiveMatchItems('upcoming').data;
 
   // A result also changes ratings, rankings and challenges, so every query becomes stale.
   useSocketEvent('match:update', () => void queryClient.invalidateQueries());

@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Gutter, IconButton, QueryView } from '../../components/ui';
 import { usePlayingProfile } from '../../hooks/useAvailability';
+import { usePublicMatches } from '../../hooks/useMatches';
+import { useSuggestions } from '../../hooks/useOpponents';
 import { useOpponentSearch } from '../../hooks/useOpponentSearch';
+import type { OpponentSearch } from '../../services/opponents.service';
 import { colors } from '../../theme';
 import { AvailabilityQuestion } from './components/AvailabilityQuestion';
 import { FilterSheet } from './components/FilterSheet';
@@ -15,14 +18,7 @@ export function OpponentsSection() {
   const { sport, filters } = useOpponentSearch();
   const search = toOpponentSearch(sport, filters);
   return (
-    <QueryView
-      query={usePlayingProfile()}
-      skeleton={
-        <Gutter>
-          <SuggestionCardSkeleton />
-        </Gutter>
-      }
-    >
+    <QueryView query={usePlayingProfile()} skeleton={<SearchSkeleton search={search} />}>
       {(profile) =>
         profile.hasAnsweredAvailability ? (
           <>
@@ -34,6 +30,17 @@ export function OpponentsSection() {
         )
       }
     </QueryView>
+  );
+}
+
+/** Starts the search, so that it does not wait for the playing profile. */
+function SearchSkeleton({ search }: { search: OpponentSearch }) {
+  useSuggestions(search);
+  usePublicMatches({ sport: search.sport });
+  return (
+    <Gutter>
+      <SuggestionCardSkeleton />
+    </Gutter>
   );
 }
 

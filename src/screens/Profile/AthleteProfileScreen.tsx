@@ -18,7 +18,7 @@ export function AthleteProfileScreen({ route }: ScreenProps<'AthleteProfile'>) {
       header={<Header>{otherAthlete && <AthleteMenu athlete={otherAthlete} />}</Header>}
       footer={otherAthlete && <CompetitionActions athlete={otherAthlete} />}
     >
-      <QueryView query={profile} skeleton={<ProfileSkeleton />}>
+      <QueryView query={profile} skeleton={<ProfileSkeleton userId={userId} />}>
         {(loadedAthlete) => (
           <ProfileContent
             athlete={loadedAthlete}

@@ -25,7 +25,7 @@ export function OwnProfileScreen() {
         </TabHeader>
       }
     >
-      <QueryView query={profile} skeleton={<ProfileSkeleton />}>
+      <QueryView query={profile} skeleton={<ProfileSkeleton userId={user.id} />}>
         {(athlete) => <ProfileContent athlete={athlete} actions={<FollowRequestsCard />} />}
       </QueryView>
     </Screen>

@@ -1,6 +1,9 @@
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { Column, Gutter, Row, SegmentedControl, Skeleton, SkeletonBlock } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
+import { useBadges } from '../../../hooks/useBadges';
+import { useRatings } from '../../../hooks/useRatings';
+import { useUserStatistics } from '../../../hooks/useUserStatistics';
 import type { AthleteProfile } from '../../../models/user.model';
 import { radii, spacing } from '../../../theme';
 import { ProfileHeader } from './ProfileHeader';
@@ -32,7 +35,11 @@ export function ProfileContent({ athlete, actions }: { athlete: AthleteProfile; 
   return <Tab athlete={athlete} isOwn={athlete.id === userId} header={header} />;
 }
 
-export function ProfileSkeleton() {
+/** Starts the first tab's requests, so that they do not wait for the profile's. */
+export function ProfileSkeleton({ userId }: { userId: string }) {
+  useUserStatistics(userId);
+  useRatings(userId);
+  useBadges(userId);
   return (
     <Gutter>
       <Skeleton>

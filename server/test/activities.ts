@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ActivityDto, ActivityUpload } from '../src/activities/dto/activity.dto';
+import type { ActivityAnalysisDto, ActivityDto, ActivityUpload } from '../src/activities/dto/activity.dto';
 import type { Json, TestServer } from './test-server';
 import { buildTrack, type TrackOptions } from './tracks';
 
@@ -43,4 +43,12 @@ export function uploadActivity(
     nextEndTimesMs.set(key, startedAt.getTime() - START_SPACING_MS);
   }
   return server.fetchBody<ActivityDto>(user, 'post', '/activities', buildUpload({ ...options, startedAt }));
+}
+
+export function getAnalysis(
+  server: TestServer,
+  viewer: { id: string },
+  activity: { id: string },
+): Promise<Json<ActivityAnalysisDto>> {
+  return server.fetchBody<ActivityAnalysisDto>(viewer, 'get', `/activities/${activity.id}/analysis`);
 }

@@ -124,24 +124,23 @@ describe('with a body that is too large or not JSON', () => {
 
 describe("with another athlete's ids", () => {
   // Following, blocking, skipping or messaging a private athlete is allowed, and is tested with its feature.
-  const takesRecordId = ({ path }: Operation) =>
+  const hasRecordIdParameter = ({ path }: Operation) =>
     path.includes('{id}') && !/^\/(users|opponents|me\/followers|venues|slots|segments)\//.test(path);
   const isManagerWrite = ({ method, path }: Operation) =>
     method !== 'get' && /^\/(venues|slots)\/\{id\}/.test(path) && !path.endsWith('/bookings');
 
-  it.each(toCases(OPERATIONS.filter((operation) => takesRecordId(operation) || isManagerWrite(operation))))(
-    '%s changes nothing',
-    async (_title, operation) => {
-      const source = createSource(operation, 0.5);
+  it.each(
+    toCases(OPERATIONS.filter((operation) => hasRecordIdParameter(operation) || isManagerWrite(operation))),
+  )('%s changes nothing', async (_title, operation) => {
+    const source = createSource(operation, 0.5);
 
-      const changedTables = await listChangedTables(server, async () => {
-        for (let index = 0; index < 4; index++)
-          await sendRequest(outsider, operation, generateRequest(operation, source));
-      });
+    const changedTables = await listChangedTables(server, async () => {
+      for (let index = 0; index < 4; index++)
+        await sendRequest(outsider, operation, generateRequest(operation, source));
+    });
 
-      expect(changedTables).toEqual([]);
-    },
-  );
+    expect(changedTables).toEqual([]);
+  });
 
   it.each(toCases(OPERATIONS.filter(({ method }) => method === 'get')))(
     '%s reveals nothing private',

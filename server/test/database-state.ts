@@ -2,7 +2,7 @@ import sql, { join, raw } from 'sql-template-tag';
 import type { TestServer } from './test-server';
 
 /** Authenticating and rate limiting write to these whatever the request does. */
-const BOOKKEEPING_TABLES = ['sessions', 'rate_limits'];
+const IGNORED_TABLES = ['sessions', 'rate_limits'];
 
 /** Maps every table of the schema, except the static city list, to its rows as text. */
 export async function readTables(server: TestServer): Promise<Map<string, string>> {
@@ -27,5 +27,5 @@ export async function listChangedTables(
   const changedTables = [...(await readTables(server))].filter(
     ([name, content]) => content !== tablesBefore.get(name),
   );
-  return changedTables.map(([name]) => name).filter((name) => !BOOKKEEPING_TABLES.includes(name));
+  return changedTables.map(([name]) => name).filter((name) => !IGNORED_TABLES.includes(name));
 }

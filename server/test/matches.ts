@@ -15,7 +15,7 @@ export type TestMatch = Json<MatchDto>;
 type Member = { id: string };
 
 /** A tennis or padel win for the first team. */
-export const STRAIGHT_SETS: PeriodTable = [
+const STRAIGHT_SETS: PeriodTable = [
   [6, 6],
   [4, 3],
 ];
@@ -132,4 +132,19 @@ export async function playMatch(
     buildResult(periods, resultFields),
   );
   return isConfirmed ? runMatchAction(server, approver, match, 'confirm') : submitted;
+}
+
+/** The opponent accepts an invitation, and the organiser submits a win. */
+export async function submitAcceptedMatch(
+  server: TestServer,
+  organiser: Member,
+  opponent: Member,
+): Promise<TestMatch> {
+  const match = await createMatch(server, [[organiser], [opponent]]);
+  await runMatchAction(server, opponent, match, 'accept');
+  return runMatchAction(server, organiser, match, 'result', buildResult());
+}
+
+export function listAcceptances(match: TestMatch): boolean[] {
+  return match.teams.flatMap(({ members }) => members.map(({ hasAccepted }) => hasAccepted));
 }

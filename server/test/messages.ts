@@ -7,6 +7,7 @@ import type {
   NewMessage,
 } from '../src/messages/dto/message.dto';
 import type { Json, TestServer } from './test-server';
+import { createUser } from './users';
 
 type User = { id: string };
 
@@ -16,6 +17,13 @@ export async function openConversation(
   target: ConversationTarget,
 ): Promise<string> {
   return (await server.fetchBody<ConversationDto>(user, 'post', '/conversations', target)).id;
+}
+
+/** Creates two athletes and their conversation, which has no message yet. */
+export async function createDirectConversation(server: TestServer) {
+  const [sender, recipient] = [await createUser(server), await createUser(server)];
+  const conversationId = await openConversation(server, sender, { userId: recipient.id });
+  return { sender, recipient, conversationId, path: `/conversations/${conversationId}` };
 }
 
 export function sendMessage(

@@ -11,6 +11,14 @@ export async function listNotifications(
   return items.filter((notification) => type === undefined || notification.type === type);
 }
 
+export async function listNotificationTitles(
+  server: TestServer,
+  user: { id: string },
+  type: string,
+): Promise<string[]> {
+  return (await listNotifications(server, user, type)).map(({ title }) => title);
+}
+
 export function listSentMessages(server: TestServer, recipient: string) {
   return server.dependencies.outbox.messages.filter(({ to }) => to === recipient);
 }

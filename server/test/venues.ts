@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../src/common/clock';
 import type { BookingDto } from '../src/venues/dto/booking.dto';
 import type { CalendarSlot, NewSlot, SlotDto } from '../src/venues/dto/slot.dto';
-import type { NewVenue, VenueChanges } from '../src/venues/dto/venue.dto';
+import type { NewVenue, VenueChanges, VenueDto } from '../src/venues/dto/venue.dto';
 import type { Json, TestServer } from './test-server';
 import { createUser, type TestUser } from './users';
 
@@ -25,7 +25,12 @@ export async function createVenue(
   return { id, manager };
 }
 
-/** Creates a slot of one hour and one seat on a court of its own, 24 hours from now. */
+/** Reads the venue as its manager. */
+export function getVenue(server: TestServer, { id, manager }: TestVenue): Promise<Json<VenueDto>> {
+  return server.fetchBody<VenueDto>(manager, 'get', `/venues/${id}`);
+}
+
+/** Creates a slot of one hour and capacity 1 on a court of its own, 24 hours from now. */
 export function createSlot(
   server: TestServer,
   venue: TestVenue,

@@ -9,11 +9,11 @@ import { blockUser, createUser, followUser, type TestUser } from './users';
 
 const server = useTestServer();
 
-const ROLES = ['owner', 'follower', 'stranger', 'blocked'] as const;
+const ROLES = ['owner', 'follower', 'outsider', 'blocked'] as const;
 type Role = (typeof ROLES)[number];
 
 const EXPECTED_AUDIENCES: Record<Visibility, Role[]> = {
-  public: ['owner', 'follower', 'stranger'],
+  public: ['owner', 'follower', 'outsider'],
   followers: ['owner', 'follower'],
   private: ['owner'],
 };
@@ -23,7 +23,7 @@ async function createFixture(visibility: Visibility) {
   const viewers: Record<Role, TestUser> = {
     owner: await createUser(server, { defaultVisibility: visibility }),
     follower: await createUser(server),
-    stranger: await createUser(server),
+    outsider: await createUser(server),
     blocked: await createUser(server),
   };
   const { owner, follower, blocked } = viewers;
@@ -121,9 +121,9 @@ describe.each(VISIBILITIES)('with %s visibility', (visibility) => {
     },
   );
 
-  it('puts a post in the feeds of that audience, except a stranger', async () => {
+  it('puts a post in the feeds of that audience, except an outsider', async () => {
     const audience = await listAudience({ path: '/feed', revealingText: fixture.post.id });
 
-    expect(audience).toEqual(expectedAudience.filter((role) => role !== 'stranger'));
+    expect(audience).toEqual(expectedAudience.filter((role) => role !== 'outsider'));
   });
 });

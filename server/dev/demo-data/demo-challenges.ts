@@ -15,19 +15,25 @@ export interface DemoChallenge extends Omit<NewChallenge, 'startDate' | 'endDate
 /** Creates the challenge on its first day, or yesterday if it is upcoming. Returns its id. */
 export async function createDemoChallenge(
   { modules, runAt, getLocalDate }: DemoContext,
-  { owner, dayOffsets: [startOffset, endOffset], participants, invitees = [], ...fields }: DemoChallenge,
+  {
+    owner,
+    dayOffsets: [startDayOffset, endDayOffset],
+    participants,
+    invitees = [],
+    ...fields
+  }: DemoChallenge,
 ): Promise<string> {
   const { service, memberships } = modules.challenges;
   const getDate = (dayOffset: number) => getCalendarDate(getLocalDate(dayOffset, 12), LISBON.timeZone);
-  const creationOffset = Math.min(startOffset, -1);
-  const input = { ...fields, startDate: getDate(startOffset), endDate: getDate(endOffset) };
+  const creationDayOffset = Math.min(startDayOffset, -1);
+  const input = { ...fields, startDate: getDate(startDayOffset), endDate: getDate(endDayOffset) };
   const inviteeIds = [...invitees, ...(fields.access === 'invite' ? participants : [])].map(({ id }) => id);
 
-  const challengeId = await runAt(getLocalDate(creationOffset, 6), () =>
+  const challengeId = await runAt(getLocalDate(creationDayOffset, 6), () =>
     service.createChallenge(owner.id, { ...input, inviteeIds }),
   );
   for (const [index, { id }] of participants.entries()) {
-    await runAt(getLocalDate(creationOffset, 6.1 + index / 60), () =>
+    await runAt(getLocalDate(creationDayOffset, 6.1 + index / 60), () =>
       memberships.joinChallenge(id, challengeId),
     );
   }

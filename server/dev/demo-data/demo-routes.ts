@@ -1,6 +1,6 @@
 import { type ActivitySport, RADIANS_PER_DEGREE } from '@outdo/domain';
 
-const STREET_GRID_ANGLE = 14 * RADIANS_PER_DEGREE;
+const STREET_GRID_ANGLE_RAD = 14 * RADIANS_PER_DEGREE;
 const LON_SCALE = Math.cos(38.72 * RADIANS_PER_DEGREE);
 
 /** Latitude, longitude and altitude in metres. */
@@ -21,7 +21,7 @@ function parseWaypoints(text: string): DemoWaypoint[] {
 
 /** Joins the waypoints through a street grid, with one right-angled corner between each two. */
 function parseStreets(text: string): DemoWaypoint[] {
-  const [sin, cos] = [Math.sin(STREET_GRID_ANGLE), Math.cos(STREET_GRID_ANGLE)];
+  const [sin, cos] = [Math.sin(STREET_GRID_ANGLE_RAD), Math.cos(STREET_GRID_ANGLE_RAD)];
   return parseWaypoints(text).flatMap((to, index, waypoints): DemoWaypoint[] => {
     const from = waypoints[index - 1];
     if (!from) return [to];

@@ -62,9 +62,9 @@ describe('after the job', () => {
 
     const tables = [...(await readTables(server))];
 
-    const holdsAthlete = (content: string) =>
+    const containsAthleteData = (content: string) =>
       [user.id, user.email, user.displayName].some((value) => content.includes(value));
-    expect(tables.filter(([, content]) => holdsAthlete(content)).map(([name]) => name)).toEqual([]);
+    expect(tables.filter(([, content]) => containsAthleteData(content)).map(([name]) => name)).toEqual([]);
   });
 
   it('leaves no uploaded file', async () => {

@@ -27,10 +27,10 @@ async function readAsOtherAthlete(options: UploadOptions) {
 
 describe('visibility', () => {
   it.each([
-    ['public', 'stranger', 200],
+    ['public', 'outsider', 200],
     ['public', 'blocked', 404],
     ['followers', 'follower', 200],
-    ['followers', 'stranger', 404],
+    ['followers', 'outsider', 404],
     ['private', 'follower', 404],
     ['private', 'owner', 200],
   ] as const)('answers a read of a %s activity by a %s with %i', async (visibility, role, expectedStatus) => {
@@ -94,13 +94,18 @@ describe('route ends', () => {
     });
   });
 
-  it('shifts the zones by the same offset of at most 100 m for all activities of an athlete', async () => {
+  it('shifts the zones by the same offset for all activities of an athlete', async () => {
     const owner = await createUser(server);
     const [firstZone = TRACK_ORIGIN] = (await uploadActivity(server, owner)).hiddenZones;
 
     const { hiddenZones } = await uploadActivity(server, owner, { distanceM: 2000 });
 
     expect(hiddenZones[0]).toEqual(firstZone);
+  });
+
+  it('shifts a zone by at most 100 m', async () => {
+    const [firstZone = TRACK_ORIGIN] = (await uploadActivity(server, await createUser(server))).hiddenZones;
+
     expect(calculateDistance(firstZone, TRACK_ORIGIN)).toBeGreaterThan(0);
     expect(calculateDistance(firstZone, TRACK_ORIGIN)).toBeLessThan(100.1);
   });

@@ -99,9 +99,9 @@ export function createAnalyses(
 /** Fixed per athlete, so that averaging many of their routes does not reveal the true centre. */
 function getHiddenZoneOffset(routeSecret: string): HiddenZoneOffset {
   const digest = createHash('sha256').update(routeSecret).digest();
-  const bearing = (2 * Math.PI * digest.readUInt32BE(0)) / 2 ** 32;
+  const bearingRad = (2 * Math.PI * digest.readUInt32BE(0)) / 2 ** 32;
   const offsetM = MAX_HIDDEN_ZONE_OFFSET_M * Math.sqrt(digest.readUInt32BE(4) / 2 ** 32);
-  return { northM: offsetM * Math.cos(bearing), eastM: offsetM * Math.sin(bearing) };
+  return { northM: offsetM * Math.cos(bearingRad), eastM: offsetM * Math.sin(bearingRad) };
 }
 
 function removeRepeats(coordinates: Coordinate[]): Coordinate[] {

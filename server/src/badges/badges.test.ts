@@ -118,12 +118,12 @@ describe('matches', () => {
 
 describe('visibility', () => {
   it.each([
-    ['public', { owner: 200, follower: 200, stranger: 200, blocked: 404 }],
-    ['followers', { owner: 200, follower: 200, stranger: 404, blocked: 404 }],
-    ['private', { owner: 200, follower: 404, stranger: 404, blocked: 404 }],
+    ['public', { owner: 200, follower: 200, outsider: 200, blocked: 404 }],
+    ['followers', { owner: 200, follower: 200, outsider: 404, blocked: 404 }],
+    ['private', { owner: 200, follower: 404, outsider: 404, blocked: 404 }],
   ] as const)('answers the viewers of a %s athlete with %o', async (defaultVisibility, expectedStatuses) => {
     const owner = await createUser(server, { defaultVisibility });
-    const [follower, stranger, blocked] = [
+    const [follower, outsider, blocked] = [
       await createUser(server),
       await createUser(server),
       await createUser(server),
@@ -132,7 +132,7 @@ describe('visibility', () => {
     await blockUser(server, owner, blocked);
 
     const statuses: Record<string, number> = {};
-    for (const [role, viewer] of Object.entries({ owner, follower, stranger, blocked })) {
+    for (const [role, viewer] of Object.entries({ owner, follower, outsider, blocked })) {
       statuses[role] = (await server.sendRequest(viewer, 'get', `/users/${owner.id}/badges`)).status;
     }
 

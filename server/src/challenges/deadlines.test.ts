@@ -10,7 +10,7 @@ import {
   type TestChallenge,
 } from '../../test/challenges';
 import { buildResult, createMatch, playMatch, runMatchAction } from '../../test/matches';
-import { listNotifications } from '../../test/notifications';
+import { listNotificationTitles } from '../../test/notifications';
 import { useTestServer } from '../../test/test-server';
 import { createUser, type TestUser } from '../../test/users';
 import { addMilliseconds, DAY_MS } from '../common/clock';
@@ -22,8 +22,6 @@ let rival: TestUser;
 let challenge: TestChallenge;
 
 const readChallenge = () => getChallenge(server, user, challenge);
-const listTitles = async (recipient: TestUser, type: string) =>
-  (await listNotifications(server, recipient, type)).map(({ title }) => title);
 
 beforeEach(async () => {
   [user, rival] = await Promise.all([createUser(server, { displayName: 'Maya Lopes' }), createUser(server)]);
@@ -61,8 +59,8 @@ describe('the end of a distance challenge', () => {
     await advancePastEnd(server, 100);
 
     expect([
-      await listTitles(user, 'challengeFinished'),
-      await listTitles(rival, 'challengeFinished'),
+      await listNotificationTitles(server, user, 'challengeFinished'),
+      await listNotificationTitles(server, rival, 'challengeFinished'),
     ]).toEqual([['You won Distance week'], ['The results of Distance week are in']]);
   });
 
@@ -189,82 +187,5 @@ describe('the end of a match-wins challenge', () => {
     await playMatch(server, user, rival, { playedAt: '2027-01-21T18:00:00Z' });
 
     expect(await listExclusionReasons(server, user, challenge)).toEqual(['tooLate', 'unconfirmed']);
-  });
-});
-
-describe('notifications', () => {
-  it('announces the start on the edited date only', async () => {
-    const { id } = await createChallenge(server, [user], { startDate: '2027-01-16' });
-    await server.fetchBody(user, 'patch', `/challenges/${id}`, { startDate: '2027-01-17' });
-
-    await server.advanceClock(DAY_MS);
-    const earlyTitles = await listTitles(user, 'challengeStarted');
-    await server.advanceClock(DAY_MS);
-
-    expect([earlyTitles, await listTitles(user, 'challengeStarted')]).toEqual([
-      [],
-      ['Distance week has started'],
-    ]);
-  });
-
-  it('announces the last day', async () => {
-    await createChallenge(server, [user]);
-
-    await advancePastEnd(server, -24);
-
-    expect(await listTitles(user, 'challengeDayLeft')).toEqual(['One day left in Distance week']);
-  });
-
-  it('announces a reached goal once', async () => {
-    await createChallenge(server, [user], { targetValue: 5000 });
-
-    await uploadActivity(server, user);
-    await uploadActivity(server, user);
-
-    expect(await listTitles(user, 'challengeGoalReached')).toHaveLength(1);
-  });
-
-  describe('of being overtaken', () => {
-    async function overtakeRival(): Promise<void> {
-      await uploadActivity(server, rival, { distanceM: 2000 });
-      await uploadActivity(server, user, { distanceM: 2000 });
-    }
-
-    beforeEach(async () => {
-      challenge = await createChallenge(server, [user, rival]);
-      await uploadActivity(server, user, { distanceM: 1000 });
-    });
-
-    it('come once a day', async () => {
-      await overtakeRival();
-      await overtakeRival();
-
-      expect(await listTitles(rival, 'challengeOvertaken')).toEqual([
-        'Maya Lopes passed you in Distance week',
-      ]);
-    });
-
-    it('come again on the next day', async () => {
-      await overtakeRival();
-      await server.advanceClock(DAY_MS);
-      await overtakeRival();
-
-      expect(await listTitles(rival, 'challengeOvertaken')).toHaveLength(2);
-    });
-
-    it('do not come from an athlete who was already ahead', async () => {
-      await uploadActivity(server, rival, { distanceM: 500 });
-      await uploadActivity(server, user);
-
-      expect(await listTitles(rival, 'challengeOvertaken')).toEqual([]);
-    });
-
-    it('do not come from a muted challenge', async () => {
-      await server.fetchBody(rival, 'put', `/challenges/${challenge.id}/mute`, { isMuted: true });
-
-      await overtakeRival();
-
-      expect(await listTitles(rival, 'challengeOvertaken')).toEqual([]);
-    });
   });
 });

@@ -28,8 +28,8 @@ export class Realtime {
   constructor(private readonly logger: Logger) {}
 
   attach(httpServer: HttpServer, pool: pg.Pool, authenticate: Authenticate): void {
-    const errorHandler = (error: Error) => this.logger.error({ err: error }, 'socket adapter failed');
-    this.server.adapter(createAdapter(pool, { errorHandler }));
+    const logAdapterError = (error: Error) => this.logger.error({ err: error }, 'socket adapter failed');
+    this.server.adapter(createAdapter(pool, { errorHandler: logAdapterError }));
     this.server.use((socket, next) => {
       authenticate(String(socket.handshake.auth.token)).then(
         (session) => {

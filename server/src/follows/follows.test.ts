@@ -65,9 +65,9 @@ describe('following', () => {
   });
 
   it('returns 404 for the approval of a request that was never made', async () => {
-    const [user, stranger] = [await createUser(server), await createUser(server)];
+    const [user, outsider] = [await createUser(server), await createUser(server)];
 
-    const { status } = await server.sendRequest(user, 'put', `/me/followers/${stranger.id}`);
+    const { status } = await server.sendRequest(user, 'put', `/me/followers/${outsider.id}`);
 
     expect(status).toBe(404);
   });

@@ -97,7 +97,7 @@ export class MatchParticipationService {
   }
 
   /** Separates two users in their scheduled matches. The blocker leaves, unless they are the organiser. */
-  async separateUsers(transaction: Transaction, blockerId: string, blockedId: string): Promise<void> {
+  async handleUserBlocked(transaction: Transaction, blockerId: string, blockedId: string): Promise<void> {
     for (const matchId of await listScheduledMatchIds(transaction, [blockerId, blockedId])) {
       await this.matches.runSystemChange(transaction, matchId, isScheduled, async (_transaction, match) => [
         await this.releaseParticipant(

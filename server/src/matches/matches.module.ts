@@ -37,7 +37,7 @@ export function createMatchesModule(
   const results = new MatchResultsService(context, service);
 
   follows.service.onUserBlocked.addHandler((transaction, { blockerId, blockedId }) =>
-    participation.separateUsers(transaction, blockerId, blockedId),
+    participation.handleUserBlocked(transaction, blockerId, blockedId),
   );
   users.service.onUserDeactivated.addHandler((transaction, { userId }) =>
     participation.removeDeletedUser(transaction, userId),

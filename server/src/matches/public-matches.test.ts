@@ -230,12 +230,19 @@ describe('a public match', () => {
     expect(await getMatch(server, rui, match)).toMatchObject({ state: 'scheduled', organiserId: rui.id });
   });
 
-  it('has a share page that opens the app and names no athlete', async () => {
+  it('has a share page that opens the app', async () => {
     const match = await createPublicMatch();
 
     const { text } = await server.sendRequest(null, 'get', new URL(match.shareUrl ?? '').pathname);
 
     expect(text).toContain(`outdo://matches/${match.id}`);
+  });
+
+  it('names no athlete on its share page', async () => {
+    const match = await createPublicMatch();
+
+    const { text } = await server.sendRequest(null, 'get', new URL(match.shareUrl ?? '').pathname);
+
     expect(text).not.toContain('Ana');
   });
 });

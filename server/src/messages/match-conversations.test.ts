@@ -12,7 +12,7 @@ import { blockUser, createUser } from '../../test/users';
 
 const server = useTestServer();
 
-/** A public doubles match with three players and one free seat. */
+/** A public doubles match with three players and one vacancy. */
 async function createMatchConversation() {
   const [organiser, partner, opponent] = [
     await createUser(server),
@@ -52,11 +52,11 @@ it('answers 404 to an athlete who sees the match but does not play', async () =>
 it('shows the earlier messages to a player who joins later', async () => {
   const { organiser, match, conversationId } = await createMatchConversation();
   await sendMessage(server, organiser, conversationId, { text: 'Bring balls' });
-  const newcomer = await createUser(server);
+  const newMember = await createUser(server);
 
-  await runMatchAction(server, newcomer, match, 'join', {});
+  await runMatchAction(server, newMember, match, 'join', {});
 
-  expect(await listMessages(server, newcomer, conversationId)).toMatchObject([{ text: 'Bring balls' }]);
+  expect(await listMessages(server, newMember, conversationId)).toMatchObject([{ text: 'Bring balls' }]);
 });
 
 it('closes the conversation to a player who left', async () => {

@@ -177,13 +177,13 @@ describe('runners', () => {
 
   it('show the pace of a followers run to followers only', async () => {
     const { viewer: follower, player } = await createPair();
-    const stranger = await createUser(server);
+    const outsider = await createUser(server);
     await followUser(server, follower, player);
 
     await uploadRun(player, 250, 'followers');
 
     expect((await findTraining(follower, player))?.speedMps).toBeCloseTo(4, 1);
-    expect(await findTraining(stranger, player)).toBeNull();
+    expect(await findTraining(outsider, player)).toBeNull();
   });
 
   it('lose the pace when the run turns private', async () => {

@@ -27,7 +27,7 @@ async function postInSequence(authors: TestUser[], fields?: Partial<NewPost>): P
 const repeatAuthor = (author: TestUser, count: number) => Array.from({ length: count }, () => author);
 
 describe('the feed', () => {
-  it("holds own and followed athletes' posts, newest first, and no stranger's", async () => {
+  it("holds own and followed athletes' posts, newest first, and no outsider's", async () => {
     const { viewer, followee } = await createFollowedPair();
     await createPost(server, await createUser(server));
 

@@ -119,14 +119,14 @@ describe('the history', () => {
     expect((await getHistory(winner, await createUser(server))).changes).toMatchObject([{ match: null }]);
   });
 
-  it('of a followers-only athlete is hidden from a stranger', async () => {
-    const [user, stranger] = [
+  it('of a followers-only athlete is hidden from an outsider', async () => {
+    const [user, outsider] = [
       await createUser(server, { defaultVisibility: 'followers' }),
       await createUser(server),
     ];
 
-    expect(await listRatings(user, stranger)).toEqual([]);
-    expect((await server.sendRequest(stranger, 'get', `/users/${user.id}/ratings/tennis`)).status).toBe(404);
+    expect(await listRatings(user, outsider)).toEqual([]);
+    expect((await server.sendRequest(outsider, 'get', `/users/${user.id}/ratings/tennis`)).status).toBe(404);
   });
 });
 

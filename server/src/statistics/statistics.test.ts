@@ -107,7 +107,7 @@ describe('match record', () => {
     });
   });
 
-  it('hides a result against a private athlete from a stranger', async () => {
+  it('hides a result against a private athlete from an outsider', async () => {
     const player = await createUser(server);
 
     await playMatch(server, player, await createUser(server, { defaultVisibility: 'private' }));
@@ -120,14 +120,14 @@ describe('visibility', () => {
   it.each([
     ['owner', 7000, 4000],
     ['follower', 3000, 2000],
-    ['stranger', 1000, 1000],
+    ['outsider', 1000, 1000],
   ] as const)(
     'gives the %s a total of %i m and a longest run of %i m',
     async (role, expectedTotalM, expectedLongestM) => {
       const viewers = {
         owner: await createUser(server),
         follower: await createUser(server),
-        stranger: await createUser(server),
+        outsider: await createUser(server),
       };
       await followUser(server, viewers.follower, viewers.owner);
       await uploadActivity(server, viewers.owner, { distanceM: 1000, visibility: 'public' });

@@ -17,7 +17,7 @@ export function createBookingRoutes(bookings: BookingsService): Route[] {
     defineRoute({
       ...bookingAction,
       operationId: 'bookSlot',
-      summary: 'Book a seat in a slot, or request it if the venue requires approval',
+      summary: 'Book a slot, or request it if the venue requires approval',
       path: '/slots/{id}/bookings',
       rateLimit: { name: 'bookings', requestCount: 120, windowS: 3600 },
       successStatuses: [201],

@@ -34,18 +34,18 @@ function selectLatestPage(cursor: InstantCursor): Sql {
     ORDER BY slot.starts_at DESC, booking.id DESC LIMIT ${PAGE_QUERY_LIMIT}`;
 }
 
-/** Inserts the booking and takes its seat. The caller holds the slot's lock. */
+/** Inserts the booking and increments the slot's `booked_count`. The caller holds the slot's lock. */
 export function insertBooking(
   transaction: Transaction,
   booking: Pick<Booking, 'slotId' | 'userId' | 'state' | 'createdAt'>,
 ): Promise<{ id: string }> {
   return transaction.queryOne(sql`
-    WITH seat AS (UPDATE slots SET booked_count = booked_count + 1 WHERE id = ${booking.slotId})
+    WITH updated_slot AS (UPDATE slots SET booked_count = booked_count + 1 WHERE id = ${booking.slotId})
     INSERT INTO bookings (slot_id, user_id, state, created_at)
     VALUES (${booking.slotId}, ${booking.userId}, ${booking.state}, ${booking.createdAt}) RETURNING id`);
 }
 
-/** Cancels the booking and frees its seat, unless it is cancelled already. The caller holds the slot's lock. */
+/** Cancels the booking and decrements `booked_count`, unless it is cancelled already. The caller holds the slot's lock. */
 export async function markBookingCancelled(
   transaction: Transaction,
   bookingId: string,
@@ -117,7 +117,7 @@ export function listActiveSlotBookings(
     ORDER BY booking.created_at, booking.id`);
 }
 
-/** Returns the user's bookings that hold a seat, and takes the lock of `lockSlot` on their slots. */
+/** Returns the user's bookings that count towards a capacity, and takes the lock of `lockSlot` on their slots. */
 export function lockActiveUserBookings(transaction: Transaction, userId: string): Promise<BookingRow[]> {
   return transaction.queryRows(sql`${selectBookings(userId)}
     WHERE booking.user_id = ${userId} AND booking.state <> 'cancelled'

@@ -35,7 +35,7 @@ export class BookingsService {
     private readonly notifier: BookingNotifier,
   ) {
     this.lapseJob = context.jobs.defineJob('lapse-booking-request', ({ userId, bookingId }) =>
-      this.lapseRequest(userId, bookingId),
+      this.expireRequest(userId, bookingId),
     );
   }
 
@@ -94,7 +94,7 @@ export class BookingsService {
         await this.cancelAsVenue(transaction, booking, reason);
       } else if (booking.userId === userId) {
         this.assertBeforeDeadline(booking);
-        await this.releaseSeat(transaction, booking, { source: 'athlete' });
+        await this.releaseCapacity(transaction, booking, { source: 'athlete' });
       } else {
         throw new ValidationError({ reason: 'is required when a manager cancels' });
       }
@@ -117,7 +117,7 @@ export class BookingsService {
   /** Includes past bookings, so that `bookedCount` stays exact when the user's rows are erased. */
   async releaseUserBookings(transaction: Transaction, userId: string): Promise<void> {
     for (const booking of await lockActiveUserBookings(transaction, userId)) {
-      await this.releaseSeat(transaction, booking, { source: 'athlete' });
+      await this.releaseCapacity(transaction, booking, { source: 'athlete' });
     }
   }
 
@@ -140,12 +140,12 @@ export class BookingsService {
     return rows.map((row) => this.toDto(row));
   }
 
-  private lapseRequest(userId: string, bookingId: string): Promise<void> {
+  private expireRequest(userId: string, bookingId: string): Promise<void> {
     return this.context.database.runTransaction(async (transaction) => {
       await lockBookingSlot(transaction, bookingId);
       const booking = await findBooking(transaction, userId, bookingId);
       if (booking?.state !== 'requested') return;
-      await this.releaseSeat(transaction, booking, { source: 'lapse' });
+      await this.releaseCapacity(transaction, booking, { source: 'lapse' });
       await this.notifier.notifyLapsed(transaction, booking);
     });
   }
@@ -161,11 +161,11 @@ export class BookingsService {
   }
 
   private async cancelAsVenue(transaction: Transaction, booking: BookingRow, reason: string): Promise<void> {
-    await this.releaseSeat(transaction, booking, { source: 'venue', reason });
+    await this.releaseCapacity(transaction, booking, { source: 'venue', reason });
     await this.notifier.notifyCancelled(transaction, booking, reason);
   }
 
-  private async releaseSeat(
+  private async releaseCapacity(
     transaction: Transaction,
     booking: BookingRow,
     cancellation: Cancellation,

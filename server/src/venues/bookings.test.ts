@@ -38,7 +38,7 @@ describe('booking', () => {
     expect(await listBookings(athlete, 'upcoming')).toMatchObject([{ state: 'confirmed' }]);
   });
 
-  it('gives 3 seats to 50 concurrent requests through two instances', { timeout: 60_000 }, async () => {
+  it('accepts 3 of 50 concurrent requests through two instances', { timeout: 60_000 }, async () => {
     const secondInstance = await server.startSecondInstance();
     onTestFinished(() => secondInstance.app.close());
     const venue = await createVenue(server);
@@ -131,7 +131,7 @@ describe('cancelling', () => {
     expect((await sendBooking(athlete, slot)).status).toBe(201);
   });
 
-  it('frees one seat when it is sent twice', async () => {
+  it('decrements the booked count once when it is sent twice', async () => {
     const { venue, athlete, slot, booking } = await createBooking({}, 2);
     await bookSlot(server, await createUser(server), slot);
 
@@ -171,20 +171,28 @@ describe('cancelling', () => {
 describe('approval', () => {
   const createRequest = () => createBooking({ isApprovalRequired: true });
 
-  it('holds the seat while the booking is requested', async () => {
+  it('keeps the slot full while the booking is requested', async () => {
     const { slot, booking } = await createRequest();
 
     expect(booking.state).toBe('requested');
     expect((await sendBooking(await createUser(server), slot)).body.message).toBe('slot full');
   });
 
-  it('confirms the booking and notifies the athlete once', async () => {
+  it('confirms the booking, also when repeated', async () => {
     const { venue, athlete, booking } = await createRequest();
 
     await approveBooking(venue.manager, booking);
     await approveBooking(venue.manager, booking);
 
     expect(await listBookings(athlete, 'upcoming')).toMatchObject([{ state: 'confirmed' }]);
+  });
+
+  it('notifies the athlete once when repeated', async () => {
+    const { venue, athlete, booking } = await createRequest();
+
+    await approveBooking(venue.manager, booking);
+    await approveBooking(venue.manager, booking);
+
     expect(await listNotifications(server, athlete, 'bookingConfirmed')).toHaveLength(1);
   });
 

@@ -34,11 +34,11 @@ export const seedStep: DemoStep = async (demo) => {
     await bookForMaya('Lighthouse Pool', -2, 0);
     await bookForMaya('Riverside Padel', 3, 2);
     await bookForMaya('Jacaranda Tennis Club', 5, 2);
-    const rainedOut = await bookForMaya('Jacaranda Tennis Club', -4, 0);
-    await venues.bookings.approveBooking(manager.id, rainedOut.id);
+    const cancelledBooking = await bookForMaya('Jacaranda Tennis Club', -4, 0);
+    await venues.bookings.approveBooking(manager.id, cancelledBooking.id);
     await venues.bookings.cancelBooking(
       manager.id,
-      rainedOut.id,
+      cancelledBooking.id,
       'The clay is waterlogged after the storm. Sorry!',
     );
     for (const { id } of managedVenues) await bookForOtherAthletes(demo, manager, id);

@@ -156,12 +156,12 @@ export const seedStep: DemoStep = async (demo) => {
     if (!postId) continue;
 
     // Few likes on Maya's posts leave room in her inbox for the other notifications.
-    const fans =
+    const likers =
       author === maya
         ? random.pickItems(otherAthletes, 2)
         : random.pickItems(athletes, random.getInteger(6, 26));
-    for (const fan of fans)
-      await runAt(getDate(random.getFloat(0.5, 0.95)), () => reactions.likePost(fan.id, postId));
+    for (const liker of likers)
+      await runAt(getDate(random.getFloat(0.5, 0.95)), () => reactions.likePost(liker.id, postId));
     for (const [index, [handle, text]] of (plan.comments ?? []).entries()) {
       await runAt(getDate(0.85 - index * 0.17), () =>
         reactions.createComment(getAthlete(handle).id, postId, text),

@@ -11,14 +11,14 @@ interface ScriptLine {
   mediaId?: string;
 }
 
-const DAY_MINUTES = 24 * 60;
+const MINUTES_PER_DAY = 24 * 60;
 
 /** By the handle of Maya's partner. Each line is [sender's handle, minutes ago, text]. */
 const DIRECT_SCRIPTS: Record<string, [string, number, string][]> = {
   rui: [
-    ['rui', DAY_MINUTES + 95, 'That tiebreak is still on my mind.'],
-    ['rui', DAY_MINUTES + 94, 'Rematch this week?'],
-    ['maya', DAY_MINUTES + 60, 'Only if you bring new balls this time.'],
+    ['rui', MINUTES_PER_DAY + 95, 'That tiebreak is still on my mind.'],
+    ['rui', MINUTES_PER_DAY + 94, 'Rematch this week?'],
+    ['maya', MINUTES_PER_DAY + 60, 'Only if you bring new balls this time.'],
     ['rui', 48, 'Deal. Thursday after work suits me best.'],
     ['maya', 41, 'Thursday works. Loser buys the pastéis.'],
     ['rui', 7, 'Then I hope you like paying.'],
@@ -30,14 +30,14 @@ const DIRECT_SCRIPTS: Record<string, [string, number, string][]> = {
     ['maya', 190, 'Perfect. 8:30 at Cais do Sodré.'],
   ],
   sara: [
-    ['sara', DAY_MINUTES + 300, 'We need a fourth for padel next week. Are you in?'],
-    ['maya', DAY_MINUTES + 280, 'Count me in. I play on the left.'],
+    ['sara', MINUTES_PER_DAY + 300, 'We need a fourth for padel next week. Are you in?'],
+    ['maya', MINUTES_PER_DAY + 280, 'Count me in. I play on the left.'],
   ],
   tom: [
-    ['maya', 3 * DAY_MINUTES, 'Which way do you climb Monsanto?'],
-    ['tom', 3 * DAY_MINUTES - 25, 'From Alcântara. Steeper, but no traffic.'],
+    ['maya', 3 * MINUTES_PER_DAY, 'Which way do you climb Monsanto?'],
+    ['tom', 3 * MINUTES_PER_DAY - 25, 'From Alcântara. Steeper, but no traffic.'],
   ],
-  ines: [['ines', 5 * DAY_MINUTES, 'I can see you catching up on the leaderboard, you know.']],
+  ines: [['ines', 5 * MINUTES_PER_DAY, 'I can see you catching up on the leaderboard, you know.']],
 };
 
 const MATCH_SCRIPT = [

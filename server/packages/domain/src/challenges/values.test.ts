@@ -44,12 +44,12 @@ describe('calculateDailyValues', () => {
 });
 
 it('measures the lead over an even pace, and the daily value that the goal still needs', () => {
-  const pace = calculateGoalPace(
+  const goalPace = calculateGoalPace(
     calculateChallengeWindow(DATES, 'UTC'),
     100_000,
     40_000,
     new Date('2027-01-06T00:00Z'),
   );
 
-  expect(pace).toEqual({ remainingValue: 60_000, leadValue: -10_000, requiredDailyValue: 12_000 });
+  expect(goalPace).toEqual({ remainingValue: 60_000, leadValue: -10_000, requiredDailyValue: 12_000 });
 });

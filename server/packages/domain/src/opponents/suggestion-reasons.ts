@@ -95,12 +95,12 @@ function createAvailabilityReason(facts: SuggestionFacts): SuggestionReason | nu
 }
 
 function createConnectionsReason(facts: SuggestionFacts): SuggestionReason | null {
-  const describePeople = (count: number) => `${formatCount(count, 'person', 'people')} you follow`;
+  const describeFollowees = (count: number) => `${formatCount(count, 'person', 'people')} you follow`;
   if (facts.followedOpponentCount > 0) {
-    return { type: 'connections', text: `Recently played ${describePeople(facts.followedOpponentCount)}` };
+    return { type: 'connections', text: `Recently played ${describeFollowees(facts.followedOpponentCount)}` };
   }
   return facts.commonFolloweeCount > 0
-    ? { type: 'connections', text: `Follows ${describePeople(facts.commonFolloweeCount)}` }
+    ? { type: 'connections', text: `Follows ${describeFollowees(facts.commonFolloweeCount)}` }
     : null;
 }
 

@@ -29,7 +29,7 @@ export interface TrackAnalysis {
   bestEfforts: BestEffort[];
 }
 
-const roundTo = (value: number, digitCount: number) =>
+const roundToDigits = (value: number, digitCount: number) =>
   Math.round(value * 10 ** digitCount) / 10 ** digitCount;
 const getTotalDistance = (samples: TrackSample[]) => samples[samples.length - 1]?.distanceM ?? 0;
 
@@ -50,7 +50,7 @@ export function calculateSplits({ samples, hasTimeReversal }: ProcessedTrack): S
     const end = findSampleAtDistance(samples, (index + 1) * SPLIT_DISTANCE_M);
     return {
       distanceM: Math.round(end.distanceM - start.distanceM),
-      movingS: roundTo(end.movingS - start.movingS, 1),
+      movingS: roundToDigits(end.movingS - start.movingS, 1),
       elevChangeM: start.altM === null || end.altM === null ? null : Math.round(end.altM - start.altM),
     };
   });
@@ -70,11 +70,12 @@ export function calculateChartPoints({ samples, hasTimeReversal }: ProcessedTrac
     const windowEnd = findSampleAtDistance(samples, distanceM + windowRadiusM);
     const windowS = hasTimeReversal ? 0 : windowEnd.movingS - windowStart.movingS;
     return {
-      lat: roundTo(lat, 5),
-      lon: roundTo(lon, 5),
+      lat: roundToDigits(lat, 5),
+      lon: roundToDigits(lon, 5),
       distanceM: Math.round(distanceM),
-      altM: altM === null ? null : roundTo(altM, 1),
-      speedMps: windowS >= 1 ? roundTo((windowEnd.distanceM - windowStart.distanceM) / windowS, 2) : null,
+      altM: altM === null ? null : roundToDigits(altM, 1),
+      speedMps:
+        windowS >= 1 ? roundToDigits((windowEnd.distanceM - windowStart.distanceM) / windowS, 2) : null,
     };
   });
 }

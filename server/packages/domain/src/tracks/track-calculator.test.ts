@@ -88,9 +88,9 @@ describe('auto-pause', () => {
     });
     const points = draws.map(([area, degrees], index) => {
       const radiusM = 2 * Math.sqrt(area / 1000);
-      const bearing = (degrees * Math.PI) / 180;
+      const bearingRad = (degrees * Math.PI) / 180;
       return {
-        ...offsetCoordinate(TRACK_ORIGIN, radiusM * Math.cos(bearing), radiusM * Math.sin(bearing)),
+        ...offsetCoordinate(TRACK_ORIGIN, radiusM * Math.cos(bearingRad), radiusM * Math.sin(bearingRad)),
         t: getTime(index * intervalS),
       };
     });
@@ -139,10 +139,15 @@ describe('bad fixes', () => {
     expect(calculateTrackMetrics(replaceFix(30, { t: getTime(145) })).maxSpeedMps).toBeCloseTo(10 / 3);
   });
 
-  it('keeps the distance, and gives no best time, when time runs backwards', () => {
+  it('keeps the distance when time runs backwards', () => {
     const track = processTrack(replaceFix(30, { t: getTime(900) }));
 
     expect([Math.round(track.metrics.distanceM), track.metrics.movingS]).toEqual([1000, 300]);
+  });
+
+  it('gives no best time when time runs backwards', () => {
+    const track = processTrack(replaceFix(30, { t: getTime(900) }));
+
     expect(findFastestEffort(track, 1000)).toBeNull();
   });
 });

@@ -19,6 +19,8 @@ const createProject = (platform, testMatch) => ({
   testMatch,
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: { '\\.mjs$': 'babel-jest' },
+  // A timer fires only while a test waits, so its state update is inside `act`, and none keeps a worker alive.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
 });

@@ -1,7 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import failOnConsole from 'jest-fail-on-console';
 
 configure({ asyncUtilTimeout: 10_000 });
+failOnConsole();
 
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({

@@ -25,8 +25,7 @@ function renderCapture() {
 const loadMap = () =>
   act(() => Promise.resolve(void fireEvent(screen.getByTestId('ground-map'), 'mapLoaded')));
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-06-01') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-06-01')));
 
 it('zooms the map so that the region fills its width', () => {
   renderCapture();

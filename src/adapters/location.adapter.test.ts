@@ -117,7 +117,7 @@ it('removes a watch that was cancelled before it started', async () => {
   location.watchPositionAsync.mockResolvedValue({ remove });
 
   locationAdapter.watchPosition(jest.fn())();
-  await new Promise((resolve) => setTimeout(resolve));
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(remove).toHaveBeenCalledTimes(1);
 });

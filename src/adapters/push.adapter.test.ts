@@ -14,38 +14,38 @@ function registerAdapter() {
   const deliveredIds: string[] = [];
   adapter.onMessage(({ id }) => deliveredIds.push(id));
   adapter.register('user-maya');
-  const reconnect = async () => {
+  const reconnectSocket = async () => {
     source.connect$.next();
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.advanceTimersByTimeAsync(0);
   };
-  return { source, inbox, deliveredIds, reconnect };
+  return { source, inbox, deliveredIds, reconnectSocket };
 }
 
 it('delivers a notification that was sent while the socket was down', async () => {
-  const { inbox, deliveredIds, reconnect } = registerAdapter();
+  const { inbox, deliveredIds, reconnectSocket } = registerAdapter();
   inbox.push(buildNotification({ id: 'missed' }));
 
-  await reconnect();
+  await reconnectSocket();
 
   expect(deliveredIds).toEqual(['missed']);
 });
 
-it('does not repeat a delivered notification after a reconnect', async () => {
-  const { source, inbox, deliveredIds, reconnect } = registerAdapter();
+it('does not repeat a delivered notification after a reconnectSocket', async () => {
+  const { source, inbox, deliveredIds, reconnectSocket } = registerAdapter();
   const notification = buildNotification({ id: 'live' });
   inbox.push(notification);
   source.notification$.next(notification);
 
-  await reconnect();
+  await reconnectSocket();
 
   expect(deliveredIds).toEqual(['live']);
 });
 
 it('leaves notifications from before the registration to the inbox', async () => {
-  const { inbox, deliveredIds, reconnect } = registerAdapter();
+  const { inbox, deliveredIds, reconnectSocket } = registerAdapter();
   inbox.push(buildNotification({ createdAt: '2020-01-01T00:00:00.000Z' }));
 
-  await reconnect();
+  await reconnectSocket();
 
   expect(deliveredIds).toEqual([]);
 });

@@ -63,7 +63,7 @@ if (Platform.OS === 'android') {
     async (eventName) => {
       const listener = jest.fn();
       const unsubscribe = watch.onChange(listener);
-      await new Promise((resolve) => setTimeout(resolve));
+      await jest.advanceTimersByTimeAsync(0);
 
       DeviceEventEmitter.emit(eventName, { id: '1' });
       unsubscribe();

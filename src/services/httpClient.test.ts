@@ -23,9 +23,6 @@ async function startUnansweredUpload() {
   };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('aborts an upload after 10 s without progress', async () => {
   const upload = await startUnansweredUpload();
 

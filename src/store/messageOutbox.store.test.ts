@@ -32,8 +32,8 @@ function startOutbox(overrides: Partial<OutboxDependencies> = {}) {
 
 const buildEntry = (id: string) => ({ id, conversationId: CONVERSATION_ID, text: 'Hello', image: null });
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+// A test can end with a retry pending.
+afterEach(() => jest.clearAllTimers());
 
 it('holds later messages until a failed one is acknowledged', async () => {
   const { outbox, sendMessage, listAttemptedIds } = startOutbox();

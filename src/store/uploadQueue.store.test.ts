@@ -4,11 +4,11 @@ import { buildFinishedActivity } from '../../test/builders/recording';
 import { ApiError, ConnectionError } from '../services/ApiError';
 import { type FinishedActivity, UploadQueue } from './uploadQueue.store';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const createPhone = () => ({ storage: new MemoryStorage(), files: new MemoryFiles() });
 const flushUploads = () => jest.advanceTimersByTimeAsync(0);
+
+// A test can end with a retry pending.
+afterEach(() => jest.clearAllTimers());
 
 function startQueue({ phone = createPhone(), userId = 'maya', isOnline = true } = {}) {
   const uploadActivity = jest.fn((_activity: FinishedActivity) => Promise.resolve());

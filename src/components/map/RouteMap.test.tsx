@@ -18,9 +18,6 @@ async function renderUntilTimeout(): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(MAP_LOAD_TIMEOUT_MS));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('removes a map that does not load within the timeout', async () => {
   focusManager.setFocused(true);
 

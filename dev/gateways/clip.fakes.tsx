@@ -11,13 +11,13 @@ import {
 } from '../../src/gateways/clip.gateways';
 import type { LocalMedia } from '../../src/gateways/media.gateways';
 import { ClipIframe } from './ClipIframe';
-import { listenTo } from './device.fakes';
+import { subscribeToValues } from './device.fakes';
 import { drawMapImage } from './drawMapImage';
 import type { FakeOptions } from './FakeOptions';
 
 const BLOCKS_PER_DETAIL_IMAGE = 22;
 
-export class FakeGallery implements GalleryGateway {
+class FakeGallery implements GalleryGateway {
   isAllowed = true;
   readonly savedMedia: LocalMedia[] = [];
 
@@ -53,7 +53,7 @@ export function createClipFakes({ isBrowser }: FakeOptions) {
   }
 
   function ClipRendererView(props: ClipRendererViewProps) {
-    useEffect(() => listenTo(clipDevice.event$, props.onEvent), [props.onEvent]);
+    useEffect(() => subscribeToValues(clipDevice.event$, props.onEvent), [props.onEvent]);
     return isBrowser ? (
       <ClipIframe {...props} hasEncoder={clipDevice.hasEncoder} />
     ) : (

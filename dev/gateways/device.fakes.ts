@@ -11,7 +11,7 @@ import type {
 import type { PushGateway, PushMessage } from '../../src/gateways/push.gateway';
 import type { ListableStorageGateway } from '../../src/gateways/storage.gateway';
 
-export function listenTo<Value>(
+export function subscribeToValues<Value>(
   observable: Observable<Value>,
   listener: (value: Value) => void,
 ): Unsubscribe {
@@ -29,13 +29,14 @@ export class MemoryStorage implements ListableStorageGateway {
 
 export class FakeNetworkGateway implements NetworkGateway {
   readonly isOnline$ = new BehaviorSubject(true);
-  onConnectivityChange = (listener: (isOnline: boolean) => void) => listenTo(this.isOnline$, listener);
+  onConnectivityChange = (listener: (isOnline: boolean) => void) =>
+    subscribeToValues(this.isOnline$, listener);
 }
 
 export class FakeLinkGateway implements LinkGateway {
   private readonly path$ = new ReplaySubject<string>(1);
   readonly openedUrls: string[] = [];
-  onLinkOpen = (listener: (path: string) => void) => listenTo(this.path$, listener);
+  onLinkOpen = (listener: (path: string) => void) => subscribeToValues(this.path$, listener);
   openUrl = (url: string) => Promise.resolve(void this.openedUrls.push(url));
   openAppSettings = () => this.openUrl('app-settings:');
 
@@ -67,7 +68,7 @@ export class FakeLocalNotificationGateway implements LocalNotificationGateway {
   replaceReminders = (group: string, reminders: Reminder[]) =>
     Promise.resolve(void this.remindersByGroup.set(group, reminders));
   cancelAllReminders = () => Promise.resolve(this.remindersByGroup.clear());
-  onNotificationOpen = (listener: (path: string) => void) => listenTo(this.openedPath$, listener);
+  onNotificationOpen = (listener: (path: string) => void) => subscribeToValues(this.openedPath$, listener);
 }
 
 /** Adds scripted notifications to those of the gateway that it wraps. */
@@ -83,7 +84,7 @@ export class ScriptedPush {
     return {
       register: (token) => gateway.register(token),
       onMessage: (handler) => {
-        const unsubscribeFunctions = [gateway.onMessage(handler), listenTo(this.message$, handler)];
+        const unsubscribeFunctions = [gateway.onMessage(handler), subscribeToValues(this.message$, handler)];
         return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       },
     };

@@ -3,7 +3,7 @@ import type { FakeOptions } from './FakeOptions';
 import { FakeVideoPlayer } from './FakeVideoPlayer';
 
 /** Returns `nextSelection` once. Without one, the browser opens its file chooser and Jest cancels. */
-export class FakeMediaPicker implements MediaPickerGateway {
+class FakeMediaPicker implements MediaPickerGateway {
   nextSelection: LocalMedia[] = [];
 
   constructor(private readonly isBrowser: boolean) {}

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { skip } from 'rxjs';
 import { Field, Icon, Text, Touchable } from '../../src/components/ui';
 import { colors, spacing } from '../../src/theme';
-import { listenTo, type SharedItem } from '../gateways/device.fakes';
+import { subscribeToValues, type SharedItem } from '../gateways/device.fakes';
 import { AccountPanel } from './AccountPanel';
 import { ClipPanel } from './ClipPanel';
 import { MapPanel } from './MapPanel';
@@ -18,7 +18,7 @@ export function DevPanel({ gateways }: PanelProps) {
 
   useEffect(
     () =>
-      listenTo(gateways.share.items$.pipe(skip(1)), (items) => {
+      subscribeToValues(gateways.share.items$.pipe(skip(1)), (items) => {
         setSharedItem(items.at(-1));
         setIsOpen(true);
       }),

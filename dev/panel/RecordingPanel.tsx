@@ -49,8 +49,8 @@ export function RecordingPanel({ gateways: { location, health, routeReplay } }: 
       <Options
         label="Replay speed"
         options={SPEEDS}
-        value={replay.speed}
-        onChange={(speed) => routeReplay.state.setState({ speed })}
+        value={replay.speedFactor}
+        onChange={(speedFactor) => routeReplay.state.setState({ speedFactor })}
       />
       <Options
         label="GPS"

@@ -1,19 +1,11 @@
-import type { Page } from '@playwright/test';
 import { uploadRun } from '../support/activities';
 import { CITY_IDS, createAthlete, signInAthlete } from '../support/api';
 import { API_URL } from '../support/environment';
-import { expect, fillField, findText, openLink, pressControl, test } from '../support/fixtures';
+import { expect, fillField, findText, openLink, pressControl, scrollToText, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
 /** Far from every demo route. */
 const REMOTE_ORIGIN = { lat: 41.15, lon: -8.61 };
-
-function scrollToText(page: Page, text: string, block: 'start' | 'center' | 'end' = 'center'): Promise<void> {
-  return findText(page, text).evaluate(
-    (element, position) => element.scrollIntoView({ block: position }),
-    block,
-  );
-}
 
 test('own activities', async ({ openApp }) => {
   const page = await openApp(await signInAthlete('maya@outdo.test'), '/activities');

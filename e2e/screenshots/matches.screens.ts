@@ -148,7 +148,8 @@ test('result states', async ({ openApp }) => {
     await page.goto(`/matches/${id}`);
     await captureAfterText(page, text, name);
   };
-  const confirm = ({ id }: { id: string }) => daniel.api.post('/matches/{id}/confirm', { path: { id } });
+  const confirmResult = ({ id }: { id: string }) =>
+    daniel.api.post('/matches/{id}/confirm', { path: { id } });
 
   const fiveSets = await createMatch([[carmen], [daniel]], { sport: 'tableTennis', maxSetCount: 5 });
   await submitResult(carmen, fiveSets, [
@@ -164,14 +165,14 @@ test('result states', async ({ openApp }) => {
 
   const race = await createMatch([[carmen], [daniel], [elisa]], { sport: 'run' });
   await captureMatch(
-    await confirm(await submitResult(carmen, race, [[1530], [1498], []])),
+    await confirmResult(await submitResult(carmen, race, [[1530], [1498], []])),
     'Did not finish',
     'result-race',
   );
-  const bout = await createMatch([[carmen], [daniel]], { sport: 'boxing', mode: 'friendly' });
+  const boxingMatch = await createMatch([[carmen], [daniel]], { sport: 'boxing', mode: 'friendly' });
   await captureMatch(
-    await confirm(
-      await submitResult(carmen, bout, [
+    await confirmResult(
+      await submitResult(carmen, boxingMatch, [
         [10, 9, 10],
         [9, 10, 10],
       ]),
@@ -188,7 +189,7 @@ test('result states', async ({ openApp }) => {
     ],
     { outcome: 'retired', winnerTeamIndex: 1 },
   );
-  await captureMatch(await confirm(retirement), 'Retired', 'result-retired');
+  await captureMatch(await confirmResult(retirement), 'Retired', 'result-retired');
 
   const invitation = await createMatch([[carmen], [daniel]]);
   const path = { id: invitation.id };

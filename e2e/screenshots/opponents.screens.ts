@@ -1,6 +1,6 @@
 import { signInAthlete } from '../support/api';
 import { API_URL } from '../support/environment';
-import { expect, fillField, findText, openLink, pressControl, test } from '../support/fixtures';
+import { expect, fillField, findText, openLink, pressControl, scrollToText, test } from '../support/fixtures';
 import { playMatch } from '../support/matches';
 import { createPlayer } from '../support/opponents';
 import { captureScreen } from './captureScreen';
@@ -85,7 +85,7 @@ test('playing profile and rating', async ({ openApp }) => {
   await openLink(page, `/athletes/${maya.id}/ratings/tennis`);
   await expect(findText(page, 'Your tennis rating')).toBeVisible();
   await captureScreen(page, 'opponents/rating');
-  await findText(page, 'Rated matches').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await scrollToText(page, 'Rated matches');
   await captureScreen(page, 'opponents/rating-matches');
 });
 

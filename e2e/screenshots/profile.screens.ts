@@ -1,25 +1,20 @@
-import type { Page } from '@playwright/test';
 import { uploadRun } from '../support/activities';
 import { createAthlete, signInAthlete } from '../support/api';
 import { API_URL } from '../support/environment';
-import { expect, findText, openLink, pressControl, test } from '../support/fixtures';
+import { expect, findText, openLink, pressControl, scrollToText, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
-
-function scrollToText(page: Page, text: string | RegExp): Promise<void> {
-  return findText(page, text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
 
 test('own profile', async ({ openApp }) => {
   const page = await openApp(await signInAthlete('maya@outdo.test'), '/profile');
   await expect(findText(page, /^(This|Last) week$/)).toBeVisible();
   await captureScreen(page, 'profile/own');
-  await scrollToText(page, 'My bookings');
+  await scrollToText(page, 'My bookings', 'start');
   await captureScreen(page, 'profile/personal-bests');
 
   await pressControl(page, 'Sport: Run');
   await pressControl(page.getByRole('dialog'), 'Tennis');
   await pressControl(page, 'Months', 'checkbox');
-  await scrollToText(page, /^(This|Last) month$/);
+  await scrollToText(page, /^(This|Last) month$/, 'start');
   await captureScreen(page, 'profile/match-record');
 
   for (const tabName of ['Activities', 'Results', 'Posts']) {
@@ -43,7 +38,7 @@ test('badges', async ({ openApp }) => {
   await pressControl(page, /^Four digits, locked/);
   await captureScreen(page, 'badges/locked');
   await pressControl(page, 'Close');
-  await scrollToText(page, 'Global achievements');
+  await scrollToText(page, 'Global achievements', 'start');
   await captureScreen(page, 'badges/coming-later');
 });
 

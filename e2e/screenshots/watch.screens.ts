@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { createAthlete } from '../support/api';
-import { expect, findText, pressControl, test } from '../support/fixtures';
+import { expect, findText, pressControl, scrollToText, test } from '../support/fixtures';
 import { createMatch, submitResult } from '../support/matches';
 import { openWatchFace, scoreWatchMatch, waitForWatchContext } from '../support/watch';
 import { captureScreen } from './captureScreen';
 
 async function captureAtText(page: Page, text: string, name: string): Promise<void> {
-  await findText(page, text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await scrollToText(page, text);
   await captureScreen(page, name);
 }
 

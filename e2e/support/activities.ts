@@ -3,7 +3,7 @@ import { buildTrack, type TrackOptions } from '../../server/test/tracks';
 import type { ApiSchemas } from '../../src/services/api.types';
 import type { TestAthlete } from './api';
 
-export type RunOptions = TrackOptions &
+type RunOptions = TrackOptions &
   Partial<Pick<ApiSchemas['ActivityUpload'], 'sport' | 'title' | 'notes' | 'visibility'>>;
 
 const nextEndTimesMs = new Map<string, number>();

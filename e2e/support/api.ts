@@ -22,7 +22,7 @@ const server: ServerGateway = {
   },
 };
 
-export const publicApi = createHttpClient(server);
+const publicApi = createHttpClient(server);
 
 export interface TestAthlete {
   id: string;

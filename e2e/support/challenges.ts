@@ -11,7 +11,7 @@ const NEW_YORK_CITY_ID = 5128581;
  * Returns a time zone in which it is about midday now, so that the last hours belong to a challenge
  * that starts today. The sign of an `Etc/GMT` zone is the opposite of its offset.
  */
-export function findMiddayTimeZone(): string {
+function findMiddayTimeZone(): string {
   const hoursBehindUtc = new Date().getUTCHours() - MIDDAY_HOUR;
   return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
 }

@@ -5,7 +5,7 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const API_PORT = Number(process.env.E2E_PORT ?? 3100);
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
-export const APP_URL = `http://127.0.0.1:${API_PORT + 1}`;
+const APP_URL = `http://127.0.0.1:${API_PORT + 1}`;
 
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/');
 databaseUrl.pathname = `/outdo_e2e_${API_PORT}`;

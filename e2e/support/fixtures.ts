@@ -64,6 +64,17 @@ export function findText(scope: Page | Locator, text: string | RegExp): Locator 
   return scope.getByText(text).filter({ visible: true }).first();
 }
 
+export function scrollToText(
+  page: Page,
+  text: string | RegExp,
+  block: 'start' | 'center' = 'center',
+): Promise<void> {
+  return findText(page, text).evaluate(
+    (element, position) => element.scrollIntoView({ block: position }),
+    block,
+  );
+}
+
 export function openLink(page: Page, path: string): Promise<void> {
   return page.evaluate((linkPath) => window.outdoGateways.links.openLink(linkPath), path);
 }

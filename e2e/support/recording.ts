@@ -25,7 +25,7 @@ export function advanceReplay(page: Page, durationS: number, condition: ReplayCo
 export async function startCountdown(page: Page, route: ReplayRoute, sport: 'run' | 'ride' = 'run') {
   await page.waitForFunction(() => window.outdoGateways?.routeReplay.state.persist.hasHydrated());
   await page.evaluate(
-    (value) => window.outdoGateways.routeReplay.state.setState({ route: value, speed: 0 }),
+    (value) => window.outdoGateways.routeReplay.state.setState({ route: value, speedFactor: 0 }),
     route,
   );
   await openLink(page, `/record?sport=${sport}`);

@@ -37,7 +37,7 @@ export async function createVenue(manager: TestAthlete, name: string): Promise<s
   return stdout.trim();
 }
 
-/** Creates a slot of one hour and one seat on Court 1, tomorrow at `hour`. */
+/** Creates a slot of one hour and capacity 1 on Court 1, tomorrow at `hour`. */
 export function createSlot(manager: TestAthlete, venueId: string, hour: number) {
   const getInstant = (atHour: number) => getTomorrow().set({ hour: atHour }).toJSDate().toISOString();
   return manager.api.post('/venues/{id}/slots', {

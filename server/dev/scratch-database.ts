@@ -6,7 +6,7 @@ export const DEV_DATABASE_URL =
 export const MIGRATIONS_DIRECTORY = new URL('../src/migrations/', import.meta.url);
 
 /** Returns the URL of another database on the PostgreSQL server of `DEV_DATABASE_URL`. */
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = `/${databaseName}`;
   return url.href;

@@ -5,7 +5,7 @@ import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { MarkerShape } from '../components/map/MarkerShape';
 import type { MapViewProps } from '../gateways/map.gateways';
 import { colors } from '../theme';
-import { findBounds, thinRoute } from '../utils/mapGeometry';
+import { findBounds, downsampleRoute } from '../utils/mapGeometry';
 import { DARK_MAP_STYLE } from './googleMapStyle';
 
 const REGION_MARGIN_FACTOR = 1.25;
@@ -42,7 +42,7 @@ export function GoogleMapView({ mapType, isInteractive, onLoad, ...content }: Ma
     lines.map((route, index) => (
       <Polyline
         key={index}
-        coordinates={thinRoute(route).map(toLatLng)}
+        coordinates={downsampleRoute(route).map(toLatLng)}
         strokeColor={color}
         strokeWidth={4}
         zIndex={zIndex}

@@ -42,7 +42,7 @@ async function stopUpdates(): Promise<void> {
     await Location.stopLocationUpdatesAsync(TASK_NAME);
 }
 
-function roundTo(value: number, fractionDigitCount: number): number {
+function roundToDigits(value: number, fractionDigitCount: number): number {
   return Number(value.toFixed(fractionDigitCount));
 }
 
@@ -51,11 +51,11 @@ function toFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   const { latitude, longitude, altitude, accuracy, altitudeAccuracy } = coords;
   const hasAltitude = Platform.OS === 'ios' ? (altitudeAccuracy ?? 0) > 0 : altitude !== 0;
   return {
-    lat: roundTo(latitude, 7),
-    lon: roundTo(longitude, 7),
+    lat: roundToDigits(latitude, 7),
+    lon: roundToDigits(longitude, 7),
     t: Math.round(timestamp),
-    altM: hasAltitude && altitude !== null ? roundTo(altitude, 1) : null,
-    accuracyM: accuracy !== null && accuracy > 0 ? roundTo(accuracy, 1) : null,
+    altM: hasAltitude && altitude !== null ? roundToDigits(altitude, 1) : null,
+    accuracyM: accuracy !== null && accuracy > 0 ? roundToDigits(accuracy, 1) : null,
   };
 }
 

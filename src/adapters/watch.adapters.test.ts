@@ -48,14 +48,25 @@ if (Platform.OS === 'android') {
     expect(await watch.listFileNames()).toEqual([]);
   });
 
-  it('lists, reads and deletes a received file', async () => {
-    new Directory(Paths.document, 'FilesReceived').create();
-    new File(Paths.document, 'FilesReceived', 'result.1.json').write('{}');
+  describe('with a received file', () => {
+    beforeEach(() => {
+      new Directory(Paths.document, 'FilesReceived').create({ idempotent: true });
+      new File(Paths.document, 'FilesReceived', 'result.1.json').write('{}');
+    });
 
-    expect(await watch.listFileNames()).toEqual(['result.1.json']);
-    expect(await watch.readFile('result.1.json')).toBe('{}');
-    await watch.deleteFile('result.1.json');
-    expect(await watch.listFileNames()).toEqual([]);
+    it('lists it', async () => {
+      expect(await watch.listFileNames()).toEqual(['result.1.json']);
+    });
+
+    it('reads it', async () => {
+      expect(await watch.readFile('result.1.json')).toBe('{}');
+    });
+
+    it('deletes it', async () => {
+      await watch.deleteFile('result.1.json');
+
+      expect(await watch.listFileNames()).toEqual([]);
+    });
   });
 
   it.each(['WatchFileReceived', 'WatchPairStatusChanged', 'WatchInstallStatusChanged'])(

@@ -71,20 +71,20 @@ export function createCameraPath(points: RoutePoint[]): Camera[] {
   );
 }
 
-function findShortestDistance(isFarEnough: (distance: number) => boolean): number {
+function findShortestDistance(isDistanceSufficient: (distance: number) => boolean): number {
   let distance = MIN_DISTANCE;
-  while (distance < MAX_DISTANCE && !isFarEnough(distance)) distance *= DISTANCE_STEP_RATIO;
+  while (distance < MAX_DISTANCE && !isDistanceSufficient(distance)) distance *= DISTANCE_STEP_RATIO;
   return distance;
 }
 
 /** Returns the heading along the route's longest axis that puts its start nearer to the camera. */
 function findRouteHeading(points: GroundPoint[]): number {
-  const sumOf = (getValue: (point: GroundPoint) => number) =>
+  const sumValues = (getValue: (point: GroundPoint) => number) =>
     points.reduce((sum, point) => sum + getValue(point), 0);
   const axisRad =
     Math.atan2(
-      sumOf(({ x, y }) => 2 * x * y),
-      sumOf(({ x, y }) => y * y - x * x),
+      sumValues(({ x, y }) => 2 * x * y),
+      sumValues(({ x, y }) => y * y - x * x),
     ) / 2;
   const start = getItem(points, 0);
   return start.x * Math.sin(axisRad) + start.y * Math.cos(axisRad) > 0 ? axisRad + Math.PI : axisRad;

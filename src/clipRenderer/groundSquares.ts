@@ -1,6 +1,6 @@
 import type { GroundPoint } from './protocol';
 
-export interface GroundSquare {
+interface GroundSquare {
   center: GroundPoint;
   side: number;
 }

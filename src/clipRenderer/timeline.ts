@@ -12,13 +12,13 @@ export interface TimelineState {
 }
 
 /** Rises from 0 at `start` to 1 at `end`, with zero slope at both. */
-function smoothStep(start: number, end: number, value: number): number {
+function calculateSmoothstep(start: number, end: number, value: number): number {
   const fraction = Math.min(1, Math.max(0, (value - start) / (end - start)));
   return fraction * fraction * (3 - 2 * fraction);
 }
 
 /** Like `smoothStep`, but at constant speed between two ramps of `rampS`. */
-function rampStep(startS: number, endS: number, rampS: number, timeS: number): number {
+function calculateRampProgress(startS: number, endS: number, rampS: number, timeS: number): number {
   if (timeS <= startS) return 0;
   if (timeS >= endS) return 1;
   const speed = 1 / (endS - startS - rampS);
@@ -30,8 +30,8 @@ function rampStep(startS: number, endS: number, rampS: number, timeS: number): n
 export function getTimelineState(frameIndex: number): TimelineState {
   const timeS = frameIndex / FRAME_RATE;
   return {
-    progress: rampStep(1.2, 9.6, 0.9, timeS),
-    followWeight: smoothStep(0.6, 2.6, timeS) - smoothStep(8.6, 10.6, timeS),
-    closingCardOpacity: smoothStep(9.7, 10.5, timeS),
+    progress: calculateRampProgress(1.2, 9.6, 0.9, timeS),
+    followWeight: calculateSmoothstep(0.6, 2.6, timeS) - calculateSmoothstep(8.6, 10.6, timeS),
+    closingCardOpacity: calculateSmoothstep(9.7, 10.5, timeS),
   };
 }

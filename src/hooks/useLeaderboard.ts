@@ -31,8 +31,6 @@ export function useLeaderboardUpdates(topic: string | undefined, listener: () =>
   useSubscription(update$, listener);
 }
 
-export type LeaderboardQuery = ReturnType<typeof useLeaderboard<LeaderboardPage>>;
-
 /** A paged leaderboard that stays live. `data.firstPage` holds `viewerEntry` and `entryCount`. */
 export function useLeaderboard<Page extends LeaderboardPage>(
   queryKey: QueryKey,

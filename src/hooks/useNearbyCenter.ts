@@ -12,7 +12,7 @@ const POSITION_LIFETIME_MS = 60_000;
 /** Three decimals are about 100 m, which hides the exact position and keeps query keys stable. */
 const roundDegrees = (degrees: number) => Number(degrees.toFixed(3));
 
-export interface NearbyCenter {
+interface NearbyCenter {
   /** Null until it is known. */
   center: Coordinate | null;
   source: 'device' | 'homeCity';

@@ -25,7 +25,7 @@ export function useLiveMetrics(recording: Recording): LiveMetrics {
   return liveMetrics;
 }
 
-export interface ActivityDetails {
+interface ActivityDetails {
   title: string;
   notes: string;
   visibility: Visibility;
@@ -49,7 +49,7 @@ export function useSaveRecording(recording: Recording) {
     mutationFn: async (details: ActivityDetails) => {
       const { points, pauses } = recording.getRawTrack();
       const uploadedPoints = downsampleLine(points, LIMITS.activityPointCount);
-      await uploadQueue.enqueue({
+      await uploadQueue.enqueueActivity({
         ...details,
         id: recording.id,
         sport: recording.sport,
@@ -57,7 +57,7 @@ export function useSaveRecording(recording: Recording) {
         points: addHeartRate(uploadedPoints, await readHeartRate(points)),
         pauses,
       });
-      await recordingStore.clear();
+      await recordingStore.clearRecording();
     },
   });
 }
@@ -67,7 +67,9 @@ export function useEraseRecordingData(): () => Promise<void> {
   const recordingStore = useRecordingStore();
   const uploadQueue = useUploadQueue();
   return async () => {
-    await recordingStore.clear();
-    await Promise.all(uploadQueue.state.getState().activities.map(({ id }) => uploadQueue.remove(id)));
+    await recordingStore.clearRecording();
+    await Promise.all(
+      uploadQueue.state.getState().activities.map(({ id }) => uploadQueue.removeActivity(id)),
+    );
   };
 }

@@ -3,6 +3,5 @@ import { createModelBase } from './model';
 
 export type LeaderboardPage = ApiSchemas['LeaderboardPage'];
 export type ViewerEntry = ApiSchemas['ViewerEntry'];
-export type LeaderboardScope = 'everyone' | 'following' | 'aroundMe';
 
 export class LeaderboardEntry extends createModelBase<ApiSchemas['LeaderboardEntry']>() {}

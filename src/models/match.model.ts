@@ -5,7 +5,7 @@ import type { UserSummary } from './user.model';
 
 export type MatchTeam = ApiSchemas['MatchTeam'];
 export type MatchMember = MatchTeam['members'][number];
-export type MatchAction = ApiSchemas['Match']['viewerActions'][number];
+type MatchAction = ApiSchemas['Match']['viewerActions'][number];
 
 type MatchDateField = 'scheduledAt' | 'proposedScheduledAt' | 'playedAt' | 'submittedAt' | 'responseDeadline';
 

@@ -34,7 +34,7 @@ class Slot extends createModelBase<ApiSchemas['Slot'], 'startsAt' | 'endsAt'>() 
   @ToDate() startsAt!: Date;
   @ToDate() endsAt!: Date;
 
-  get freeSeatCount(): number {
+  get remainingCapacity(): number {
     return this.capacity - this.bookedCount;
   }
 
@@ -47,7 +47,7 @@ export class CalendarSlot extends Slot {
   isBookedByViewer!: boolean;
 
   get isBookable(): boolean {
-    return this.freeSeatCount > 0 && !this.isBookedByViewer;
+    return this.remainingCapacity > 0 && !this.isBookedByViewer;
   }
 }
 

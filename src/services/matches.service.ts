@@ -2,7 +2,7 @@ import type { ApiBody, ApiQuery } from './api.types';
 import type { HttpClient } from './httpClient';
 
 export type NewMatch = ApiBody<'post', '/matches'>;
-export type MatchChanges = ApiBody<'patch', '/matches/{id}'>;
+type MatchChanges = ApiBody<'patch', '/matches/{id}'>;
 export type MatchResultSubmission = ApiBody<'post', '/matches/{id}/result'>;
 export type MatchScope = NonNullable<NonNullable<ApiQuery<'get', '/matches'>>['scope']>;
 export type MatchHistoryFilter = Omit<NonNullable<ApiQuery<'get', '/users/{id}/matches'>>, 'cursor'>;

@@ -8,7 +8,7 @@ import type { HttpClient } from './httpClient';
 const RETRY_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 500;
 
-export interface UploadOptions {
+interface UploadOptions {
   /** Receives the sent share of the file, from 0 to 1. It restarts with each attempt. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;

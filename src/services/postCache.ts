@@ -13,7 +13,7 @@ export const postKeys = {
 };
 
 /** Changes the items of every cached page under `queryKey`. */
-export function updateCachedPages<Item>(
+function updateCachedPages<Item>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   updateItems: (items: Item[], pageIndex: number) => Item[],

@@ -10,7 +10,7 @@ import type { MessagesService } from '../services/messages.service';
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
-export const getMessageOutboxKey = (userId: string) => `message-outbox.${userId}`;
+const getMessageOutboxKey = (userId: string) => `message-outbox.${userId}`;
 
 export interface OutboxEntry {
   id: string;

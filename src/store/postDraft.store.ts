@@ -46,7 +46,7 @@ interface PostDraftDependencies {
   uploadMedia: MediaService['uploadMedia'];
 }
 
-export const getPostDraftKey = (userId: string) => `post-draft.${userId}`;
+const getPostDraftKey = (userId: string) => `post-draft.${userId}`;
 
 /** The account's one unsent post. It is stored on the device, and its uploads outlive the composer. */
 export class PostDraftStore {

@@ -9,7 +9,7 @@ import { StoredValue } from './StoredValue';
 export const COUNTDOWN_S = 3;
 const FORMAT_VERSION = 1;
 
-export type RecordingState =
+type RecordingState =
   { status: 'restoring' | 'idle'; recording: null } | { status: RecordingStatus; recording: Recording };
 
 /** The account's current recording. It stays on the device until it is cleared. */
@@ -35,7 +35,7 @@ export class RecordingStore {
   }
 
   /** Loads a recording that a kill or a sign-out left on the device. */
-  async restore(): Promise<void> {
+  async restoreRecording(): Promise<void> {
     const { location } = this.gateways;
     let recording: Recording | null = null;
     try {
@@ -46,12 +46,12 @@ export class RecordingStore {
       recording.addFixes([...storedFixes, ...this.earlyFixes]);
     } finally {
       this.earlyFixes = [];
-      this.publish(recording);
+      this.publishState(recording);
     }
   }
 
   /** Tracking starts before the countdown, because Android refuses to start it once the screen is locked. */
-  async start(sport: ActivitySport): Promise<void> {
+  async startRecording(sport: ActivitySport): Promise<void> {
     const { location } = this.gateways;
     const id = this.gateways.createUuid();
     try {
@@ -59,7 +59,7 @@ export class RecordingStore {
       const startTimeMs = location.getCurrentTimeMs() + COUNTDOWN_S * 1000;
       const stored = { id, sport, timeline: { startTimeMs, pauses: [], pauseTimeMs: null } };
       await this.storedRecording.write(stored);
-      this.publish(new Recording(stored, 'recording', () => location.getCurrentTimeMs()));
+      this.publishState(new Recording(stored, 'recording', () => location.getCurrentTimeMs()));
     } catch (error) {
       await location.stopTracking();
       throw error;
@@ -67,32 +67,32 @@ export class RecordingStore {
   }
 
   /** Tracking continues, so the receiver has a fix as soon as the athlete resumes. */
-  pause(): Promise<void> {
+  pauseRecording(): Promise<void> {
     return this.changeRecording((recording) => recording.pause());
   }
 
   /** Pauses and stops tracking. The recording can still be resumed. */
-  async stop(): Promise<void> {
+  async stopRecording(): Promise<void> {
     try {
-      await this.pause();
+      await this.pauseRecording();
     } finally {
       await this.gateways.location.stopTracking();
     }
   }
 
-  async resume(): Promise<void> {
+  async resumeRecording(): Promise<void> {
     await this.gateways.location.startTracking(this.getRecording().id);
     await this.changeRecording((recording) => recording.resume());
   }
 
   /** Removes the recording from the device, once it is in the upload queue or discarded. */
-  async clear(): Promise<void> {
+  async clearRecording(): Promise<void> {
     const { recording } = this.state.getState();
     if (!recording) return;
     await this.gateways.location.stopTracking();
     await this.storedRecording.remove();
     await this.gateways.location.deleteTrack(recording.id);
-    this.publish(null);
+    this.publishState(null);
   }
 
   private getRecording(): Recording {
@@ -104,11 +104,11 @@ export class RecordingStore {
   private async changeRecording(applyChange: (recording: Recording) => void): Promise<void> {
     const recording = this.getRecording();
     applyChange(recording);
-    this.publish(recording);
+    this.publishState(recording);
     await this.storedRecording.write(recording.toStoredRecording());
   }
 
-  private publish(recording: Recording | null): void {
+  private publishState(recording: Recording | null): void {
     this.state.setState(
       recording ? { status: recording.status, recording } : { status: 'idle', recording: null },
       true,

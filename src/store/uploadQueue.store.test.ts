@@ -19,22 +19,43 @@ function startQueue({ phone = createPhone(), userId = 'maya', isOnline = true } 
   return { queue, phone, uploadActivity, onUploaded, listStates };
 }
 
-it('uploads an activity, reports it and deletes its file', async () => {
-  const { queue, phone, uploadActivity, onUploaded } = startQueue();
+it('uploads an enqueued activity', async () => {
+  const { queue, uploadActivity } = startQueue();
   const activity = buildFinishedActivity({ source: 'watch' });
 
-  await queue.enqueue(activity);
+  await queue.enqueueActivity(activity);
   await flushUploads();
 
   expect(uploadActivity.mock.calls).toEqual([[activity]]);
+});
+
+it('reports an upload once', async () => {
+  const { queue, onUploaded } = startQueue();
+  const activity = buildFinishedActivity({ source: 'watch' });
+
+  await queue.enqueueActivity(activity);
+  await flushUploads();
+
   expect(onUploaded).toHaveBeenCalledTimes(1);
+});
+
+it('deletes the file of an uploaded activity', async () => {
+  const { queue, phone } = startQueue();
+  const activity = buildFinishedActivity({ source: 'watch' });
+
+  await queue.enqueueActivity(activity);
+  await flushUploads();
+
   expect(phone.files.textByName.size).toBe(0);
 });
 
 it('uploads once when the same id is enqueued twice at the same time', async () => {
   const { queue, uploadActivity } = startQueue();
 
-  await Promise.all([queue.enqueue(buildFinishedActivity()), queue.enqueue(buildFinishedActivity())]);
+  await Promise.all([
+    queue.enqueueActivity(buildFinishedActivity()),
+    queue.enqueueActivity(buildFinishedActivity()),
+  ]);
   await flushUploads();
 
   expect(uploadActivity).toHaveBeenCalledTimes(1);
@@ -44,7 +65,7 @@ it('rejects, and lists nothing, when the activity cannot be stored', async () =>
   const { queue, phone, listStates } = startQueue();
   phone.storage.setItem = () => Promise.reject(new Error('disk full'));
 
-  await expect(queue.enqueue(buildFinishedActivity())).rejects.toThrow('disk full');
+  await expect(queue.enqueueActivity(buildFinishedActivity())).rejects.toThrow('disk full');
 
   expect(listStates()).toEqual([]);
 });
@@ -59,7 +80,7 @@ it('doubles the delay after each failed attempt', async () => {
     return Promise.reject(new ConnectionError());
   });
 
-  await queue.enqueue(buildFinishedActivity());
+  await queue.enqueueActivity(buildFinishedActivity());
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(attemptTimesMs).toEqual([0, 2000, 6000, 14_000]);
@@ -73,8 +94,8 @@ it.each([
   const { queue, uploadActivity, listStates } = startQueue();
   uploadActivity.mockImplementation(({ id }) => (id === 'first' ? Promise.reject(error) : Promise.resolve()));
 
-  await queue.enqueue(buildFinishedActivity({ id: 'first' }));
-  await queue.enqueue(buildFinishedActivity({ id: 'second' }));
+  await queue.enqueueActivity(buildFinishedActivity({ id: 'first' }));
+  await queue.enqueueActivity(buildFinishedActivity({ id: 'second' }));
   await flushUploads();
 
   expect(listStates()).toEqual([expectedState, 'synced']);
@@ -84,7 +105,7 @@ it('does not retry a refused activity by itself', async () => {
   const { queue, uploadActivity } = startQueue();
   uploadActivity.mockRejectedValue(new ApiError(413, 'payload_too_large', 'body exceeds 12 MB'));
 
-  await queue.enqueue(buildFinishedActivity());
+  await queue.enqueueActivity(buildFinishedActivity());
   await jest.advanceTimersByTimeAsync(3600_000);
 
   expect(uploadActivity).toHaveBeenCalledTimes(1);
@@ -94,16 +115,16 @@ it('drops an activity that was uploaded before and has been deleted', async () =
   const { queue, uploadActivity, listStates } = startQueue();
   uploadActivity.mockRejectedValue(new ApiError(409, 'activity_deleted', 'activity was deleted'));
 
-  await queue.enqueue(buildFinishedActivity());
+  await queue.enqueueActivity(buildFinishedActivity());
   await flushUploads();
 
   expect(listStates()).toEqual([]);
 });
 
 describe('after a sign-out with an unsent activity', () => {
-  async function signInAgain(userId: string) {
+  async function restoreSession(userId: string) {
     const { queue, phone } = startQueue({ isOnline: false });
-    await queue.enqueue(buildFinishedActivity());
+    await queue.enqueueActivity(buildFinishedActivity());
     queue.stop();
     const { uploadActivity } = startQueue({ phone, userId });
     await flushUploads();
@@ -111,11 +132,11 @@ describe('after a sign-out with an unsent activity', () => {
   }
 
   it('uploads it for the account that recorded it', async () => {
-    expect(await signInAgain('maya')).toHaveBeenCalledTimes(1);
+    expect(await restoreSession('maya')).toHaveBeenCalledTimes(1);
   });
 
   it('does not upload it for another account', async () => {
-    expect(await signInAgain('rui')).not.toHaveBeenCalled();
+    expect(await restoreSession('rui')).not.toHaveBeenCalled();
   });
 });
 
@@ -124,7 +145,9 @@ it('does not overwrite a queue that has another format version', async () => {
   const storedJson = JSON.stringify({ version: 2, value: [] });
   await phone.storage.setItem('upload-queue.maya', storedJson);
 
-  await expect(startQueue({ phone }).queue.enqueue(buildFinishedActivity())).rejects.toThrow('version 2');
+  await expect(startQueue({ phone }).queue.enqueueActivity(buildFinishedActivity())).rejects.toThrow(
+    'version 2',
+  );
 
   expect(await phone.storage.getItem('upload-queue.maya')).toBe(storedJson);
 });

@@ -82,7 +82,7 @@ export class UploadQueue {
   }
 
   /** Resolves once the activity is on the device. An id that is already queued changes nothing. */
-  async enqueue(activity: FinishedActivity): Promise<void> {
+  async enqueueActivity(activity: FinishedActivity): Promise<void> {
     await this.runExclusively(async () => {
       if (this.findActivity(activity.id)) return;
       await this.dependencies.files.writeText(this.getFileName(activity.id), JSON.stringify(activity));
@@ -98,12 +98,12 @@ export class UploadQueue {
   }
 
   /** Sends a refused activity again. */
-  async retry(id: string): Promise<void> {
+  async retryUpload(id: string): Promise<void> {
     await this.updateActivity(id, { syncState: 'local' });
     this.uploadNow();
   }
 
-  async remove(id: string): Promise<void> {
+  async removeActivity(id: string): Promise<void> {
     await this.runExclusively(() =>
       this.saveActivities(this.state.getState().activities.filter((activity) => activity.id !== id)),
     );
@@ -137,12 +137,13 @@ export class UploadQueue {
     const listWaiting = () =>
       this.state.getState().activities.filter(({ syncState }) => ['local', 'uploading'].includes(syncState));
     for (const { id } of await this.runExclusively(listWaiting)) {
-      if (this.isStarted && this.dependencies.isOnline() && this.findActivity(id)) await this.upload(id);
+      if (this.isStarted && this.dependencies.isOnline() && this.findActivity(id))
+        await this.attemptUpload(id);
     }
     return listWaiting().length === 0;
   }
 
-  private async upload(id: string): Promise<void> {
+  private async attemptUpload(id: string): Promise<void> {
     await this.updateActivity(id, { syncState: 'uploading' });
     try {
       await this.dependencies.uploadActivity(await this.readActivity(id));
@@ -150,7 +151,7 @@ export class UploadQueue {
       if (!this.isStarted) return;
       const refusal = toRefusal(error);
       // An earlier attempt reached the server, and the athlete has deleted the activity since.
-      if (refusal?.code === 'activity_deleted') return this.remove(id);
+      if (refusal?.code === 'activity_deleted') return this.removeActivity(id);
       return this.updateActivity(id, refusal ? { syncState: 'refused', refusal } : { syncState: 'local' });
     }
     // After a sign-out the stored queue belongs to the next sign-in, which repeats the upload harmlessly.

@@ -29,7 +29,7 @@ interface StoredState {
   lastImportTimeMs: number | null;
 }
 
-export interface WatchInboxState extends StoredState {
+interface WatchInboxState extends StoredState {
   /** Null until the stored state is loaded. */
   status: WatchStatus | null;
   /** The number of received results that could not be read or stored. */

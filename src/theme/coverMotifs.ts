@@ -1,7 +1,7 @@
 import type { Sport } from '@outdo/domain';
 
 /** Line art on a 390 × 260 canvas. */
-export interface CoverMotif {
+interface CoverMotif {
   path: string;
   /** A heavier line, such as a net. */
   emphasisPath?: string;
@@ -17,10 +17,11 @@ const createCircle = (x: number, y: number, radius: number) =>
 function createContourRing(ringIndex: number): string {
   const pointCount = 72;
   const points = joinPaths(pointCount, (index) => {
-    const angle = (index / pointCount) * 2 * Math.PI;
-    const wobble = 1 + 0.13 * Math.sin(3 * angle + ringIndex * 0.3) + 0.07 * Math.sin(5 * angle + 1);
-    const radius = (18 + ringIndex * 17) * wobble;
-    const [x, y] = [310 + 1.25 * radius * Math.cos(angle), 62 + radius * Math.sin(angle)];
+    const angleRad = (index / pointCount) * 2 * Math.PI;
+    const radiusFactor =
+      1 + 0.13 * Math.sin(3 * angleRad + ringIndex * 0.3) + 0.07 * Math.sin(5 * angleRad + 1);
+    const radius = (18 + ringIndex * 17) * radiusFactor;
+    const [x, y] = [310 + 1.25 * radius * Math.cos(angleRad), 62 + radius * Math.sin(angleRad)];
     return `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`;
   });
   return `${points}Z`;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createProjection, findBounds, thinRoute } from './mapGeometry';
+import { createProjection, findBounds, downsampleRoute } from './mapGeometry';
 
 it('projects every point of a route into the frame', () => {
   const coordinateArbitrary = fc.record({
@@ -34,7 +34,7 @@ it('spans a route across the antimeridian the short way', () => {
 it('keeps both ends of a thinned route', () => {
   const route = Array.from({ length: 36_001 }, (_, index) => ({ lat: index, lon: 0 }));
 
-  const thinnedRoute = thinRoute(route);
+  const downsampledRoute = downsampleRoute(route);
 
-  expect([thinnedRoute[0], thinnedRoute.at(-1)]).toEqual([route[0], route.at(-1)]);
+  expect([downsampledRoute[0], downsampledRoute.at(-1)]).toEqual([route[0], route.at(-1)]);
 });

@@ -5,7 +5,7 @@ import type { MapContent } from '../gateways/map.gateways';
 const MIN_SPAN_M = 300;
 const MAX_DRAWN_POINT_COUNT = 1000;
 
-export interface MapBounds {
+interface MapBounds {
   center: Coordinate;
   latSpan: number;
   lonSpan: number;
@@ -17,7 +17,7 @@ function getLonOffset(lon: number, referenceLon: number): number {
 }
 
 /** Keeps evenly spaced points and the last one, so that drawing costs the same for any route length. */
-export function thinRoute(route: Coordinate[]): Coordinate[] {
+export function downsampleRoute(route: Coordinate[]): Coordinate[] {
   const stride = Math.ceil(route.length / MAX_DRAWN_POINT_COUNT);
   if (stride <= 1) return route;
   const pointCount = Math.ceil((route.length - 1) / stride) + 1;
@@ -29,7 +29,7 @@ export function thinRoute(route: Coordinate[]): Coordinate[] {
 
 export function findBounds({ routes = [], mutedRoutes = [], markers = [] }: MapContent): MapBounds | null {
   const coordinates = [
-    ...[...routes, ...mutedRoutes].flatMap(thinRoute),
+    ...[...routes, ...mutedRoutes].flatMap(downsampleRoute),
     ...markers.map(({ coordinate }) => coordinate),
   ];
   const origin = coordinates[0];

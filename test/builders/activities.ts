@@ -2,7 +2,7 @@ import type { ApiSchemas } from '../../src/services/api.types';
 import { buildUserSummary, VIEWER_ID } from './users';
 
 /** Three points in Lisbon. */
-export const POLYLINE = 'k}ikFr_xv@gw@??gw@';
+const POLYLINE = 'k}ikFr_xv@gw@??gw@';
 
 export function buildActivitySummary(
   overrides: Partial<ApiSchemas['ActivitySummary']> = {},

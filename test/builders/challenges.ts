@@ -80,7 +80,7 @@ export function buildChallengeSource(
 }
 
 /** Answers every read of `challenge`. */
-export function serveChallenge(server: MemoryServer, challenge: ChallengeJson): void {
+export function addChallengeHandlers(server: MemoryServer, challenge: ChallengeJson): void {
   const { viewerEntry, participantCount: entryCount, topic } = challenge;
   server
     .handle('get', '/challenges', ({ query }) =>

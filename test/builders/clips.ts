@@ -6,7 +6,7 @@ export const ROUTE_START = { lat: 38.7223, lon: -9.1393 };
 export const PROPERTY_OPTIONS = { seed: 8, numRuns: 25 };
 const STEP_M = 50;
 
-export interface Leg {
+interface Leg {
   bearingRad: number;
   stepCount: number;
   stepS?: number;

@@ -25,7 +25,7 @@ interface ReplayState {
   /** The route of the next recording. */
   route: ReplayRoute;
   /** Simulated seconds per real second. At 0 only `advanceBy` moves the athlete. */
-  speed: number;
+  speedFactor: number;
   condition: ReplayCondition;
   playback: Playback | null;
 }
@@ -44,7 +44,7 @@ export class RouteReplay {
   ) {
     const initialState: ReplayState = {
       route: { distanceM: 5000, durationS: 1500 },
-      speed: 1,
+      speedFactor: 1,
       condition: 'moving',
       playback: null,
     };
@@ -65,7 +65,7 @@ export class RouteReplay {
     this.location.trackId$
       .pipe(
         switchMap((trackId) => (trackId ? interval(1000 / TICKS_PER_SECOND) : EMPTY)),
-        map(() => this.state.getState().speed / TICKS_PER_SECOND),
+        map(() => this.state.getState().speedFactor / TICKS_PER_SECOND),
       )
       .subscribe((durationS) => void this.advanceBy(durationS));
   }

@@ -35,8 +35,8 @@ export function createReplayFix(route: ReplayRoute, movingS: number, timeMs: num
   let position = REPLAY_START;
   for (const [headingDegrees, blockCount] of STREETS) {
     const lengthM = Math.min(remainingM, blockCount * blockM);
-    const heading = ((headingDegrees + GRID_ROTATION_DEGREES) * Math.PI) / 180;
-    position = offsetCoordinate(position, lengthM * Math.cos(heading), lengthM * Math.sin(heading));
+    const headingRad = ((headingDegrees + GRID_ROTATION_DEGREES) * Math.PI) / 180;
+    position = offsetCoordinate(position, lengthM * Math.cos(headingRad), lengthM * Math.sin(headingRad));
     remainingM -= lengthM;
   }
   return {

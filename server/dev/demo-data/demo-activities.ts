@@ -26,7 +26,7 @@ export interface DemoActivityOptions extends Partial<
 }
 
 /** Returns sparse fixes along a route, slower uphill, with a drifting pace and a little GPS noise. */
-export function buildRoutePoints(
+function buildRoutePoints(
   random: Random,
   { routeName, startedAt, speedMps }: DemoActivityOptions,
 ): TrackPoint[] {

@@ -6,7 +6,7 @@ const LON_SCALE = Math.cos(38.72 * RADIANS_PER_DEGREE);
 /** Latitude, longitude and altitude in metres. */
 export type DemoWaypoint = [lat: number, lon: number, altM: number];
 
-export interface DemoRoute {
+interface DemoRoute {
   sport: ActivitySport;
   titles: string[];
   waypoints: DemoWaypoint[];

@@ -22,7 +22,7 @@ import { listCrossedCells } from './grid-cells';
 import { encodeRoute } from './route-polyline';
 import { encodeHeartRates, encodePoints } from './track-codec';
 
-export interface ActivityRows {
+interface ActivityRows {
   track: ProcessedTrack;
   activityRow: NewActivity;
   trackRow: ActivityTrack;

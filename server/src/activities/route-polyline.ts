@@ -15,7 +15,7 @@ const MAX_LINE_COUNT = 200;
 const MIN_TOLERANCE_M = 2;
 const TOLERANCE_PER_ROUTE_METRE = 1 / 3000;
 
-export interface EncodedRoute {
+interface EncodedRoute {
   polyline: string;
   gapIndexes: number[];
 }

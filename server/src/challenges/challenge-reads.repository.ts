@@ -22,7 +22,7 @@ export interface ChallengeRow extends Challenge {
   leaders: UserSummaryRow[];
 }
 
-export interface ChallengeDetailRow extends ChallengeRow {
+interface ChallengeDetailRow extends ChallengeRow {
   isMuted: boolean;
   owner: UserSummaryRow | null;
   winners: UserSummaryRow[];
@@ -30,7 +30,7 @@ export interface ChallengeDetailRow extends ChallengeRow {
   invitationCount: number;
 }
 
-export type ChallengeListRow = ChallengeRow & { groupIndex: number; sortKey: number };
+type ChallengeListRow = ChallengeRow & { groupIndex: number; sortKey: number };
 export type AttachmentRow = Challenge &
   Pick<ChallengeAttachment, 'participantCount' | 'authorEntry'> & { authorId: string };
 

@@ -8,7 +8,7 @@ import type { MemberKey } from './members.repository';
 
 export type CountedSource = CountedValue & { id: string };
 
-export interface RivalRow {
+interface RivalRow {
   userId: string;
   user: UserSummaryRow | null;
   value: number | null;

@@ -16,7 +16,7 @@ import {
 /** The share of a `bestTime` distance that an activity must cover. */
 const MIN_DISTANCE_RATIO = 0.99;
 
-export type EvaluatedSource = ChallengeSource & Pick<SourceRow, 'rankBefore' | 'rankAfter'>;
+type EvaluatedSource = ChallengeSource & Pick<SourceRow, 'rankBefore' | 'rankAfter'>;
 
 /** A source's value, or the reason why it has none. */
 type Evaluation = number | ChallengeExclusionReason;

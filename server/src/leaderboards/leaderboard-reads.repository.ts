@@ -7,7 +7,7 @@ import type { LeaderboardQuery } from './dto/leaderboard.dto';
 import type { LeaderboardEntry } from './entities/leaderboard-entry.entity';
 import type { Leaderboard } from './entities/leaderboard.entity';
 
-export type EntryCursor = LeaderboardQuery['cursor'];
+type EntryCursor = LeaderboardQuery['cursor'];
 export type EntryRow = LeaderboardEntry & { user: UserSummaryRow | null };
 
 export interface StandingRow extends Leaderboard {

@@ -5,7 +5,7 @@ import { isUserVisibleTo } from '../common/visibility.sql';
 import type { MatchParticipant } from './entities/match-participant.entity';
 import { Match } from './entities/match.entity';
 
-export interface NewParticipant {
+interface NewParticipant {
   userId: string;
   teamIndex: number;
 }

@@ -19,7 +19,7 @@ const PHOTO_SIGNATURES = {
   avif: /^.{4}ftypavi[fs]/s,
   heic: /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s,
 };
-export type PhotoFormat = keyof typeof PHOTO_SIGNATURES;
+type PhotoFormat = keyof typeof PHOTO_SIGNATURES;
 
 // The libvips cache would keep deleted uploads open and in memory.
 sharp.cache(false);

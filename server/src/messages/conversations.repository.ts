@@ -87,7 +87,7 @@ export function upsertMatchConversation(
     ON CONFLICT (match_id) DO UPDATE SET last_sequence_number = c.last_sequence_number RETURNING id`);
 }
 
-export interface ConversationAccess {
+interface ConversationAccess {
   /** The viewer is a member and no block closes the conversation. */
   isVisible: boolean;
   isInPair: boolean;

@@ -30,7 +30,7 @@ export interface CandidateRow extends CompetitorRow {
   cityDistanceM: number | null;
 }
 
-export interface CandidateScan extends Pick<OpponentSearch, 'sport' | 'level' | 'availabilityMask'> {
+interface CandidateScan extends Pick<OpponentSearch, 'sport' | 'level' | 'availabilityMask'> {
   viewerId: string;
   cityId: number;
   strength: number;

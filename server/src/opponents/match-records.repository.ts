@@ -6,7 +6,7 @@ import type { MatchRecord } from './dto/opponent.dto';
 
 export const EMPTY_RECORD: MatchRecord = { winCount: 0, drawCount: 0, lossCount: 0 };
 
-export interface MatchRecordRow extends MatchRecord {
+interface MatchRecordRow extends MatchRecord {
   opponentId: string;
   sport: Sport;
 }

@@ -11,8 +11,6 @@ import { PlayingProfilesService } from './playing-profiles.service';
 import { SkipsService } from './skips.service';
 import { SuggestionsService } from './suggestions.service';
 
-export type OpponentsModule = ReturnType<typeof createOpponentsModule>;
-
 interface Dependencies {
   cities: CitiesModule;
   users: UsersModule;

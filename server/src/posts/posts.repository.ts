@@ -5,7 +5,7 @@ import { type InstantCursor, PAGE_QUERY_LIMIT } from '../common/pagination';
 import type { Post } from './entities/post.entity';
 import { isInFeedOf, isPostVisibleTo, type PostRow, selectPostColumns } from './post.sql';
 
-export type PostKey = Pick<Post, 'id' | 'createdAt'>;
+type PostKey = Pick<Post, 'id' | 'createdAt'>;
 
 function isBeforeCursor(cursor: InstantCursor): Sql {
   return cursor ? sql`AND (p.created_at, p.id) < (${cursor[0]}, ${cursor[1]})` : empty;

@@ -5,8 +5,6 @@ import type { MatchesModule } from '../matches/matches.module';
 import { createRankingRoutes } from './rankings.controller';
 import { RANKING_TOPIC_KIND, RankingsService } from './rankings.service';
 
-export type RankingsModule = ReturnType<typeof createRankingsModule>;
-
 interface RankingDependencies {
   leaderboards: LeaderboardsModule;
   activities: ActivitiesModule;

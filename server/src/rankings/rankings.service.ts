@@ -21,7 +21,7 @@ import {
 
 export const RANKING_TOPIC_KIND = 'ranking';
 
-export interface Ranking {
+interface Ranking {
   metric: RankingMetric;
   sport: Sport;
   city: RankingCity;

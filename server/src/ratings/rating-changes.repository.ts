@@ -7,7 +7,7 @@ import type { RatingChange } from './entities/rating-change.entity';
 
 const HISTORY_LENGTH = 50;
 
-export interface RatingChangeRow extends Pick<RatingChange, 'playedAt' | 'ratingBefore' | 'ratingAfter'> {
+interface RatingChangeRow extends Pick<RatingChange, 'playedAt' | 'ratingBefore' | 'ratingAfter'> {
   match: { id: string; result: MatchResult; opponents: UserSummaryRow[] } | null;
 }
 

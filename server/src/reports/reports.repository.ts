@@ -6,7 +6,7 @@ import { isPostVisibleTo } from '../posts/post.sql';
 import type { Report, ReportResolution } from './entities/report.entity';
 
 type ReportTarget = Pick<Report, 'targetOwnerId' | 'targetText'>;
-export type OpenReportRow = Report & { reporterName: string; targetOwnerName: string; mediaIds: string[] };
+type OpenReportRow = Report & { reporterName: string; targetOwnerName: string; mediaIds: string[] };
 
 const TARGET_QUERIES: Record<ReportTargetType, (viewerId: string, id: string) => Sql> = {
   post: (viewerId, id) => sql`

@@ -11,7 +11,7 @@ import {
   resolveTargetReports,
 } from './reports.repository';
 
-export type TargetRemovers = Record<ReportTargetType, (report: Report) => Promise<unknown>>;
+type TargetRemovers = Record<ReportTargetType, (report: Report) => Promise<unknown>>;
 
 export class ReportsService {
   constructor(

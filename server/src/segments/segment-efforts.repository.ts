@@ -8,7 +8,7 @@ const MAX_ACTIVITY_EFFORT_COUNT = 200;
 
 export type NewEffort = Omit<SegmentEffort, 'id' | 'userId'>;
 
-export interface BestTimeRow {
+interface BestTimeRow {
   segmentId: string;
   timeZone: string;
   userId: string;

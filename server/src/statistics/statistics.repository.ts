@@ -6,7 +6,7 @@ import { isResultVisibleTo } from '../matches/match.sql';
 import type { PersonalBest, Totals } from './dto/statistics.dto';
 
 /** The totals of a week, of a month, or of all time when both are null. */
-export interface TotalsRow {
+interface TotalsRow {
   sport: Sport;
   week: string | null;
   month: string | null;

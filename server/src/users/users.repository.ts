@@ -10,8 +10,8 @@ import { UserSport } from './entities/user-sport.entity';
 import { User } from './entities/user.entity';
 import { type AthleteRow, selectAthleteColumns, selectUserSports } from './user.sql';
 
-export type NewUser = Pick<User, 'displayName' | 'email' | 'phone' | 'passwordHash' | 'createdAt'>;
-export type OwnProfileRow = User & { city: CityDto | null; sports: UserSportDto[] };
+type NewUser = Pick<User, 'displayName' | 'email' | 'phone' | 'passwordHash' | 'createdAt'>;
+type OwnProfileRow = User & { city: CityDto | null; sports: UserSportDto[] };
 type AthleteProfileRow = AthleteRow & Omit<AthleteProfile, 'avatarUrl'>;
 type AthleteSearchRow = AthleteRow & { isWordMatch: boolean; searchName: string };
 

@@ -8,7 +8,7 @@ import type { NewVenue, VenueChanges, VenueDto, VenueSearch, VenueSummary } from
 import { Venue, type VenueManager } from './entities/venue.entity';
 
 export type VenueSummaryRow = Omit<VenueSummary, 'thumbnailUrl'> & { coverMediaId: string | null };
-export type VenueRow = VenueSummaryRow &
+type VenueRow = VenueSummaryRow &
   Pick<VenueDto, 'description' | 'isApprovalRequired' | 'managerIds' | 'lastSlotAt'> & { photos: MediaRow[] };
 
 /** True when the row of `venues` under the alias `v` is open at `date`, on its own wall clock. */

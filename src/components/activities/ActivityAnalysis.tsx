@@ -8,7 +8,7 @@ import {
 } from '@outdo/domain';
 import { type PropsWithChildren, useMemo, useState } from 'react';
 import { radii, spacing } from '../../theme';
-import { thinRoute } from '../../utils/mapGeometry';
+import { downsampleRoute } from '../../utils/mapGeometry';
 import { createEndMarkers, RouteMap } from '../map';
 import { Column } from '../ui';
 import { ActivityCharts, createCursorMarkers } from './ActivityCharts';
@@ -24,7 +24,7 @@ interface ActivityAnalysisProps extends RawTrack, PropsWithChildren {
 export function ActivityAnalysis({ sport, points, pauses, children }: ActivityAnalysisProps) {
   const [cursor, setCursor] = useState<ChartPoint | null>(null);
   const track = useMemo(() => processTrack(points, pauses), [points, pauses]);
-  const routes = useMemo(() => splitAtGaps(track.samples).map(thinRoute), [track]);
+  const routes = useMemo(() => splitAtGaps(track.samples).map(downsampleRoute), [track]);
   const { chartPoints, splits, bestEfforts } = useMemo(() => analyzeTrack(track, sport), [track, sport]);
   return (
     <Column gap={spacing.md}>

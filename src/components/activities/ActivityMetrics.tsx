@@ -10,7 +10,7 @@ import { describeSpeed } from '../../utils/activityFormat';
 import { Card, Row, Stat } from '../ui';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
-export type MainMetrics = Pick<TrackMetrics, 'distanceM' | 'movingS' | 'avgSpeedMps' | 'elevGainM'>;
+type MainMetrics = Pick<TrackMetrics, 'distanceM' | 'movingS' | 'avgSpeedMps' | 'elevGainM'>;
 
 interface ActivityMetricsProps {
   sport: ActivitySport;

@@ -21,7 +21,7 @@ const EXCLUSION_LABELS: Record<ActivityExclusionReason, string> = {
 };
 
 /** An `ActivitySummary`, or the same fields of an activity that is not uploaded yet. */
-export interface ActivityRowData {
+interface ActivityRowData {
   sport: ActivitySport;
   title: string;
   visibility: Visibility;

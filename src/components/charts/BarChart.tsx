@@ -4,7 +4,7 @@ import { Column, Row, Text } from '../ui';
 
 const MIN_BAR_HEIGHT = 4;
 
-export interface ChartBar {
+interface ChartBar {
   value: number;
   /** The accessibility label, such as "Week of 4 Jan, 31.2 km". */
   label: string;

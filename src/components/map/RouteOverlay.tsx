@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { MapContent } from '../../gateways/map.gateways';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors } from '../../theme';
-import { createProjection, findBounds, thinRoute } from '../../utils/mapGeometry';
+import { createProjection, findBounds, downsampleRoute } from '../../utils/mapGeometry';
 import { Touchable } from '../ui';
 import { MARKER_SIZE, MarkerShape } from './MarkerShape';
 
@@ -28,7 +28,7 @@ export function RouteOverlay({ color = colors.accent, ...content }: MapContent &
   const toPath = (lines: Coordinate[][]) =>
     lines
       .map((route) => {
-        const positions = project ? thinRoute(route).map(project) : [];
+        const positions = project ? downsampleRoute(route).map(project) : [];
         return positions
           .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
           .join('');

@@ -1,2 +1,3 @@
+export * from './MapToggleButton';
 export * from './RouteDrawing';
 export * from './RouteMap';

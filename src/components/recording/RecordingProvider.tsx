@@ -30,7 +30,7 @@ function useRestoredRecordingStore(): RecordingStore {
 
   useEffect(() => {
     const stopListening = store.listenForFixes();
-    store.restore().then(
+    store.restoreRecording().then(
       () => {
         const isInterrupted = store.state.getState().status === 'interrupted';
         if (isInterrupted && !pendingLink.getState().path) pendingLink.setState({ path: '/record' });

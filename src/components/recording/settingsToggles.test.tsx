@@ -6,7 +6,7 @@ const findSwitch = (name: string, checked: boolean) => screen.findByRole('switch
 const listProfileChanges = ({ server }: TestDevice) =>
   server.listRequests('patch', '/me').map(({ body }) => body);
 
-async function reopenOn(device: TestDevice, name: 'Settings' | 'Record'): Promise<void> {
+async function restartOnScreen(device: TestDevice, name: 'Settings' | 'Record'): Promise<void> {
   screen.unmount();
   await renderScreen(device, name);
 }
@@ -23,7 +23,7 @@ it('turns the location toggle on when the recorder is first allowed', async () =
   await renderScreen(device, 'Record');
   await screen.findByRole('button', { name: 'Start run' });
 
-  await reopenOn(device, 'Settings');
+  await restartOnScreen(device, 'Settings');
 
   expect(await findSwitch('Location', true)).toBeOnTheScreen();
 });
@@ -35,7 +35,7 @@ it('reads no position in the recorder after the location toggle is turned off', 
   await pressControl('Location', 'switch');
   await findSwitch('Location', false);
 
-  await reopenOn(device, 'Record');
+  await restartOnScreen(device, 'Record');
 
   await screen.findByText('Location is off in Outdo');
   expect(device.gateways.location.positionReadCount).toBe(0);

@@ -28,6 +28,22 @@ export function FormField<Values extends FieldValues, Output>({
   );
 }
 
+export function EmailField<Values extends FieldValues, Output>(
+  props: Omit<FormFieldProps<Values, Output>, 'label'>,
+) {
+  return (
+    <FormField
+      label="Email"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      placeholder="you@example.com"
+      {...props}
+    />
+  );
+}
+
 export function PasswordField<Values extends FieldValues, Output>(props: FormFieldProps<Values, Output>) {
   const [isHidden, setIsHidden] = useState(true);
   return (

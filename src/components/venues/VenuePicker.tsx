@@ -15,7 +15,7 @@ import {
   Sheet,
 } from '../ui';
 
-export interface VenueChoice {
+interface VenueChoice {
   id: string;
   name: string;
 }

@@ -65,7 +65,7 @@ function useStoreActivity() {
 
   return async (id: string, { sport, points, pauses }: RecordedActivity) => {
     const { defaultVisibility, healthOptIn } = userRef.current;
-    await uploadQueue.enqueue({
+    await uploadQueue.enqueueActivity({
       id,
       sport,
       pauses,

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FormField } from '../../components/ui';
+import { EmailField } from '../../components/ui';
 import { useRequestPasswordReset } from '../../hooks/useAuth';
 import type { ScreenProps } from '../../routes';
 import { emailField } from '../../utils/formSchemas';
-import { AuthForm, EMAIL_INPUT } from './components/AuthForm';
+import { AuthForm } from './components/AuthForm';
 
 const schema = z.object({ email: emailField });
 
@@ -23,10 +23,9 @@ export function PasswordResetRequestScreen({ route, navigation }: ScreenProps<'P
       request={requestReset}
       onSubmit={submitForm}
     >
-      <FormField
+      <EmailField
         control={control}
         name="email"
-        {...EMAIL_INPUT}
         autoFocus
         returnKeyType="send"
         onSubmitEditing={submitForm}

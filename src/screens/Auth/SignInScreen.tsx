@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, FormField, PasswordField } from '../../components/ui';
+import { Button, EmailField, PasswordField } from '../../components/ui';
 import { useSignIn } from '../../hooks/useAuth';
 import type { ScreenProps } from '../../routes';
 import { currentPasswordField, emailField } from '../../utils/formSchemas';
-import { AuthForm, EMAIL_INPUT } from './components/AuthForm';
+import { AuthForm } from './components/AuthForm';
 
 const schema = z.object({ email: emailField, password: currentPasswordField });
 
@@ -24,10 +24,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       request={signIn}
       onSubmit={submitForm}
     >
-      <FormField
+      <EmailField
         control={control}
         name="email"
-        {...EMAIL_INPUT}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />

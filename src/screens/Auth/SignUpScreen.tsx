@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FormField, PasswordField } from '../../components/ui';
+import { EmailField, FormField, PasswordField } from '../../components/ui';
 import { useSignUp } from '../../hooks/useAuth';
 import { displayNameField, emailField, newPasswordField } from '../../utils/formSchemas';
-import { AuthForm, EMAIL_INPUT } from './components/AuthForm';
+import { AuthForm } from './components/AuthForm';
 
 const schema = z.object({ displayName: displayNameField, email: emailField, password: newPasswordField });
 
@@ -33,10 +33,9 @@ export function SignUpScreen() {
         returnKeyType="next"
         onSubmitEditing={() => setFocus('email')}
       />
-      <FormField
+      <EmailField
         control={control}
         name="email"
-        {...EMAIL_INPUT}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />

@@ -3,7 +3,7 @@ import {
   buildChallenge,
   buildChallengeSource,
   CHALLENGE_ID,
-  serveChallenge,
+  addChallengeHandlers,
 } from '../../../test/builders/challenges';
 import { buildPage } from '../../../test/builders/users';
 import { createSignedInDevice, pressControl, renderScreen, type TestDevice } from '../../../test/renderApp';
@@ -16,7 +16,7 @@ async function renderChallenge(
   sources: ApiSchemas['ChallengeSource'][] = [],
 ) {
   device = await createSignedInDevice();
-  serveChallenge(device.server, buildChallenge(overrides));
+  addChallengeHandlers(device.server, buildChallenge(overrides));
   device.server.handle('get', '/challenges/{id}/sources', () => buildPage(sources));
   await renderScreen(device, 'ChallengeDetail', { challengeId: CHALLENGE_ID });
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildChallenge, CHALLENGE_ID, serveChallenge } from '../../../test/builders/challenges';
+import { buildChallenge, CHALLENGE_ID, addChallengeHandlers } from '../../../test/builders/challenges';
 import { buildUserSummary } from '../../../test/builders/users';
 import {
   createSignedInDevice,
@@ -19,7 +19,7 @@ async function submitForm(label = 'Create and invite') {
 
 beforeEach(async () => {
   device = await createSignedInDevice();
-  serveChallenge(device.server, buildChallenge());
+  addChallengeHandlers(device.server, buildChallenge());
   device.server.handle('post', '/challenges', () => buildChallenge());
 });
 

@@ -1,5 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildChallenge, buildChallengeInvitation, serveChallenge } from '../../../test/builders/challenges';
+import {
+  buildChallenge,
+  buildChallengeInvitation,
+  addChallengeHandlers,
+} from '../../../test/builders/challenges';
 import {
   createSignedInDevice,
   fillField,
@@ -12,7 +16,7 @@ import { ApiError } from '../../services/ApiError';
 let device: TestDevice;
 
 async function renderSection(challenge = buildChallenge()): Promise<void> {
-  serveChallenge(device.server, challenge);
+  addChallengeHandlers(device.server, challenge);
   await renderScreen(device, 'Tabs', { screen: 'Compete' });
 }
 

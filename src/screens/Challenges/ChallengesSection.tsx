@@ -30,14 +30,14 @@ export function ChallengesSection() {
   const invitations = useChallengeList({ scope: 'mine', membership: 'invited' });
   const ownChallenges = useMyChallenges();
   const publicChallenges = useChallengeList({ scope: 'open' });
-  const refresh = () =>
+  const refetchLists = () =>
     Promise.all([invitations.refetch(), ownChallenges.refetch(), publicChallenges.refetch()]);
   const invitationItems = invitations.data?.items.filter(({ membership }) => membership === 'invited') ?? [];
 
   return (
-    <ScrollContent onRefresh={refresh} gap={20}>
+    <ScrollContent onRefresh={refetchLists} gap={20}>
       <QueryView
-        query={{ ...ownChallenges, refetch: refresh }}
+        query={{ ...ownChallenges, refetch: refetchLists }}
         skeleton={<CardsSkeleton heights={[68, 210, 150]} />}
       >
         {({ items }) => (

@@ -6,7 +6,7 @@ import type { LocalMedia } from '../../gateways/media.gateways';
 
 export type ClipFailure = ExportFailure | 'notWritten';
 
-export type ExportState =
+type ExportState =
   | { status: 'idle' }
   | { status: 'exporting'; fraction: number }
   | { status: 'exported'; media: LocalMedia }

@@ -36,11 +36,16 @@ async function openMatch(match: MatchJson, existingDevice?: TestDevice): Promise
   return device;
 }
 
-it('says what confirming changes, and when it happens by itself', async () => {
+it('says what confirming changes', async () => {
   await openMatch(buildPendingMatch());
 
   expect(await screen.findByText('+3 points')).toBeOnTheScreen();
-  expect(screen.getByText('Confirms by itself in 70 hours')).toBeOnTheScreen();
+});
+
+it('says when the result confirms by itself', async () => {
+  await openMatch(buildPendingMatch());
+
+  expect(await screen.findByText('Confirms by itself in 70 hours')).toBeOnTheScreen();
 });
 
 it('promises no points for a friendly match', async () => {

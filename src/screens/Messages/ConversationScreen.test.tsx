@@ -31,8 +31,8 @@ async function submitMessage(text: string): Promise<void> {
 
 it('marks a message as sending until the server acknowledges it', async () => {
   const { server, storedMessages } = await renderThread();
-  let acknowledge = (_message: ApiSchemas['Message']) => {};
-  server.handle('post', MESSAGES_PATH, () => new Promise((resolve) => (acknowledge = resolve)));
+  let acknowledgeMessage = (_message: ApiSchemas['Message']) => {};
+  server.handle('post', MESSAGES_PATH, () => new Promise((resolve) => (acknowledgeMessage = resolve)));
   await submitMessage('See you there');
   expect(await screen.findByText('Sending')).toBeOnTheScreen();
 
@@ -41,7 +41,7 @@ it('marks a message as sending until the server acknowledges it', async () => {
     sender: buildUserSummary('Maya Lopes'),
   });
   storedMessages.push(message);
-  act(() => acknowledge(message));
+  act(() => acknowledgeMessage(message));
 
   expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
   expect(screen.getAllByText('See you there')).toHaveLength(1);

@@ -6,7 +6,7 @@ import { formatDay } from '../../utils/dates';
 /** Messages of one sender form a group while each follows the last within this time. */
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
-export type Delivery =
+type Delivery =
   | { state: 'sending' }
   | { state: 'refused'; reason: string }
   | { state: 'stored'; label: string; isRead: boolean };

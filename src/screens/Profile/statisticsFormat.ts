@@ -29,9 +29,10 @@ function formatStartDate({ startDate }: StatisticsPeriod, format: string): strin
 }
 
 /** "This week", "Last month", "From 4 Jan" or "Dec 2026". `age` is 0 for the current period. */
-export function formatPeriod(period: StatisticsPeriod, unit: PeriodUnit, age: number): string {
-  if (unit === 'months') return ['This month', 'Last month'][age] ?? formatStartDate(period, 'LLL yyyy');
-  return ['This week', 'Last week'][age] ?? `From ${formatStartDate(period, 'd LLL')}`;
+export function formatPeriod(period: StatisticsPeriod, unit: PeriodUnit, periodOffset: number): string {
+  if (unit === 'months')
+    return ['This month', 'Last month'][periodOffset] ?? formatStartDate(period, 'LLL yyyy');
+  return ['This week', 'Last week'][periodOffset] ?? `From ${formatStartDate(period, 'd LLL')}`;
 }
 
 /** Returns the labels of the first, the middle and the last period. */

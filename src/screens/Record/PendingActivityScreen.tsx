@@ -46,7 +46,7 @@ export function PendingActivityScreen({ navigation, route }: ScreenProps<'Pendin
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await uploadQueue.remove(activityId);
+    await uploadQueue.removeActivity(activityId);
     navigation.goBack();
   };
 
@@ -67,7 +67,7 @@ export function PendingActivityScreen({ navigation, route }: ScreenProps<'Pendin
             flex={1.5}
             isLoading={isUploading}
             isDisabled={!isOnline}
-            onPress={() => uploadQueue.retry(activityId)}
+            onPress={() => uploadQueue.retryUpload(activityId)}
           />
         </>
       }

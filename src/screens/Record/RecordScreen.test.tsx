@@ -1,44 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { buildActivity } from '../../../test/builders/activities';
 import { buildFixes, START_TIME_MS } from '../../../test/builders/recording';
-import {
-  createSignedInDevice,
-  fillField,
-  pressControl,
-  renderApp,
-  renderScreen,
-  type TestDevice,
-} from '../../../test/renderApp';
-import type { LocationFix } from '../../gateways/recording.gateways';
+import { emitFixes, finishRecording, recordRun, saveAndGetUpload } from '../../../test/recorder';
+import { createSignedInDevice, pressControl, renderApp, renderScreen } from '../../../test/renderApp';
 import { ApiError } from '../../services/ApiError';
-import { COUNTDOWN_S } from '../../store/recording.store';
 
-const emitFixes = (device: TestDevice, fixes: LocationFix[]) =>
-  act(() => device.gateways.location.emitFixes(fixes));
 const findMetric = async (text: string) => within(await screen.findByTestId('live-metrics')).findByText(text);
-
-async function recordSeconds(durationS: number, profile = {}): Promise<TestDevice> {
-  const device = await createSignedInDevice(profile);
-  device.server.handle('post', '/activities', () => buildActivity());
-  await renderScreen(device, 'Record');
-  device.gateways.location.simulatedTimeMs = START_TIME_MS - COUNTDOWN_S * 1000;
-  await pressControl('Start run');
-  await screen.findByText('Get ready');
-  await emitFixes(device, buildFixes(0, durationS));
-  return device;
-}
-
-async function finishRecording(): Promise<void> {
-  await pressControl('Pause');
-  await pressControl('Finish');
-}
-
-async function saveAndGetUpload(device: TestDevice) {
-  await pressControl('Save run');
-  await screen.findByText('Synced');
-  return device.server.listRequests('post', '/activities')[0]?.body;
-}
 
 it.each([
   ['denied', 'Outdo needs your location'],
@@ -81,7 +48,7 @@ it('offers to start on return from switching location on', async () => {
 });
 
 it('shows distance, time and pace while recording', async () => {
-  await recordSeconds(360);
+  await recordRun(360);
 
   expect(await findMetric('1.20 km')).toBeOnTheScreen();
   expect(await findMetric('6:00')).toBeOnTheScreen();
@@ -89,7 +56,7 @@ it('shows distance, time and pace while recording', async () => {
 });
 
 it('keeps the timer running while the signal is lost', async () => {
-  const device = await recordSeconds(60);
+  const device = await recordRun(60);
 
   device.gateways.location.simulatedTimeMs = START_TIME_MS + 80_000;
 
@@ -98,7 +65,7 @@ it('keeps the timer running while the signal is lost', async () => {
 });
 
 it('pauses by itself when the athlete stands still', async () => {
-  const device = await recordSeconds(60);
+  const device = await recordRun(60);
 
   await emitFixes(device, buildFixes(61, 70, { lat: buildFixes(60, 60)[0]?.lat }));
 
@@ -106,7 +73,7 @@ it('pauses by itself when the athlete stands still', async () => {
 });
 
 it('uploads a pause, and none of the points inside it', async () => {
-  const device = await recordSeconds(100);
+  const device = await recordRun(100);
   await pressControl('Pause');
   await emitFixes(device, buildFixes(101, 200));
   await pressControl('Resume');
@@ -121,7 +88,7 @@ it('uploads a pause, and none of the points inside it', async () => {
 });
 
 it('does not finish on a tap of "Hold to finish"', async () => {
-  await recordSeconds(100);
+  await recordRun(100);
 
   await pressControl('Hold to finish');
 
@@ -129,7 +96,7 @@ it('does not finish on a tap of "Hold to finish"', async () => {
 });
 
 it('finishes without holding for a screen reader', async () => {
-  await recordSeconds(100);
+  await recordRun(100);
 
   const button = await screen.findByRole('button', { name: 'Hold to finish' });
   fireEvent(button, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
@@ -138,7 +105,7 @@ it('finishes without holding for a screen reader', async () => {
 });
 
 it('offers to discard a run under 60 seconds, and then leaves no file', async () => {
-  const device = await recordSeconds(59);
+  const device = await recordRun(59);
   const trackId = device.gateways.location.trackId$.value ?? '';
   await finishRecording();
   await screen.findByText('Discard?');
@@ -149,52 +116,8 @@ it('offers to discard a run under 60 seconds, and then leaves no file', async ()
   expect(await device.gateways.location.readTrack(trackId)).toEqual([]);
 });
 
-it('uploads the title, visibility and notes of the summary', async () => {
-  const device = await recordSeconds(100);
-  await finishRecording();
-
-  await fillField('Title', ' River loop ');
-  await pressControl('Followers', 'tab');
-  await fillField('Notes', 'Windy');
-
-  expect(await saveAndGetUpload(device)).toMatchObject({
-    title: 'River loop',
-    visibility: 'followers',
-    notes: 'Windy',
-    source: 'phone',
-  });
-});
-
-it('keeps the recording and the typed title when saving fails', async () => {
-  const device = await recordSeconds(100);
-  await finishRecording();
-  await fillField('Title', 'River loop');
-  jest.spyOn(device.gateways.files, 'writeText').mockRejectedValueOnce(new Error('disk full'));
-
-  await pressControl('Save run');
-  await screen.findByText(/didn't save/);
-
-  expect(await saveAndGetUpload(device)).toMatchObject({ title: 'River loop' });
-});
-
-it('adds heart rate for an athlete who opted in', async () => {
-  const device = await recordSeconds(100, { healthOptIn: true });
-  await finishRecording();
-
-  expect((await saveAndGetUpload(device))?.points[0]?.hr).toBe(148);
-});
-
-it('does not read the health store without the opt-in', async () => {
-  const device = await recordSeconds(100);
-  await finishRecording();
-
-  await saveAndGetUpload(device);
-
-  expect(device.gateways.health.readCount).toBe(0);
-});
-
 it('offers to resume or save after a kill, with the fixes stored while the app was closed', async () => {
-  const device = await recordSeconds(100);
+  const device = await recordRun(100);
   screen.unmount();
   await device.gateways.location.emitFixes(buildFixes(101, 300));
 
@@ -206,7 +129,7 @@ it('offers to resume or save after a kill, with the fixes stored while the app w
 });
 
 it('stops tracking when the session ends', async () => {
-  const device = await recordSeconds(100);
+  const device = await recordRun(100);
   const refuseSession = () => {
     throw new ApiError(401, 'unauthorized', 'session ended');
   };
@@ -216,16 +139,4 @@ it('stops tracking when the session ends', async () => {
   await renderApp(device);
 
   await waitFor(() => expect(device.gateways.location.trackId$.value).toBeNull());
-});
-
-it('shows why the server refused an activity', async () => {
-  const device = await recordSeconds(100);
-  device.server.handle('post', '/activities', () => {
-    throw new ApiError(400, 'points_in_future', 'points.0.t is in the future');
-  });
-  await finishRecording();
-
-  await pressControl('Save run');
-
-  expect(await screen.findByText(/Check your phone's clock.*It stays on this phone/)).toBeOnTheScreen();
 });

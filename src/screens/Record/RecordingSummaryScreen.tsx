@@ -88,7 +88,7 @@ function SummaryForm({ recording }: { recording: Recording }) {
     }),
   );
 
-  const discard = async () => {
+  const discardRecording = async () => {
     const isConfirmed = await requestConfirmation({
       title: `Discard this ${sport}?`,
       message: "It's only on this phone, so it can't be brought back.",
@@ -97,7 +97,7 @@ function SummaryForm({ recording }: { recording: Recording }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await store.clear();
+    await store.clearRecording();
     closeRecorder();
   };
 
@@ -109,7 +109,7 @@ function SummaryForm({ recording }: { recording: Recording }) {
             icon="trash-outline"
             label={`Discard ${sport}`}
             disabled={save.isPending}
-            onPress={discard}
+            onPress={discardRecording}
           />
         </Header>
       }

@@ -3,15 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SportFilter, useIsNarrowWindow } from '../../components/activities';
-import {
-  CardsSkeleton,
-  EmptyState,
-  Gutter,
-  IconButton,
-  PagedList,
-  Row,
-  SectionHeader,
-} from '../../components/ui';
+import { MapToggleButton } from '../../components/map';
+import { CardsSkeleton, EmptyState, Gutter, PagedList, Row, SectionHeader } from '../../components/ui';
 import { useNearbyCenter } from '../../hooks/useNearbyCenter';
 import { useNearbySegments } from '../../hooks/useSegments';
 import { spacing } from '../../theme';
@@ -33,11 +26,7 @@ export function RoutesSection() {
       <Gutter>
         <Row justify="space-between" isWrapping>
           <SportFilter sport={sport} onChange={setSport} />
-          <IconButton
-            icon={isMapShown ? 'list-outline' : 'map-outline'}
-            label={isMapShown ? 'List' : 'Map'}
-            onPress={() => setIsMapShown(!isMapShown)}
-          />
+          <MapToggleButton isMapShown={isMapShown} onChange={setIsMapShown} />
         </Row>
       </Gutter>
       {isMapShown && items.length > 0 ? (

@@ -26,7 +26,7 @@ import { OpeningHoursCard } from './components/OpeningHoursCard';
 import { VenueCover } from './components/VenueCover';
 import { VenueHero } from './components/VenueHero';
 import { VenueLoader } from './components/VenueLoader';
-import { VenueOpenGames } from './components/VenueOpenGames';
+import { VenuePublicMatches } from './components/VenuePublicMatches';
 import { VenuePhotos } from './components/VenuePhotos';
 
 export function VenueDetailScreen({ route }: ScreenProps<'VenueDetail'>) {
@@ -85,7 +85,7 @@ function VenueDetail({ venue, onRefresh }: { venue: Venue; onRefresh: () => Prom
           <Notice message="This venue doesn't take bookings in Outdo." />
         )}
         {venue.photos.length > 0 && <VenuePhotos photos={venue.photos} />}
-        <VenueOpenGames venue={venue} />
+        <VenuePublicMatches venue={venue} />
         {venue.hours.length > 0 && (
           <Section title="Opening hours">
             <OpeningHoursCard venue={venue} />

@@ -2,13 +2,13 @@ import { SPORT_CATALOGUE } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useIsNarrowWindow } from '../../components/activities';
+import { MapToggleButton } from '../../components/map';
 import {
   CardsSkeleton,
   Chip,
   Column,
   EmptyState,
   Gutter,
-  IconButton,
   PagedList,
   Row,
   SectionHeader,
@@ -45,11 +45,7 @@ export function VenuesSection() {
               onPress={() => setIsFilterSheetOpen(true)}
             />
           </Column>
-          <IconButton
-            icon={isMapShown ? 'list-outline' : 'map-outline'}
-            label={isMapShown ? 'List' : 'Map'}
-            onPress={() => setIsMapShown(!isMapShown)}
-          />
+          <MapToggleButton isMapShown={isMapShown} onChange={setIsMapShown} />
         </Row>
       </Gutter>
       {isMapShown && items.length > 0 ? (

@@ -3,7 +3,7 @@ import type { Activity, ActivityComparison } from '../../../models/activity.mode
 
 type ComparedActivity = Pick<Activity, 'sport' | 'movingS' | 'avgSpeedMps'>;
 
-export interface ComparisonText {
+interface ComparisonText {
   trend: 'faster' | 'slower' | 'equal';
   title: string;
 }

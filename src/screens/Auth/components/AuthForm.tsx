@@ -2,14 +2,6 @@ import type { PropsWithChildren } from 'react';
 import { Button, Column, FormError, Header, Screen, ScrollContent, Text } from '../../../components/ui';
 import { colors, spacing } from '../../../theme';
 
-export const EMAIL_INPUT = {
-  label: 'Email',
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  placeholder: 'you@example.com',
-} as const;
 export const CODE_INPUT = {
   label: 'Code',
   inputMode: 'numeric',

@@ -31,7 +31,7 @@ export interface ChallengeDraft extends ChallengeDates {
   timeZone: string;
 }
 
-export interface ParsedTarget {
+interface ParsedTarget {
   targetValue: number | null;
   error?: string;
   /** The possible readings of an ambiguous distance, in metres. */

@@ -2,7 +2,7 @@ import { Button, EmptyState, type IconName, Sheet } from '../../../components/ui
 import { colors } from '../../../theme';
 import type { ClipFailure } from '../ClipSession';
 
-export type ClipProblem = ClipFailure | 'galleryDenied';
+type ClipProblem = ClipFailure | 'galleryDenied';
 
 const PROBLEMS: Record<
   ClipProblem,

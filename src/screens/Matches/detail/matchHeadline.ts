@@ -11,7 +11,7 @@ import {
 
 const HOUR_MS = 3600_000;
 
-export interface MatchHeadline {
+interface MatchHeadline {
   title: string;
   subtitle: string;
 }

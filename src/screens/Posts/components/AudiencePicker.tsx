@@ -1,6 +1,5 @@
 import { getNarrowerVisibility, VISIBILITIES, type Visibility } from '@outdo/domain';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { VISIBILITY_OPTIONS } from '../../../components/profile/VisibilityPicker';
 import { Chip, Column, Notice, OptionRow, Sheet } from '../../../components/ui';
 import { spacing } from '../../../theme';
@@ -28,10 +27,7 @@ export function AudiencePicker({ value, widestValue, onChange }: AudiencePickerP
         icon={icon}
         hasMenu
         accessibilityLabel={`Visibility: ${title}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet title="Who can see this post?" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Column gap={spacing.sm} role="radiogroup" aria-label="Visibility">

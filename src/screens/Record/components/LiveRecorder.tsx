@@ -11,26 +11,27 @@ import { useRecorderControls } from './useRecorderControls';
 
 export function LiveRecorder({ recording, status }: { recording: Recording; status: RecordingStatus }) {
   const { track, timerS, countdownS, gpsQuality } = useLiveMetrics(recording);
-  const { pause, resume, finish, discard } = useRecorderControls(recording);
+  const { pauseRecording, resumeRecording, finishRecording, discardRecording } =
+    useRecorderControls(recording);
   const { sport } = recording;
-  if (countdownS > 0) return <Countdown sport={sport} remainingS={countdownS} onCancel={discard} />;
+  if (countdownS > 0) return <Countdown sport={sport} remainingS={countdownS} onCancel={discardRecording} />;
 
   const isRecording = status === 'recording';
   const isPaused = status === 'paused' || (isRecording && track.isAutoPaused);
   const controls = isRecording ? (
     <>
-      <Button label="Pause" icon="pause" flex={1} onPress={pause} />
-      <HoldToFinishButton onFinish={finish} />
+      <Button label="Pause" icon="pause" flex={1} onPress={pauseRecording} />
+      <HoldToFinishButton onFinish={finishRecording} />
     </>
   ) : (
     <>
-      <Button label="Resume" icon="play" flex={1} onPress={resume} />
+      <Button label="Resume" icon="play" flex={1} onPress={resumeRecording} />
       <Button
         label={status === 'paused' ? 'Finish' : 'Save'}
         icon="flag"
         variant="secondary"
         flex={1}
-        onPress={finish}
+        onPress={finishRecording}
       />
     </>
   );

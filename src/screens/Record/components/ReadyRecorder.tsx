@@ -28,7 +28,7 @@ export function ReadyRecorder({ initialSport }: { initialSport?: ActivitySport }
   const isFocused = useIsFocused();
   useEffect(() => (isFocused ? location.watchPosition(setFix) : undefined), [location, isFocused]);
   // A failure usually means that the permission changed, which the gate then explains.
-  const start = useMutation({ mutationFn: () => store.start(sport), onError: refreshSetting });
+  const start = useMutation({ mutationFn: () => store.startRecording(sport), onError: refreshSetting });
   const gpsQuality = getGpsQuality(fix, location.getCurrentTimeMs());
 
   return (

@@ -18,26 +18,28 @@ export function useRecorderControls(recording: Recording) {
   const showStorageError = () =>
     showToast({ message: "That wasn't saved. Check that your phone has free space.", tone: 'error' });
 
-  const discard = () => store.clear().catch(showStorageError);
+  const discardRecording = () => store.clearRecording().catch(showStorageError);
 
-  const pause = () => {
+  const pauseRecording = () => {
     haptics.playSelection();
-    return store.pause().catch(showStorageError);
+    return store.pauseRecording().catch(showStorageError);
   };
 
-  const resume = async () => {
+  const resumeRecording = async () => {
     haptics.playSelection();
     // The permission can have changed since the start, which is one way for the system to end the app.
     if ((await location.requestAccess()) !== 'granted') {
       const action = { label: 'Open settings', onPress: () => void links.openAppSettings() };
       return showToast({ message: 'Turn on precise location to resume.', tone: 'error', action });
     }
-    await store.resume().catch(() => showToast({ message: "That didn't resume. Try again.", tone: 'error' }));
+    await store
+      .resumeRecording()
+      .catch(() => showToast({ message: "That didn't resume. Try again.", tone: 'error' }));
   };
 
-  const finish = async () => {
+  const finishRecording = async () => {
     haptics.playSuccess();
-    await store.stop().catch(showStorageError);
+    await store.stopRecording().catch(showStorageError);
     const { metrics, routes } = recording.getLiveMetrics().track;
     const { distanceM, durationS } = metrics;
     if (distanceM >= MIN_ACTIVITY_DISTANCE_M && durationS >= MIN_ACTIVITY_DURATION_S)
@@ -53,9 +55,9 @@ export function useRecorderControls(recording: Recording) {
       cancelLabel: isEmpty ? 'Go back' : 'Keep it',
       isDestructive: true,
     });
-    if (isDiscarded) await discard();
+    if (isDiscarded) await discardRecording();
     else if (!isEmpty) navigation.navigate('RecordingSummary');
   };
 
-  return { pause, resume, finish, discard };
+  return { pauseRecording, resumeRecording, finishRecording, discardRecording };
 }

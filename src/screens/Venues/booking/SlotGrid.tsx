@@ -48,7 +48,7 @@ interface SlotTileProps {
 }
 
 function SlotTile({ slot, time, isSelected, onPress }: SlotTileProps) {
-  const status = describeSeats(slot);
+  const status = describeSlotAvailability(slot);
   return (
     <View style={styles.cell}>
       <Touchable
@@ -74,9 +74,9 @@ function SlotTile({ slot, time, isSelected, onPress }: SlotTileProps) {
   );
 }
 
-function describeSeats({ isBookedByViewer, freeSeatCount }: CalendarSlot): string {
+function describeSlotAvailability({ isBookedByViewer, remainingCapacity }: CalendarSlot): string {
   if (isBookedByViewer) return 'Yours';
-  return freeSeatCount > 0 ? `${freeSeatCount} left` : 'Full';
+  return remainingCapacity > 0 ? `${remainingCapacity} left` : 'Full';
 }
 
 const styles = StyleSheet.create({

@@ -3,8 +3,8 @@ import { useCurrentUser } from '../../../hooks/useAccount';
 import type { Booking } from '../../../models/venue.model';
 import { getMainSport } from '../components/venueSports';
 
-/** Returns a function that opens the match form as an open game at a venue, and at `startsAt` if given. */
-export function useFindOpponent(): (game: { venue: Booking['venue']; startsAt?: Date }) => void {
+/** Returns a function that opens the match form for a public match at a venue, and at `startsAt` if given. */
+export function useFindOpponent(): (matchDefaults: { venue: Booking['venue']; startsAt?: Date }) => void {
   const navigation = useNavigation();
   const { sports: ownSports } = useCurrentUser();
   return ({ venue, startsAt }) =>

@@ -11,9 +11,9 @@ import { ReasonSheet } from './ReasonSheet';
 export function GuestBooking({ booking, subtitle }: { booking: Booking; subtitle: string }) {
   const approval = useApproveBooking();
   const cancellation = useCancelBooking({ hasInlineError: true });
-  const [isAskingReason, setIsAskingReason] = useState(false);
-  const askForReason = () => setIsAskingReason(true);
-  const closeSheet = () => setIsAskingReason(false);
+  const [isReasonPromptOpen, setIsReasonPromptOpen] = useState(false);
+  const openReasonPrompt = () => setIsReasonPromptOpen(true);
+  const closeSheet = () => setIsReasonPromptOpen(false);
   const name = booking.user?.displayName ?? 'An athlete';
   const isRequest = booking.state === 'requested';
   return (
@@ -29,7 +29,7 @@ export function GuestBooking({ booking, subtitle }: { booking: Booking; subtitle
               label={`Cancel the booking of ${name}`}
               variant="plain"
               color={colors.textSecondary}
-              onPress={askForReason}
+              onPress={openReasonPrompt}
             />
           )
         }
@@ -42,7 +42,7 @@ export function GuestBooking({ booking, subtitle }: { booking: Booking; subtitle
             variant="secondary"
             isSmall
             flex={1}
-            onPress={askForReason}
+            onPress={openReasonPrompt}
           />
           <Button
             label="Approve"
@@ -54,7 +54,7 @@ export function GuestBooking({ booking, subtitle }: { booking: Booking; subtitle
           />
         </Row>
       )}
-      {isAskingReason && (
+      {isReasonPromptOpen && (
         <ReasonSheet
           title={isRequest ? 'Decline this request?' : 'Cancel this booking?'}
           message={`${name} loses ${booking.courtName} on ${formatSlotStart(booking.startsAt, booking.venue.timeZone)}, and is told why.`}

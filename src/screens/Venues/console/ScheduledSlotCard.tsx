@@ -18,13 +18,13 @@ const STATE_LABELS: Record<BookingState, string> = {
 
 export function ScheduledSlotCard({ slot, timeZone }: { slot: ScheduledSlot; timeZone: string }) {
   const requestConfirmation = useConfirmation();
-  const [isAskingReason, setIsAskingReason] = useState(false);
-  const removal = useRemoveSlot({ hasInlineError: isAskingReason });
-  const closeSheet = () => setIsAskingReason(false);
+  const [isReasonPromptOpen, setIsReasonPromptOpen] = useState(false);
+  const removal = useRemoveSlot({ hasInlineError: isReasonPromptOpen });
+  const closeSheet = () => setIsReasonPromptOpen(false);
   const slotName = `${slot.courtName}, ${formatSlotStart(slot.startsAt, timeZone)}`;
 
   const confirmRemoval = async () => {
-    if (slot.bookedCount > 0) return setIsAskingReason(true);
+    if (slot.bookedCount > 0) return setIsReasonPromptOpen(true);
     const isConfirmed = await requestConfirmation({
       title: 'Remove this slot?',
       message: `${slotName}. Nobody has booked it.`,
@@ -61,7 +61,7 @@ export function ScheduledSlotCard({ slot, timeZone }: { slot: ScheduledSlot; tim
           <GuestBooking booking={booking} subtitle={STATE_LABELS[booking.state]} />
         </Fragment>
       ))}
-      {isAskingReason && (
+      {isReasonPromptOpen && (
         <ReasonSheet
           title="Remove a booked slot?"
           message={`${slotName} has ${formatCount(slot.bookedCount, 'booking')}. Everyone who booked loses their spot, and is told why.`}

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildAthleteProfile, buildBadges, buildStatistics } from '../../../test/builders/profile';
 import { buildPage } from '../../../test/builders/users';
-import { createSignedInDevice, fillField, pressControl, renderScreen } from '../../../test/renderApp';
+import { createSignedInDevice, pressControl, renderScreen } from '../../../test/renderApp';
 import type { ApiSchemas } from '../../services/api.types';
 
 async function renderAthlete(overrides: Partial<ApiSchemas['AthleteProfile']> = {}) {
@@ -73,32 +73,5 @@ describe('an athlete profile', () => {
     await pressControl('Block');
 
     await waitFor(() => expect(server.listRequests('put', '/users/{id}/block')).toHaveLength(1));
-  });
-});
-
-describe('the profile form', () => {
-  it('keeps the typed name after a failed save', async () => {
-    const device = await createSignedInDevice();
-    await renderScreen(device, 'ProfileForm');
-    await fillField('Name', 'Maya Torres');
-    device.server.isReachable = false;
-
-    await pressControl('Save');
-
-    expect(await screen.findByText(/Can't connect/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya Torres');
-  });
-
-  it('says that a sport is missing', async () => {
-    await renderScreen(
-      await createSignedInDevice({ sports: [{ sport: 'run', level: 'beginner' }] }),
-      'ProfileForm',
-    );
-
-    await pressControl('Add or remove sports');
-    await pressControl('Run', 'checkbox');
-    await pressControl('Done');
-
-    expect(screen.getByRole('button', { name: 'Pick at least one sport' })).toBeDisabled();
   });
 });

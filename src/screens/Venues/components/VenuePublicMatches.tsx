@@ -4,7 +4,7 @@ import { usePublicMatches } from '../../../hooks/useMatches';
 import type { Venue } from '../../../models/venue.model';
 import { useFindOpponent } from '../booking/useFindOpponent';
 
-export function VenueOpenGames({ venue }: { venue: Venue }) {
+export function VenuePublicMatches({ venue }: { venue: Venue }) {
   const matches = usePublicMatches({ venueId: venue.id });
   const findOpponent = useFindOpponent();
   return (

@@ -1,5 +1,5 @@
 import type { ApiSchemas } from '../../src/services/api.types';
-import { buildUserSummary, VIEWER_ID } from './users';
+import { buildUserSummary, LISBON, VIEWER_ID } from './users';
 
 type MatchJson = ApiSchemas['Match'];
 
@@ -62,6 +62,7 @@ export function buildMatch(overrides: Partial<MatchJson> = {}): MatchJson {
     isCounted: false,
     cancellationReason: null,
     viewerTeamIndex: viewerTeamIndex >= 0 ? viewerTeamIndex : null,
+    viewerCityId: viewerTeamIndex >= 0 ? LISBON.id : null,
     viewerActions: ['accept', 'removeParticipant', 'edit', 'cancel', 'submitResult'],
     ...overrides,
   };

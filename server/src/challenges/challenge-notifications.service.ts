@@ -55,6 +55,16 @@ export class ChallengeNotificationsService {
     await this.notifyParticipants(transaction, challenge, content, [inviterId]);
   }
 
+  async notifyDeclined(transaction: Transaction, challenge: Challenge, actorId: string): Promise<void> {
+    await this.notifyParticipants(transaction, challenge, {
+      type: 'challengeDeclined',
+      actorId,
+      title: `${await getActorName(transaction, actorId)} declined your challenge`,
+      body: challenge.title,
+      deduplicationKey: `${challenge.id}:${actorId}`,
+    });
+  }
+
   notifyStarted(transaction: Transaction, challenge: Challenge): Promise<void> {
     return this.notifyParticipants(transaction, challenge, {
       type: 'challengeStarted',

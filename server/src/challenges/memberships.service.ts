@@ -102,6 +102,10 @@ export class MembershipsService {
         this.context.clock.getCurrentDate(),
       );
       await this.endInvitation(transaction, { challengeId, userId });
+      this.scoring.emitUpdate(transaction, challengeId);
+      // Only an inviter without any opponent is waiting for the answer.
+      if (challenge.access === 'invite' && (await listParticipantIds(transaction, challengeId)).length === 1)
+        await this.notifications.notifyDeclined(transaction, challenge, userId);
     });
   }
 

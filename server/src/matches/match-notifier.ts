@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import type { Transaction } from '../common/database';
 import type { NotificationsService } from '../notifications/notifications.service';
 import { findUser } from '../users/users.repository';
-import { findParticipant, getMatchPath, listUserIds } from './match-state';
+import { excludeWithheldUsers, findParticipant, getMatchPath, listUserIds } from './match-state';
 import type { MatchRow } from './match.sql';
 
 export function formatMatchDate(date: Date, timeZone: string): string {
@@ -13,7 +13,7 @@ export function formatMatchDate(date: Date, timeZone: string): string {
 function describeSchedule(match: MatchRow): string {
   const details = [
     SPORT_CATALOGUE[match.sport].label,
-    formatMatchDate(match.scheduledAt, match.timeZone),
+    formatMatchDate(match.playedAt ?? match.scheduledAt, match.timeZone),
     match.venue?.name ?? match.locationName,
   ];
   return details.filter(Boolean).join(' · ');
@@ -78,10 +78,12 @@ export interface MatchNotification {
 export class MatchNotifier {
   constructor(private readonly notifications: NotificationsService) {}
 
+  /** @param previous The match before the change. Only a new result reaches a user who was withheld from it. */
   async sendNotification(
     transaction: Transaction,
     match: MatchRow,
     notification: MatchNotification,
+    previous = match,
   ): Promise<void> {
     const {
       createTitle,
@@ -89,10 +91,11 @@ export class MatchNotifier {
       requiresAnswer,
     }: Template = TEMPLATES[notification.type];
     const actor = notification.actorId ? await findUser(transaction, notification.actorId) : undefined;
+    const userIds = excludeWithheldUsers(match, notification.userIds ?? listUserIds(match.participants));
     await this.notifications.sendNotification(transaction, {
-      userIds: listUserIds(match.participants),
       path: getMatchPath(match.id),
       ...notification,
+      userIds: match.submittedAt ? userIds : excludeWithheldUsers(previous, userIds),
       category: 'match',
       title: createTitle(actor?.displayName ?? 'Your opponent'),
       body: createBody(match),

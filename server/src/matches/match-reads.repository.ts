@@ -72,7 +72,7 @@ export function listActiveMatches(
     SELECT ${selectMatchColumns(viewerId, 'm')}
     FROM match_participants own JOIN matches m ON m.id = own.match_id
     WHERE own.user_id = ${viewerId} AND (own.history_date IS NULL OR NOT own.has_accepted)
-      AND ${createScopeCondition(scope, now)}
+      AND NOT own.is_withheld AND ${createScopeCondition(scope, now)}
       ${cursor ? sql`AND (m.scheduled_at, m.id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY m.scheduled_at, m.id LIMIT ${PAGE_QUERY_LIMIT}`);
 }

@@ -17,6 +17,11 @@ export function listUserIds(participants: ParticipantRow[]): string[] {
   return participants.flatMap(({ user }) => (user ? [user.id] : []));
 }
 
+/** Removes the users whose invitation is withheld, who must not learn of the match. */
+export function excludeWithheldUsers(match: MatchRow, userIds: string[]): string[] {
+  return userIds.filter((userId) => !findParticipant(match, userId)?.isWithheld);
+}
+
 export function listTeamMembers(match: MatchRow, teamIndex: number): ParticipantRow[] {
   return match.participants.filter((participant) => participant.teamIndex === teamIndex);
 }

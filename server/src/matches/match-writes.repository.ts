@@ -56,6 +56,22 @@ export function insertParticipants(
     ORDER BY added.sort_index`);
 }
 
+/**
+ * Withholds each unanswered invitation whose user has a block with an earlier participant, until a result
+ * is submitted. Returns the ids of the users whose invitation is no longer withheld.
+ */
+export async function updateWithheldInvitations(executor: Executor, matchId: string): Promise<string[]> {
+  const changedRows = await executor.queryRows<{ userId: string; isWithheld: boolean }>(sql`
+    UPDATE match_participants p SET is_withheld = NOT p.is_withheld FROM matches m
+    WHERE m.id = ${matchId} AND p.match_id = m.id AND p.user_id IS NOT NULL
+      AND p.is_withheld <> (m.submitted_at IS NULL AND NOT p.has_accepted AND EXISTS (
+        SELECT FROM match_participants earlier JOIN blocks b
+          ON (b.blocker_id, b.blocked_id) IN ((earlier.user_id, p.user_id), (p.user_id, earlier.user_id))
+        WHERE earlier.match_id = m.id AND earlier.id < p.id OFFSET 0))
+    RETURNING p.user_id, p.is_withheld`);
+  return changedRows.filter(({ isWithheld }) => !isWithheld).map(({ userId }) => userId);
+}
+
 export async function markAccepted(executor: Executor, matchId: string, userId: string): Promise<void> {
   await executor.execute(sql`
     UPDATE match_participants SET has_accepted = true WHERE match_id = ${matchId} AND user_id = ${userId}`);

@@ -28,8 +28,22 @@ function toScore(match: Match): MatchDto['score'] {
   return periodTable.map((periods, team) => ({ team, periods, total: totals[team] ?? 0 }));
 }
 
-/** `row` must have been selected for the same `viewerId`. The response schema removes its other columns. */
-export function toMatch(row: MatchRow, viewerId: string, { mediaUrls, clock, config }: Context): MatchDto {
+/** The organiser sees every invitation, since only they can withdraw one. */
+function removeHiddenParticipants(match: MatchRow, viewerId: string): MatchRow {
+  if (match.organiserId === viewerId) return match;
+  return {
+    ...match,
+    participants: match.participants.filter(({ isHiddenFromViewer }) => !isHiddenFromViewer),
+  };
+}
+
+/** `fullRow` must have been selected for the same `viewerId`. The response schema removes its other columns. */
+export function toMatch(
+  fullRow: MatchRow,
+  viewerId: string,
+  { mediaUrls, clock, config }: Context,
+): MatchDto {
+  const row = removeHiddenParticipants(fullRow, viewerId);
   const now = clock.getCurrentDate();
   const viewer = findParticipant(row, viewerId);
   const canViewArrangements = viewer !== undefined || row.state === 'scheduled';
@@ -57,6 +71,7 @@ export function toMatch(row: MatchRow, viewerId: string, { mediaUrls, clock, con
     score: toScore(row),
     responseDeadline: getResponseDeadline(row),
     viewerTeamIndex: viewer?.teamIndex ?? null,
+    viewerCityId: viewer?.cityId ?? null,
     viewerActions: listAllowedActions(row, viewerId, now),
   };
 }

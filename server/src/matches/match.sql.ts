@@ -10,6 +10,10 @@ export interface ParticipantRow {
   teamIndex: number;
   hasAccepted: boolean;
   hasSubmitted: boolean;
+  isWithheld: boolean;
+  /** The invitation is withheld, and a block exists between this participant and the viewer. */
+  isHiddenFromViewer: boolean;
+  cityId: number | null;
 }
 
 export interface MatchRow extends Match {
@@ -25,9 +29,13 @@ export interface MatchRow extends Match {
 /** The columns of `MatchRow`, for the row of `matches` under `matchAlias`. A job has no viewer. */
 export function selectMatchColumns(viewerId: string | null, matchAlias: string): Sql {
   const match = raw(matchAlias);
+  const isHiddenFromViewer = viewerId
+    ? sql`member.is_withheld AND NOT (${isNotBlocked(viewerId, 'member.user_id')})`
+    : sql`false`;
   return sql`${match}.*,
     (SELECT coalesce(json_agg(json_build_object('teamIndex', member.team_index, 'hasAccepted', member.has_accepted,
-        'hasSubmitted', member.has_submitted,
+        'hasSubmitted', member.has_submitted, 'isWithheld', member.is_withheld,
+        'isHiddenFromViewer', ${isHiddenFromViewer}, 'cityId', member.city_id,
         'user', (SELECT ${selectUserSummary('member_user')} FROM users member_user WHERE member_user.id = member.user_id))
       ORDER BY member.id), '[]') FROM match_participants member WHERE member.match_id = ${match}.id) AS participants,
     (SELECT json_build_object('id', id, 'name', name) FROM venues WHERE id = ${match}.venue_id) AS venue,
@@ -63,10 +71,11 @@ export function hasNoBlockedParticipant(viewerId: string, matchAlias: string): S
     WHERE member.match_id = ${raw(matchAlias)}.id AND NOT (${isNotBlocked(viewerId, 'member.user_id')}) OFFSET 0)`;
 }
 
-/** True for a participant, for a public match without a result, and for a visible result. */
+/** True for a participant whose invitation is not withheld, for a public match without a result, and for a visible result. */
 export function isMatchVisibleTo(viewerId: string, matchAlias: string): Sql {
   const match = raw(matchAlias);
-  return sql`(${hasMatchParticipant(viewerId, matchAlias)}
+  return sql`(EXISTS (SELECT FROM match_participants
+      WHERE match_id = ${match}.id AND user_id = ${viewerId} AND NOT is_withheld OFFSET 0)
     OR (${match}.access = 'public' AND ${match}.submitted_at IS NULL AND ${hasNoBlockedParticipant(viewerId, matchAlias)})
     OR ${isResultVisibleTo(viewerId, matchAlias)})`;
 }

@@ -9,8 +9,14 @@ import type { CancellationReason, Match } from './entities/match.entity';
 import type { MatchNotification, MatchNotifier } from './match-notifier';
 import { assertActionAllowed, type MatchAction } from './match-permissions';
 import { findMatch, findVisibleMatch } from './match-reads.repository';
-import { listUserIds, NO_PROPOSAL } from './match-state';
-import { lockMatch, settleParticipants, updateListing, updateMatch } from './match-writes.repository';
+import { excludeWithheldUsers, listUserIds, NO_PROPOSAL } from './match-state';
+import {
+  lockMatch,
+  settleParticipants,
+  updateListing,
+  updateMatch,
+  updateWithheldInvitations,
+} from './match-writes.repository';
 import { listTeamResults, toMatch } from './match.mapper';
 import type { MatchRow } from './match.sql';
 
@@ -86,13 +92,21 @@ export class MatchesService {
     previous?: MatchRow,
   ): Promise<void> {
     await updateListing(transaction, matchId);
+    const releasedUserIds = await updateWithheldInvitations(transaction, matchId);
     const match = await findMatch(transaction, matchId);
     if (!match) throw new NotFoundError('match', matchId);
     if (previous) await this.notifier.withdrawObsoleteRequests(transaction, previous, match);
     for (const notification of notifications)
-      await this.notifier.sendNotification(transaction, match, notification);
+      await this.notifier.sendNotification(transaction, match, notification, previous);
+    if (releasedUserIds.length > 0 && match.state === 'scheduled') {
+      await this.notifier.sendNotification(transaction, match, {
+        type: 'matchInvited',
+        actorId: match.organiserId ?? undefined,
+        userIds: releasedUserIds,
+      });
+    }
     const userIds = listUserIds([...(previous?.participants ?? []), ...match.participants]);
-    this.context.realtime.emitToUsers(transaction, userIds, 'match:update', {
+    this.context.realtime.emitToUsers(transaction, excludeWithheldUsers(match, userIds), 'match:update', {
       id: matchId,
       matchId,
       state: match.state,

@@ -1,11 +1,11 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { isNotBlocked } from '../common/visibility.sql';
 
-/** The ids of the athletes who play in the match in `matchIdColumn`, without deleted accounts. */
+/** The ids of the athletes who play in the match in `matchIdColumn`, without deleted accounts and withheld invitations. */
 export function selectPlayerIds(matchIdColumn: string): Sql {
   return sql`SELECT participant.user_id FROM match_participants participant
     JOIN users player ON player.id = participant.user_id AND player.deleted_at IS NULL
-    WHERE participant.match_id = ${raw(matchIdColumn)}`;
+    WHERE participant.match_id = ${raw(matchIdColumn)} AND NOT participant.is_withheld`;
 }
 
 /** The ids of the current members of the conversation `c`. A match's players can change at any time. */

@@ -66,6 +66,7 @@ export const matchSchema = z
     isCounted: z.boolean().describe('Whether the result gave ranking points'),
     cancellationReason: z.enum(CANCELLATION_REASONS).nullable(),
     viewerTeamIndex: z.int().nullable(),
+    viewerCityId: z.int().nullable().describe("The city whose ranking receives the viewer's points"),
     viewerActions: z.array(z.enum(MATCH_ACTIONS)).describe('What the viewer may do now'),
   })
   .meta({ id: 'Match' });

@@ -17,6 +17,8 @@ export class MatchParticipant {
   @Column('smallint') teamIndex!: number;
   @Column('boolean') hasAccepted!: boolean;
   @Column('boolean', { default: false }) hasSubmitted!: boolean;
+  /** The invitation is not delivered, because of a block with an earlier participant. A submission clears it. */
+  @Column('boolean', { default: false }) isWithheld!: boolean;
   /** Set when the match is verified, also for a friendly one. Stays null for an unfinished match. */
   @Column('text', { nullable: true }) result!: MatchResult | null;
   /** The home city on the day of the match. */

@@ -1,9 +1,10 @@
+import { HOUR_MS } from '@outdo/domain';
 import { useState } from 'react';
 import { useSharedFreeTimes } from './useAvailability';
 import { toDateTime } from '../utils/dates';
 
 const MAX_SUGGESTION_COUNT = 4;
-const MIN_NOTICE_MS = 3600_000;
+const MIN_NOTICE_MS = HOUR_MS;
 
 /** Tonight, tomorrow evening and the coming weekend's mornings, without those under an hour away. */
 function listDefaultDates(now: Date): Date[] {

@@ -1,4 +1,11 @@
-import { getSetRule, MATCH_LIMITS, MAX_PERIOD_VALUES, type ScoreRules, SPORT_CATALOGUE } from '@outdo/domain';
+import {
+  getSetRule,
+  HOUR_MS,
+  MATCH_LIMITS,
+  MAX_PERIOD_VALUES,
+  type ScoreRules,
+  SPORT_CATALOGUE,
+} from '@outdo/domain';
 import type { Match } from '../models/match.model';
 import type { Booking } from '../models/venue.model';
 import {
@@ -11,7 +18,7 @@ import { describeFormat, describeLocation, describeOpponents, describeTeam } fro
 
 const MAX_UPCOMING_COUNT = 5;
 /** A match stays on the watch after its start, which is when the scorer is needed. */
-const MATCH_EXPIRY_DELAY_MS = 4 * 3600_000;
+const MATCH_EXPIRY_DELAY_MS = 4 * HOUR_MS;
 
 export function encodePhoneContext(fields: Omit<PhoneContext, 'version' | 'sentTimeMs'>): string {
   const context: PhoneContext = { version: WATCH_PROTOCOL_VERSION, sentTimeMs: Date.now(), ...fields };

@@ -2,6 +2,7 @@ import {
   type ActivitySport,
   type Coordinate,
   downsampleLine,
+  MINUTE_MS,
   processTrack,
   splitAtGaps,
   type TrackMetrics,
@@ -16,7 +17,7 @@ import { StoredValue } from './StoredValue';
 const FORMAT_VERSION = 1;
 const THUMBNAIL_POINT_COUNT = 150;
 const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /** A finished activity from the recorder or the watch, as `POST /activities` takes it. */
 export type FinishedActivity = ApiBody<'post', '/activities'>;

@@ -1,10 +1,8 @@
+export { DAY_MS, HOUR_MS, MINUTE_MS } from '@outdo/domain';
+
 export interface Clock {
   getCurrentDate(): Date;
 }
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 export const systemClock: Clock = { getCurrentDate: () => new Date() };
 

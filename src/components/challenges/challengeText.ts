@@ -8,12 +8,11 @@ import {
   formatDistance,
   formatDuration,
   formatKilometres,
+  HOUR_MS,
   type Sport,
   SPORT_CATALOGUE,
 } from '@outdo/domain';
 import { DateTime } from 'luxon';
-
-const HOUR_MS = 3_600_000;
 
 export const TYPE_LABELS: Record<ChallengeType, string> = {
   distanceTotal: 'Total distance',

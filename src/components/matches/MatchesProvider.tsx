@@ -1,4 +1,4 @@
-import { SPORT_CATALOGUE } from '@outdo/domain';
+import { HOUR_MS, SPORT_CATALOGUE } from '@outdo/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect } from 'react';
 import type { Reminder } from '../../gateways/device.gateways';
@@ -9,7 +9,7 @@ import type { ApiSchemas } from '../../services/api.types';
 import { formatTime } from '../../utils/dates';
 import { describeLocation } from '../../utils/matchText';
 
-const REMINDER_LEAD_MS = 3600_000;
+const REMINDER_LEAD_MS = HOUR_MS;
 
 /** Refreshes the screens when a match changes, and keeps the device's match reminders current. */
 export function MatchesProvider({ children }: PropsWithChildren) {

@@ -22,13 +22,18 @@ export function SportsPicker({ value, onChange }: SportsProps) {
   return (
     <Row isWrapping gap={10} align="stretch">
       {SPORTS.map((sport) => (
-        <SportTile key={sport} sport={sport} isPicked={isPicked(sport)} onPress={() => toggleSport(sport)} />
+        <SportOption
+          key={sport}
+          sport={sport}
+          isPicked={isPicked(sport)}
+          onPress={() => toggleSport(sport)}
+        />
       ))}
     </Row>
   );
 }
 
-function SportTile({ sport, isPicked, onPress }: { sport: Sport; isPicked: boolean; onPress: () => void }) {
+function SportOption({ sport, isPicked, onPress }: { sport: Sport; isPicked: boolean; onPress: () => void }) {
   const { color } = sportThemes[sport];
   return (
     <Touchable

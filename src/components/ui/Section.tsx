@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { colors, heights, spacing } from '../../theme';
+import { FieldMessage } from './FieldMessage';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -50,11 +51,7 @@ export function Field({ label, error, children }: PropsWithChildren<{ label: str
     <Column gap={spacing.sm}>
       <Text variant="label">{label}</Text>
       {children}
-      {error ? (
-        <Text variant="secondary" color={colors.error} role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldMessage error={error} />
     </Column>
   );
 }

@@ -1,5 +1,7 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { render, screen } from '@testing-library/react-native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { Sheet } from './Sheet';
 
@@ -33,4 +35,23 @@ it('does not call onClose when the exit animation of a closed sheet ends', () =>
   onDismiss();
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('calls onClose when another screen opens', () => {
+  type Routes = { First: undefined; Second: undefined };
+  const Stack = createNativeStackNavigator<Routes>();
+  const navigationRef = createNavigationContainerRef<Routes>();
+  const onClose = jest.fn();
+  render(
+    <NavigationContainer ref={navigationRef}>
+      <Stack.Navigator>
+        <Stack.Screen name="First">{() => <Sheet title="Filters" isOpen onClose={onClose} />}</Stack.Screen>
+        <Stack.Screen name="Second">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+
+  act(() => navigationRef.navigate('Second'));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

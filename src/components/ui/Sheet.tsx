@@ -5,7 +5,8 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type PropsWithChildren, useContext, useEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
@@ -41,6 +42,10 @@ function PresentedSheet({ title, onClose, isTall, hasLightBackdrop, children }: 
     modalRef.current?.present();
   }, []);
   useAndroidBackButton(onClose);
+
+  // The modal renders above the navigator, so it would cover a screen that a link or a toast opens.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   // An unmounted modal slides out and then calls `onDismiss`, which must not close a sheet opened since.
   const handleDismiss = () => {

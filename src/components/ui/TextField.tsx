@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import styled from 'styled-components/native';
 import { useGateways } from '../../hooks/useAppContext';
 import { colors, fontFamilies, heights, radii, spacing } from '../../theme';
+import { FieldMessage } from './FieldMessage';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Column } from './Layout';
@@ -63,12 +64,7 @@ export function TextField({
         />
         {trailing}
       </Frame>
-      {error ? (
-        <Text variant="secondary" color={colors.error} role="alert">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
+      <FieldMessage error={error} hint={hint} />
     </Column>
   );
 }

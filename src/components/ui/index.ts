@@ -7,6 +7,7 @@ export * from './CoverArt';
 export * from './DialogHost';
 export * from './EmptyState';
 export * from './ErrorBoundary';
+export * from './FieldMessage';
 export * from './FormField';
 export * from './Header';
 export * from './Icon';

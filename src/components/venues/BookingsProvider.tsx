@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '@outdo/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect } from 'react';
 import type { Reminder } from '../../gateways/device.gateways';
@@ -8,9 +9,9 @@ import type { Booking } from '../../models/venue.model';
 import { formatTime } from '../../utils/dates';
 
 /** An hour before the cancellation deadline, so that the athlete can still free the slot. */
-const EARLY_REMINDER_LEAD_MS = 3 * 3_600_000;
+const EARLY_REMINDER_LEAD_MS = 3 * HOUR_MS;
 /** For a booking that was made after the early reminder's time. */
-const LATE_REMINDER_LEAD_MS = 30 * 60_000;
+const LATE_REMINDER_LEAD_MS = 30 * MINUTE_MS;
 
 /** Keeps a device reminder for each confirmed booking, and refreshes bookings when a venue acts on one. */
 export function BookingsProvider({ children }: PropsWithChildren) {

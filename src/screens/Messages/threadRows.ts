@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@outdo/domain';
 import type { Conversation, Message } from '../../models/message.model';
 import type { UserSummary } from '../../models/user.model';
 import type { OutboxEntry } from '../../store/messageOutbox.store';
 import { formatDay } from '../../utils/dates';
 
 /** Messages of one sender form a group while each follows the last within this time. */
-const GROUP_INTERVAL_MS = 5 * 60_000;
+const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
 type Delivery =
   | { state: 'sending' }

@@ -1,7 +1,6 @@
-import { type Evenness, LEVEL_LABELS, type Sport } from '@outdo/domain';
+import { DAY_MS, type Evenness, LEVEL_LABELS, type Sport } from '@outdo/domain';
 import type { MatchRecord, OpponentSuggestion } from '../../models/opponent.model';
 
-const DAY_MS = 24 * 3600_000;
 const ACTIVITY_VERBS: Partial<Record<Sport, string>> = {
   run: 'ran',
   ride: 'rode',

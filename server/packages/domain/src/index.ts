@@ -9,6 +9,7 @@ export * from './scores';
 export * from './segments';
 export * from './sports';
 export * from './text';
+export * from './time';
 export * from './tracks';
 export * from './venues';
 export * from './visibility';

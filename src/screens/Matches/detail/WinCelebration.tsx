@@ -1,10 +1,11 @@
+import { DAY_MS } from '@outdo/domain';
 import { useEffect, useState } from 'react';
 import { Celebration } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import { useGateways } from '../../../hooks/useAppContext';
 import type { Match } from '../../../models/match.model';
 
-const MAX_RESULT_AGE_MS = 7 * 24 * 3600_000;
+const MAX_RESULT_AGE_MS = 7 * DAY_MS;
 const STORED_ID_COUNT = 30;
 
 /** Celebrates a recent win, the first time that this device shows it as confirmed. */

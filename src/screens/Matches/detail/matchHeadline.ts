@@ -1,4 +1,4 @@
-import { formatCount, MATCH_LIMITS } from '@outdo/domain';
+import { formatCount, HOUR_MS, MATCH_LIMITS } from '@outdo/domain';
 import type { Match } from '../../../models/match.model';
 import { formatDay, formatTimeAgo } from '../../../utils/dates';
 import {
@@ -8,8 +8,6 @@ import {
   formatMatchDate,
   getShortName,
 } from '../../../utils/matchText';
-
-const HOUR_MS = 3600_000;
 
 interface MatchHeadline {
   title: string;

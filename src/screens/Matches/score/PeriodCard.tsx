@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { type TextInput, useWindowDimensions } from 'react-native';
-import { Card, IconButton, Row, Text } from '../../../components/ui';
+import { Card, FieldMessage, IconButton, Row, Text } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import type { Match } from '../../../models/match.model';
 import { colors, spacing, sportThemes } from '../../../theme';
@@ -82,12 +82,7 @@ export function PeriodCard({
           />
         );
       })}
-      {error ? (
-        <Text variant="secondary" color={colors.error} role="alert">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
+      <FieldMessage error={error} hint={hint} />
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import {
   ToggleRow,
 } from '../../../components/ui';
 import { DEFAULT_FILTERS, type OpponentFilters } from '../../../store/opponentSearch.store';
+import { toggleItem } from '../../../utils/toggleItem';
 import { PERIOD_APPEARANCES } from './AvailabilityGrid';
 
 interface FilterSheetProps {
@@ -92,8 +93,4 @@ export function FilterSheet({ filters, onApply, onOpenPlayingProfile, onClose }:
       </Row>
     </Sheet>
   );
-}
-
-function toggleItem<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }

@@ -3,10 +3,10 @@ import { type Control, Controller, useController, useWatch } from 'react-hook-fo
 import { Chip, ChipGroup, Column, Field, FormField, Row, Stepper, Text } from '../../../components/ui';
 import { useGateways } from '../../../hooks/useAppContext';
 import { spacing } from '../../../theme';
+import { toggleItem } from '../../../utils/toggleItem';
 import { getWeekdayName, parseLocalDate, toLocalDate } from '../../../utils/venueTimes';
 import type { SlotFormValues } from './slotForm';
 import { TimeOfDayPicker } from './TimeOfDayPicker';
-import { toggleItem } from './toggleItem';
 
 const DURATION_STEP_MIN = 15;
 

@@ -6,9 +6,9 @@ import { Chip, ChipGroup, Field, FormField } from '../../../components/ui';
 import type { Venue } from '../../../models/venue.model';
 import type { ScreenProps } from '../../../routes';
 import { createTextField } from '../../../utils/formSchemas';
+import { toggleItem } from '../../../utils/toggleItem';
 import { VenueLoader } from '../components/VenueLoader';
 import { ConsoleForm } from './ConsoleForm';
-import { toggleItem } from './toggleItem';
 import { useSaveVenue } from './useSaveVenue';
 
 const schema = z.object({

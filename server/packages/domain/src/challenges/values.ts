@@ -1,3 +1,4 @@
+import { DAY_MS } from '../time';
 import type { ChallengeType } from './rules';
 import {
   type ChallengeDates,
@@ -55,6 +56,6 @@ export function calculateGoalPace(window: ChallengeWindow, goal: number, value: 
   return {
     remainingValue,
     leadValue: value - goal * (1 - remainingMs / durationMs),
-    requiredDailyValue: remainingValue / Math.max(1, Math.ceil(remainingMs / 86_400_000)),
+    requiredDailyValue: remainingValue / Math.max(1, Math.ceil(remainingMs / DAY_MS)),
   };
 }

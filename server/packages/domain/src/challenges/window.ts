@@ -1,5 +1,5 @@
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from '../time';
+
 const MAX_UTC_OFFSET_MINUTES = 15 * 60;
 
 export const CHALLENGE_STATES = ['upcoming', 'active', 'finished'] as const;

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '../time';
+
 export const BOOKING_STATES = ['requested', 'confirmed', 'cancelled', 'completed'] as const;
 export type BookingState = (typeof BOOKING_STATES)[number];
 
@@ -5,7 +7,7 @@ export type BookingState = (typeof BOOKING_STATES)[number];
 export const CANCELLATION_SOURCES = ['athlete', 'venue', 'lapse'] as const;
 export type CancellationSource = (typeof CANCELLATION_SOURCES)[number];
 
-const CANCELLATION_NOTICE_MS = 2 * 3_600_000;
+const CANCELLATION_NOTICE_MS = 2 * HOUR_MS;
 export const VENUE_SEARCH_RADIUS_M = 50_000;
 
 export const VENUE_LIMITS = {

@@ -13,6 +13,9 @@ window.addEventListener('online', () => gateways.network.isOnline$.next(true));
 window.addEventListener('offline', () => gateways.network.isOnline$.next(false));
 gateways.network.isOnline$.next(navigator.onLine);
 
+// A multiline field grows with its text on a phone, while a browser's keeps two rows.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
 // The page's path stands in for the deep link that started the app.
 if (location.pathname !== '/') {
   gateways.links.openLink(location.pathname + location.search);

@@ -1,12 +1,13 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import type { LocationAccess, LocationFix, LocationGateway } from '../gateways/recording.gateways';
 import { colors } from '../theme/tokens';
 import { fileAdapter } from './file.adapter';
 import { TrackLog } from './TrackLog';
 
 const TASK_NAME = 'record-track';
+const ANDROID_13_API_LEVEL = 33;
 const MAX_POSITION_AGE_MS = 5 * 60_000;
 
 const FIX_OPTIONS: Location.LocationOptions = {
@@ -40,6 +41,12 @@ defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, e
 async function stopUpdates(): Promise<void> {
   if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))
     await Location.stopLocationUpdatesAsync(TASK_NAME);
+}
+
+/** Without this permission Android 13 hides the foreground service's notification, but still records. */
+async function requestNotificationPermission(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_13_API_LEVEL)
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
 }
 
 function roundToDigits(value: number, fractionDigitCount: number): number {
@@ -91,6 +98,7 @@ export const locationAdapter: LocationGateway = {
   },
 
   async startTracking(trackId) {
+    await requestNotificationPermission();
     await trackLog.openTrack(trackId);
     await Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
   },

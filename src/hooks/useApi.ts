@@ -1,6 +1,8 @@
 import {
+  hashKey,
   type InfiniteData,
   keepPreviousData,
+  type Query,
   type QueryKey,
   useInfiniteQuery,
   useMutation,
@@ -10,9 +12,10 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { type ClassConstructor, plainToInstance } from 'class-transformer';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import type { Page } from '../services/api.types';
 import { getErrorMessage } from '../services/errorMessages';
+import { selectFirstPage } from '../services/queryClient';
 import { useToast } from './useAppContext';
 import { useFocusCheck } from './useFocusCheck';
 
@@ -62,14 +65,25 @@ function createPageSelector<PageJson extends Page<object>, Model>(model: ClassCo
   });
 }
 
-/** A cursor-paged list. `data.items` holds the loaded pages' items as instances of `model`. */
+function dropFurtherPages(query: Query | undefined): void {
+  if (!query?.state.data) return;
+  // A fetch in flight would restore the pages that it started with.
+  void query.cancel({ revert: true });
+  query.setState({ data: selectFirstPage(query.state.data) });
+}
+
+/**
+ * A cursor-paged list. `data.items` holds the loaded pages' items as instances of `model`.
+ *
+ * A stale list requests each of its cached pages in turn, so a reopened or refreshed one restarts at the first.
+ */
 export function usePagedQuery<PageJson extends Page<object>, Model>(
   model: ClassConstructor<Model>,
   { queryKey, fetchPage, enabled = true, isSearch = false }: PagedQueryOptions<PageJson>,
 ) {
   const hasFocus = useFocusCheck();
   const select = useMemo(() => createPageSelector<PageJson, Model>(model), [model]);
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     enabled: enabled && hasFocus,
     select,
@@ -79,6 +93,42 @@ export function usePagedQuery<PageJson extends Page<object>, Model>(
     placeholderData: isSearch ? keepPreviousData : undefined,
     meta: { isPersisted: !isSearch },
   });
+
+  const queryCache = useQueryClient().getQueryCache();
+  const queryHash = hashKey(queryKey);
+  useEffect(
+    () => () => {
+      const cachedQuery = queryCache.get(queryHash);
+      if (cachedQuery?.getObserversCount() === 0) dropFurtherPages(cachedQuery);
+    },
+    [queryCache, queryHash],
+  );
+
+  const { data, error, isError, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } =
+    query;
+  // By default a further page cancels a refetch in flight, which leaves the earlier pages outdated.
+  const fetchNextPageAfterRefetch = useCallback(async () => {
+    await queryCache.get(queryHash)?.promise?.catch(() => undefined);
+    return fetchNextPage({ cancelRefetch: false });
+  }, [queryCache, queryHash, fetchNextPage]);
+
+  return {
+    data,
+    error,
+    isError,
+    hasNextPage,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    fetchNextPage: fetchNextPageAfterRefetch,
+    // Reading a property subscribes the screen to it, and this one changes with every request.
+    get isFetching() {
+      return query.isFetching;
+    },
+    refetch: () => {
+      dropFurtherPages(queryCache.get(queryHash));
+      return query.refetch();
+    },
+  };
 }
 
 interface ApiMutationOptions<Result, Variables, Rollback> extends Omit<

@@ -6,7 +6,13 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Conversation, Message } from '../models/message.model';
 import type { ApiSchemas, Page } from '../services/api.types';
-import { fetchOlderMessages, fetchThread, messageKeys, type ThreadJson } from '../services/messageCache';
+import {
+  fetchOlderMessages,
+  fetchThread,
+  hasSameMembers,
+  messageKeys,
+  type ThreadJson,
+} from '../services/messageCache';
 import { createMessagesService } from '../services/messages.service';
 import type { MessageOutbox, OutboxEntry } from '../store/messageOutbox.store';
 import { createRequiredContext } from './createRequiredContext';
@@ -70,19 +76,25 @@ export function useConversation(reference: ConversationReference) {
   });
 }
 
-function selectThread({ messages, olderCursor }: ThreadJson) {
-  return { messages: plainToInstance(Message, messages), olderCursor };
+function selectThread({ messages, olderCursor, memberIds }: ThreadJson) {
+  return { messages: plainToInstance(Message, messages), olderCursor, memberIds };
 }
 
-export function useThread(conversationId: string) {
+export function useThread(conversation: Conversation) {
+  const conversationId = conversation.id;
   const queryClient = useQueryClient();
   const service = useService(createMessagesService);
   const query = useScreenQuery({
     queryKey: messageKeys.getThreadKey(conversationId),
-    queryFn: () => fetchThread(queryClient, service, conversationId),
+    queryFn: () => fetchThread(queryClient, service, conversation),
     select: selectThread,
     staleTime: 0,
   });
+  const isOutdated = query.data !== undefined && !hasSameMembers(query.data, conversation.memberIds);
+  useEffect(() => {
+    if (isOutdated) void queryClient.resetQueries({ queryKey: messageKeys.getThreadKey(conversationId) });
+  }, [isOutdated, queryClient, conversationId]);
+
   const olderPage = useMutation({
     mutationFn: (cursor: string) => fetchOlderMessages(queryClient, service, conversationId, cursor),
   });

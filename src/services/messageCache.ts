@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiSchemas } from './api.types';
 import type { MessagesService } from './messages.service';
 
-/** Older threads load again, because image URLs expire and a block or a deletion removes messages. */
+/** Older threads load again, because image URLs expire. */
 const MAX_THREAD_AGE_MS = 3600_000;
 
 type MessageJson = ApiSchemas['Message'];
@@ -13,6 +13,8 @@ export interface ThreadJson {
   messages: MessageJson[];
   olderCursor: string | null;
   loadedAtMs: number;
+  /** The conversation's members at `loadedAtMs`. */
+  memberIds: string[];
 }
 
 export const messageKeys = {
@@ -36,18 +38,25 @@ function mergeMessages(thread: ThreadJson, newMessages: MessageJson[]): ThreadJs
   };
 }
 
+/** A block or an account deletion takes a member out of the conversation, with their messages. */
+export function hasSameMembers(thread: Pick<ThreadJson, 'memberIds'>, memberIds: string[]): boolean {
+  return (
+    thread.memberIds.length === memberIds.length && memberIds.every((id) => thread.memberIds.includes(id))
+  );
+}
+
 /** Fetches the messages after the last cached one, or the newest page if there is no recent cache. */
 export async function fetchThread(
   queryClient: QueryClient,
   service: MessagesService,
-  conversationId: string,
+  { id: conversationId, memberIds }: Pick<ApiSchemas['Conversation'], 'id' | 'memberIds'>,
 ): Promise<ThreadJson> {
   const getCachedThread = () =>
     queryClient.getQueryData<ThreadJson>(messageKeys.getThreadKey(conversationId));
   const cachedThread = getCachedThread();
   if (!cachedThread || Date.now() - cachedThread.loadedAtMs > MAX_THREAD_AGE_MS) {
     const { items, nextCursor } = await service.listMessages(conversationId, {});
-    return mergeMessages({ messages: [], olderCursor: nextCursor, loadedAtMs: Date.now() }, items);
+    return mergeMessages({ messages: [], olderCursor: nextCursor, loadedAtMs: Date.now(), memberIds }, items);
   }
 
   const afterSequenceNumber = getLastSequenceNumber(cachedThread);

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import type { StorageGateway } from '../gateways/storage.gateway';
 import { isTransientError } from './ApiError';
@@ -8,7 +8,7 @@ const CACHE_LIFETIME_MS = 7 * 24 * 3600_000;
 /** AsyncStorage on Android cannot read an entry over 2 MB, and a character can take 3 bytes. */
 const MAX_CACHE_LENGTH = 600_000;
 /** Change it when a cached response changes shape. The cache holds nothing that the server lacks. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 export const getQueryCacheKey = (userId: string) => `query-cache.${userId}`;
 
@@ -28,14 +28,31 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Keeps the most recently updated queries that fit in one storage entry. */
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Returns a paged list's data without its further pages, and any other data unchanged. */
+export function selectFirstPage(data: unknown): unknown {
+  return isPagedData(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}
+
+/** Keeps the most recently updated queries that fit in one storage entry, and of a list only its first page. */
 function serializeNewestQueries(client: PersistedClient): string {
   let totalLength = 0;
   const queries = [...client.clientState.queries]
     .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
     .map((query) => ({
       ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+      state: {
+        ...query.state,
+        data: selectFirstPage(query.state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
     }))
     .filter((query) => (totalLength += JSON.stringify(query).length) <= MAX_CACHE_LENGTH);
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });

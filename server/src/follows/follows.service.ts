@@ -3,7 +3,10 @@ import type { Transaction } from '../common/database';
 import { NotFoundError, ValidationError } from '../common/errors';
 import { createPage, type InstantCursor, type Page } from '../common/pagination';
 import { TransactionHook } from '../common/transaction-hook';
-import { deleteNotificationsByActor } from '../notifications/notifications.repository';
+import {
+  deleteNotificationByKey,
+  deleteNotificationsByActor,
+} from '../notifications/notifications.repository';
 import type { NotificationsService } from '../notifications/notifications.service';
 import type { Athlete, FollowState } from '../users/dto/user.dto';
 import { toAthlete } from '../users/user.mapper';
@@ -25,6 +28,7 @@ const NOTIFICATION_PHRASES = {
   followRequested: 'asked to follow you',
   followApproved: 'approved your follow request',
 };
+type NotificationType = keyof typeof NOTIFICATION_PHRASES;
 
 export class FollowsService {
   readonly onUserBlocked = new TransactionHook<{ blockerId: string; blockedId: string }>();
@@ -50,7 +54,7 @@ export class FollowsService {
         await this.notifyUser(transaction, 'followRequested', followeeId, followerId);
         return 'requested';
       }
-      await deleteFollow(transaction, 'follow_requests', follow);
+      await deleteRequest(transaction, follow);
       await insertFollow(transaction, 'follows', follow);
       await this.notifyUser(transaction, 'followStarted', followeeId, followerId);
       return 'following';
@@ -60,7 +64,7 @@ export class FollowsService {
   async approveRequest(pair: FollowPair): Promise<void> {
     await this.context.database.runTransaction(async (transaction) => {
       await lockUsers(transaction, [pair.followerId, pair.followeeId]);
-      if (!(await deleteFollow(transaction, 'follow_requests', pair))) {
+      if (!(await deleteRequest(transaction, pair))) {
         throw new NotFoundError('follow request from user', pair.followerId);
       }
       await insertFollow(transaction, 'follows', { ...pair, createdAt: this.context.clock.getCurrentDate() });
@@ -120,7 +124,7 @@ export class FollowsService {
 
   private async notifyUser(
     transaction: Transaction,
-    type: keyof typeof NOTIFICATION_PHRASES,
+    type: NotificationType,
     userId: string,
     actorId: string,
   ): Promise<void> {
@@ -135,7 +139,9 @@ export class FollowsService {
       title: `${actor.displayName} ${NOTIFICATION_PHRASES[type]}`,
       body: isRequest ? 'Approve or decline the request.' : 'See their profile.',
       path: isRequest ? '/follow-requests' : `/athletes/${actorId}`,
-      deduplicationKey: `${type}:${actorId}`,
+      // Each approval answers a request of the recipient, so only the other two types can be repeated at will.
+      deduplicationKey: type === 'followApproved' ? undefined : getDeduplicationKey(type, actorId),
+      isEmailedWhenUnread: isRequest,
     });
   }
 }
@@ -144,7 +150,21 @@ function assertDifferentUsers(viewerId: string, userId: string): void {
   if (viewerId === userId) throw new ValidationError({ id: 'must not be the own user id' });
 }
 
+function getDeduplicationKey(type: NotificationType, actorId: string): string {
+  return `${type}:${actorId}`;
+}
+
+/** Deletes the request with its notification. Returns whether the request existed. */
+async function deleteRequest(transaction: Transaction, pair: FollowPair): Promise<boolean> {
+  await deleteNotificationByKey(
+    transaction,
+    pair.followeeId,
+    getDeduplicationKey('followRequested', pair.followerId),
+  );
+  return deleteFollow(transaction, 'follow_requests', pair);
+}
+
 async function deleteFollowAndRequest(transaction: Transaction, pair: FollowPair): Promise<void> {
   await deleteFollow(transaction, 'follows', pair);
-  await deleteFollow(transaction, 'follow_requests', pair);
+  await deleteRequest(transaction, pair);
 }

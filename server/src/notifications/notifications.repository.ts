@@ -82,6 +82,16 @@ export async function deleteNotificationsByActor(
     DELETE FROM notifications WHERE actor_id = ${actorId} ${userId ? sql`AND user_id = ${userId}` : empty}`);
 }
 
+/** Frees `deduplicationKey` for a later notification, and cancels a pending reminder email. */
+export async function deleteNotificationByKey(
+  executor: Executor,
+  userId: string,
+  deduplicationKey: string,
+): Promise<void> {
+  await executor.execute(sql`
+    DELETE FROM notifications WHERE user_id = ${userId} AND deduplication_key = ${deduplicationKey}`);
+}
+
 /** Returns the notification with its recipient's address, if it is due for an email. */
 export function findNotificationToEmail(
   executor: Executor,

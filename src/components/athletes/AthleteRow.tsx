@@ -1,17 +1,19 @@
 import { SPORT_CATALOGUE } from '@outdo/domain';
 import type { ReactNode } from 'react';
 import type { Athlete } from '../../models/user.model';
+import { useIsNarrowWindow } from '../activities/useIsNarrowWindow';
 import { Avatar, ListRow } from '../ui';
 
-const LISTED_SPORT_COUNT = 2;
-
 /** "Lisbon · Run, Tennis +2" */
-export function describeAthlete({ cityName, sports }: Pick<Athlete, 'cityName' | 'sports'>): string {
+export function describeAthlete(
+  { cityName, sports }: Pick<Athlete, 'cityName' | 'sports'>,
+  listedSportCount = 2,
+): string {
   const labels = sports
-    .slice(0, LISTED_SPORT_COUNT)
+    .slice(0, listedSportCount)
     .map(({ sport }) => SPORT_CATALOGUE[sport].label)
     .join(', ');
-  const otherCount = sports.length - LISTED_SPORT_COUNT;
+  const otherCount = sports.length - listedSportCount;
   return [cityName, otherCount > 0 ? `${labels} +${otherCount}` : labels].filter(Boolean).join(' · ');
 }
 
@@ -27,11 +29,12 @@ export function AthleteRow({
   trailing?: ReactNode;
   onPress?: () => void;
 }) {
+  const description = describeAthlete(athlete, useIsNarrowWindow() ? 1 : 2);
   return (
     <ListRow
       leading={<Avatar user={athlete} size={isCompact ? 36 : 44} />}
       title={athlete.displayName}
-      subtitle={isCompact ? (athlete.cityName ?? undefined) : describeAthlete(athlete)}
+      subtitle={isCompact ? (athlete.cityName ?? undefined) : description}
       trailing={trailing}
       onPress={onPress}
     />

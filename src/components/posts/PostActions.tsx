@@ -1,4 +1,4 @@
-import { formatCount } from '@outdo/domain';
+import { formatCount, formatInteger } from '@outdo/domain';
 import { StyleSheet } from 'react-native';
 import { useGateways } from '../../hooks/useAppContext';
 import { useSetLiked } from '../../hooks/usePosts';
@@ -52,7 +52,7 @@ export function PostActions({ post, onOpenComments }: { post: Post; onOpenCommen
 }
 
 function Count({ count }: { count: number }) {
-  return count > 0 && <Text variant="bodyStrong">{count}</Text>;
+  return count > 0 && <Text variant="bodyStrong">{formatInteger(count)}</Text>;
 }
 
 const styles = StyleSheet.create({

@@ -35,7 +35,8 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
     );
   }
   // A closed conversation stays on screen from the cache, so that a refused message shows its reason.
-  const isClosed = conversation.hasDeletedPartner || hasErrorCode(error, 'not_found');
+  const isRemoved = hasErrorCode(error, 'not_found');
+  const isClosed = conversation.hasDeletedPartner || isRemoved;
   const footer = isClosed ? (
     <Column flex={1}>
       <Notice icon="lock-closed" message="This conversation is closed." />
@@ -45,17 +46,18 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   );
   return (
     <Screen key={conversation.id} header={<ConversationHeader conversation={conversation} />} footer={footer}>
-      <Thread conversation={conversation} />
+      <Thread conversation={conversation} isRemoved={isRemoved} />
     </Screen>
   );
 }
 
-function Thread({ conversation }: { conversation: Conversation }) {
+/** @param isRemoved The server no longer has the conversation for the viewer, so its cached messages are hidden. */
+function Thread({ conversation, isRemoved }: { conversation: Conversation; isRemoved: boolean }) {
   const { userId } = useAccount();
-  const { query, olderPage, loadOlderMessages } = useThread(conversation.id);
+  const { query, olderPage, loadOlderMessages } = useThread(conversation);
   const outboxEntries = useOutboxEntries(conversation.id);
   const [openedMedia, setOpenedMedia] = useState<Media[]>([]);
-  const messages = query.data?.messages;
+  const messages = isRemoved ? undefined : query.data?.messages;
   const rows = useMemo(
     () => createThreadRows(conversation, messages ?? [], outboxEntries, userId),
     [conversation, messages, outboxEntries, userId],

@@ -1,6 +1,7 @@
 import {
   formatDistance,
   formatDuration,
+  formatInteger,
   formatKilometres,
   formatPace,
   formatSpeed,
@@ -42,9 +43,10 @@ export function createAxisLabels(periods: StatisticsPeriod[], unit: PeriodUnit):
   );
 }
 
-/** "2:38" */
+/** "2:38", or whole hours from 100. */
 function formatHours(durationS: number): string {
   const minutes = Math.round(durationS / 60);
+  if (minutes >= 100 * 60) return formatInteger(minutes / 60);
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 }
 
@@ -53,10 +55,11 @@ export function createActivityFigures(
   { distanceM, movingS, elevGainM }: StatisticsTotals,
   label: string,
 ): [Figure, ...Figure[]] {
+  const kilometres = distanceM < 1_000_000 ? formatKilometres(distanceM) : formatInteger(distanceM / 1000);
   return [
-    { value: formatKilometres(distanceM, distanceM < 1_000_000 ? 1 : 0), unit: 'km', label },
+    { value: kilometres, unit: 'km', label },
     { value: formatHours(movingS), unit: 'h', label: 'Time' },
-    { value: Math.round(elevGainM), unit: 'm', label: 'Climb' },
+    { value: formatInteger(elevGainM), unit: 'm', label: 'Climb' },
   ];
 }
 
@@ -77,7 +80,7 @@ export function formatRecentPace(sport: Sport, paceSPerKm: number): string {
 
 export function createBestFigure({ kind, distanceM, value }: PersonalBest): Figure {
   if (kind === 'distance') return { value: formatKilometres(value), unit: 'km', label: 'Longest' };
-  if (kind === 'elevGain') return { value: Math.round(value), unit: 'm', label: 'Most climb' };
+  if (kind === 'elevGain') return { value: formatInteger(value), unit: 'm', label: 'Most climb' };
   const effortM = distanceM ?? 0;
   return { value: formatDuration(value), label: RACE_NAMES[effortM] ?? formatDistance(effortM) };
 }

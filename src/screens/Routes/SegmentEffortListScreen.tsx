@@ -19,6 +19,9 @@ import type { ScreenProps } from '../../routes';
 import { colors, spacing } from '../../theme';
 import { formatDate, formatDay } from '../../utils/dates';
 
+/** More points would merge into a band at a phone's width. */
+const MAX_CHARTED_EFFORT_COUNT = 20;
+
 function describeExclusion({ exclusionReason, visibility }: OwnEffort): string | null {
   if (exclusionReason)
     return `${exclusionReason === 'tooFast' ? 'Too fast' : 'Recorded twice'}, so it doesn't count`;
@@ -92,9 +95,12 @@ export function SegmentEffortListScreen({ route, navigation }: ScreenProps<'Segm
   );
 }
 
-/** Draws the counted efforts in their order. `efforts` is newest first. */
+/** Draws the latest counted efforts in their order. `efforts` is newest first. */
 function ProgressCard({ efforts }: { efforts: OwnEffort[] }) {
-  const counted = efforts.filter(({ exclusionReason }) => exclusionReason === null).reverse();
+  const counted = efforts
+    .filter(({ exclusionReason }) => exclusionReason === null)
+    .slice(0, MAX_CHARTED_EFFORT_COUNT)
+    .reverse();
   if (counted.length < 2) return null;
   return (
     <Card gap={spacing.sm}>

@@ -32,6 +32,11 @@ export function formatSpeed(speedMps: number): string {
   return (speedMps * 3.6).toFixed(1);
 }
 
+/** Returns the rounded value with its digits grouped: "12,401". */
+export function formatInteger(value: number): string {
+  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export function formatOrdinal(rank: number): string {
   const isTeen = rank % 100 >= 11 && rank % 100 <= 13;
   const suffix = isTeen ? 'th' : (['th', 'st', 'nd', 'rd'][rank % 10] ?? 'th');
@@ -39,5 +44,5 @@ export function formatOrdinal(rank: number): string {
 }
 
 export function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
-  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+  return `${formatInteger(count)} ${count === 1 ? singularNoun : pluralNoun}`;
 }

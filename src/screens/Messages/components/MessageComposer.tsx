@@ -62,7 +62,6 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
             isLabelHidden
             placeholder="Write a message"
             multiline
-            numberOfLines={draft === '' ? 1 : undefined}
             value={draft}
             onChangeText={(newDraft) => outbox.setDraft(conversationId, newDraft)}
             style={{ minHeight: heights.touchTarget - 2, maxHeight: MAX_INPUT_HEIGHT, paddingVertical: 11 }}

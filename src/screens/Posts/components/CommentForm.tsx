@@ -35,7 +35,6 @@ export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?:
             isLabelHidden
             placeholder="Add a comment"
             multiline
-            numberOfLines={text === '' ? 1 : undefined}
             autoFocus={autoFocus}
             value={text}
             onChangeText={setText}

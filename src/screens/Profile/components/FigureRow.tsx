@@ -1,12 +1,19 @@
+import { useIsNarrowWindow } from '../../../components/activities/useIsNarrowWindow';
 import { Row, Stat } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import type { Figure } from '../statisticsFormat';
 
 export function FigureRow({ figures }: { figures: Figure[] }) {
+  const variant = useIsNarrowWindow() ? 'cardTitleSmall' : 'cardTitle';
   return (
     <Row justify="space-between" gap={spacing.sm} isWrapping>
       {figures.map((figure, index) => (
-        <Stat key={index} {...figure} align={index === figures.length - 1 ? 'right' : 'left'} />
+        <Stat
+          key={index}
+          {...figure}
+          variant={variant}
+          align={index === figures.length - 1 ? 'right' : 'left'}
+        />
       ))}
     </Row>
   );

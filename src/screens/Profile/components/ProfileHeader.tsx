@@ -1,4 +1,4 @@
-import { isActivitySport, SPORT_CATALOGUE, type Sport } from '@outdo/domain';
+import { formatInteger, isActivitySport, SPORT_CATALOGUE, type Sport } from '@outdo/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Avatar, Column, Pill, Row, Text, Touchable } from '../../../components/ui';
 import { useRatings } from '../../../hooks/useRatings';
@@ -57,7 +57,7 @@ function FollowCount({ userId, relation, count, noun }: FollowCountProps) {
       style={{ minHeight: heights.touchTarget, marginVertical: -11, justifyContent: 'center' }}
     >
       <Text variant="secondary">
-        <Text variant="secondaryStrong">{count}</Text>
+        <Text variant="secondaryStrong">{formatInteger(count)}</Text>
         {` ${noun}`}
       </Text>
     </Touchable>

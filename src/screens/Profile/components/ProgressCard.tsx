@@ -1,7 +1,8 @@
 import { SPORT_CATALOGUE, type Sport } from '@outdo/domain';
 import { useState } from 'react';
+import { useIsNarrowWindow } from '../../../components/activities/useIsNarrowWindow';
 import { BarChart } from '../../../components/charts';
-import { Card, Chip, MenuSheet, Row } from '../../../components/ui';
+import { Card, Chip, Column, MenuSheet, Row } from '../../../components/ui';
 import { countMatches, type SportStatistics, type StatisticsPeriod } from '../../../models/statistics.model';
 import { spacing, sportThemes } from '../../../theme';
 import {
@@ -14,6 +15,7 @@ import {
 import { FigureRow } from './FigureRow';
 
 const UNIT_LABELS: Record<PeriodUnit, string> = { weeks: 'Weeks', months: 'Months' };
+const SHORT_UNIT_LABELS: Record<PeriodUnit, string> = { weeks: '12W', months: '12M' };
 
 interface ProgressCardProps {
   statistics: SportStatistics;
@@ -25,6 +27,7 @@ interface ProgressCardProps {
 /** Charts distance for a sport with activities, and otherwise matches. A bar selects its period. */
 export function ProgressCard({ statistics, sports, onSelectSport }: ProgressCardProps) {
   const [unit, setUnit] = useState<PeriodUnit>('weeks');
+  const unitLabels = useIsNarrowWindow() ? SHORT_UNIT_LABELS : UNIT_LABELS;
   const periods = statistics[unit];
   const lastIndex = periods.length - 1;
   const [pressedIndex, setPressedIndex] = useState<number | null>(null);
@@ -64,19 +67,22 @@ export function ProgressCard({ statistics, sports, onSelectSport }: ProgressCard
         color={sportThemes[sport].color}
         height={88}
       />
-      <Row justify="space-between" isWrapping style={{ marginTop: -spacing.xs }}>
-        <Chip
-          label={SPORT_CATALOGUE[sport].label}
-          accessibilityLabel={`Sport: ${SPORT_CATALOGUE[sport].label}`}
-          sport={sport}
-          hasMenu
-          onPress={() => setIsSportMenuOpen(true)}
-        />
+      <Row justify="space-between" gap={6} style={{ marginTop: -spacing.xs }}>
+        <Column style={{ flexShrink: 1 }}>
+          <Chip
+            label={SPORT_CATALOGUE[sport].label}
+            accessibilityLabel={`Sport: ${SPORT_CATALOGUE[sport].label}`}
+            sport={sport}
+            hasMenu
+            onPress={() => setIsSportMenuOpen(true)}
+          />
+        </Column>
         <Row gap={6}>
           {(['weeks', 'months'] as const).map((option) => (
             <Chip
               key={option}
-              label={UNIT_LABELS[option]}
+              label={unitLabels[option]}
+              accessibilityLabel={UNIT_LABELS[option]}
               isSelected={option === unit}
               onPress={() => selectUnit(option)}
             />

@@ -35,7 +35,7 @@ export function EmailSettings() {
         <ToggleRow
           icon="alarm-outline"
           title="Email reminders"
-          subtitle="When an invitation or a score is unread for an hour"
+          subtitle="When an invitation, a request or a score is unread for an hour"
           value={pendingValue ?? isEmailReminderEnabled}
           onChange={(value) => updateProfile.mutate({ isEmailReminderEnabled: value })}
         />

@@ -105,7 +105,7 @@ function RecordingFace({ watch, sport, onClose }: FaceProps & { sport: ActivityS
     <>
       <Column>
         <Stat
-          variant="liveMetric"
+          variant="hero"
           color={colors.accent}
           value={formatKilometres(elapsedS * speedMps, 2)}
           unit="km"
@@ -187,8 +187,8 @@ function ScorerFace({
 
 const styles = StyleSheet.create({
   face: {
-    width: 232,
-    height: 264,
+    width: 248,
+    height: 296,
     alignSelf: 'center',
     borderWidth: 6,
     borderRadius: 52,

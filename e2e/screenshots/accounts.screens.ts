@@ -1,3 +1,4 @@
+import { createAthlete } from '../support/api';
 import { API_URL } from '../support/environment';
 import { expect, fillField, findText, pressControl, test } from '../support/fixtures';
 import { signUpOnScreen } from '../support/onboarding';
@@ -61,4 +62,13 @@ test('onboarding screens', async ({ openApp }) => {
   await expect(findText(page, 'Follow athletes to see posts')).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'accounts/first-feed-offline');
+});
+
+test('a session that the server ended', async ({ openApp }) => {
+  const athlete = await createAthlete('Nora Quint');
+  const page = await openApp(athlete);
+  await expect(findText(page, 'Follow athletes to see posts')).toBeVisible();
+  await athlete.api.post('/auth/logout', { body: { refreshToken: athlete.session.refreshToken } });
+  await expect(findText(page, 'You were signed out')).toBeVisible();
+  await captureScreen(page, 'accounts/session-ended');
 });

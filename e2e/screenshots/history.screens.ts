@@ -1,12 +1,13 @@
+import { DAY_MS } from '@outdo/domain';
 import { uploadRun } from '../support/activities';
 import { CITY_IDS, createAthlete, type TestAthlete } from '../support/api';
-import { expect, findText, openLink, pressControl, test } from '../support/fixtures';
+import { expect, findText, openLink, pressControl, scrollToText, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
 /** Far from every demo route. */
 const ORIGIN = { lat: 52.52, lon: 13.4 };
 const WEEK_COUNT = 4 * 52;
-const WEEK_MS = 7 * 24 * 3600_000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** Uploads one ride for each week of four years, newest first. All begin on the same road. */
 async function uploadWeeklyRides(athlete: TestAthlete) {
@@ -48,7 +49,7 @@ test('an athlete with four years of rides', async ({ openApp }) => {
 
   await pressControl(page, 'Months', 'checkbox');
   await captureScreen(page, 'history/profile');
-  await findText(page, `${WEEK_COUNT} rides`).scrollIntoViewIfNeeded();
+  await scrollToText(page, 'Longest', 'start');
   await captureScreen(page, 'history/all-time');
 
   await openLink(page, `/activities/${rides.at(-1)?.id}`);

@@ -11,7 +11,10 @@ export const PROFILE_KEY = 'session.profile';
 
 type AuthResult = ApiSchemas['AuthResult'];
 type Tokens = Omit<AuthResult, 'user'>;
-type SessionState = { status: 'restoring' } | { status: 'signedOut' } | ({ status: 'signedIn' } & AuthResult);
+type SessionState =
+  | { status: 'restoring' }
+  | { status: 'signedOut'; isExpired?: boolean }
+  | ({ status: 'signedIn' } & AuthResult);
 type SessionGateways = Pick<Gateways, 'storage' | 'secureStorage' | 'localNotifications'>;
 
 export async function writeSession(
@@ -62,10 +65,10 @@ export class SessionStore {
   }
 
   /** Removes the tokens, the cache and the reminders. Unsent activities and messages stay on the device. */
-  async signOut(): Promise<void> {
+  async signOut({ isExpired = false } = {}): Promise<void> {
     const session = this.state.getState();
     if (session.status !== 'signedIn') return;
-    this.state.setState({ status: 'signedOut' }, true);
+    this.state.setState({ status: 'signedOut', isExpired }, true);
     const { storage, secureStorage, localNotifications } = this.gateways;
     // Offline, the server session cannot be ended; it expires unused, since its token is removed here.
     this.auth.signOut(session.refreshToken).catch(() => undefined);
@@ -80,6 +83,8 @@ export class SessionStore {
   /** Signs out, and removes everything that the device stores for the account. */
   async eraseAccount(userId: string): Promise<void> {
     await this.signOut();
+    // The deletion ends the session on the server, which the socket can have reported as an expiry.
+    this.state.setState({ status: 'signedOut' }, true);
     const { storage } = this.gateways;
     const accountKeys = (await storage.getAllKeys()).filter((key) => key.endsWith(`.${userId}`));
     await Promise.all(accountKeys.map((key) => storage.removeItem(key)));
@@ -110,7 +115,8 @@ export class SessionStore {
       const result = await this.auth.refreshSession(session.refreshToken);
       if (this.findSession(userId)) await this.startSession(result);
     } catch (error) {
-      if (error instanceof ApiError && error.status === 401 && this.findSession(userId)) await this.signOut();
+      if (error instanceof ApiError && error.status === 401 && this.findSession(userId))
+        await this.signOut({ isExpired: true });
       throw error;
     }
   }

@@ -22,13 +22,18 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 720;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const isPhoneSignInEnabled = useIsPhoneSignInEnabled();
-  const hasPendingLink = useStore(useAppContext().pendingLink, ({ path }) => path !== null);
+  const { pendingLink, session } = useAppContext();
+  const isSessionExpired = useStore(
+    session.state,
+    (state) => state.status === 'signedOut' && state.isExpired,
+  );
+  const hasPendingLink = useStore(pendingLink, ({ path }) => path !== null);
   const { height } = useWindowDimensions();
   return (
     <Screen coverSport="run" coverHeight={height * 0.62} header={<TabHeader title={<Logo />} />}>
       <ScrollContent>
         <Spacer />
-        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <WelcomeIllustration />}
+        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && !isSessionExpired && <WelcomeIllustration />}
         <Spacer />
         <Column role="heading" accessible>
           <Text variant="slogan" allowFontScaling={false}>
@@ -46,6 +51,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         <Text color={colors.textSecondary} style={{ marginTop: -spacing.sm }}>
           Challenges, matches and rankings with people who play at your level.
         </Text>
+        {isSessionExpired && (
+          <Notice
+            icon="lock-closed-outline"
+            color={colors.accent}
+            message="You were signed out. Anything waiting to sync uploads when you sign in again."
+          />
+        )}
         {hasPendingLink && (
           <Notice
             icon="mail-unread-outline"

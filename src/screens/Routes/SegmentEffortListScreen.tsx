@@ -21,6 +21,8 @@ import { formatDate, formatDay } from '../../utils/dates';
 
 /** More points would merge into a band at a phone's width. */
 const MAX_CHARTED_EFFORT_COUNT = 20;
+/** Keeps the axis labels of nearly equal times a whole second or more apart. */
+const CHART_MARGIN_S = 2;
 
 function describeExclusion({ exclusionReason, visibility }: OwnEffort): string | null {
   if (exclusionReason)
@@ -102,6 +104,7 @@ function ProgressCard({ efforts }: { efforts: OwnEffort[] }) {
     .slice(0, MAX_CHARTED_EFFORT_COUNT)
     .reverse();
   if (counted.length < 2) return null;
+  const timesS = counted.map(({ elapsedS }) => elapsedS);
   return (
     <Card gap={spacing.sm}>
       <CardHeading title="Progress" detail="Higher is faster" />
@@ -109,11 +112,12 @@ function ProgressCard({ efforts }: { efforts: OwnEffort[] }) {
         label={`Chart of your last ${counted.length} times`}
         series={[
           {
-            points: counted.map(({ elapsedS }, x) => ({ x, y: elapsedS })),
+            points: timesS.map((y, x) => ({ x, y })),
             color: colors.accent,
             hasEndDot: true,
           },
         ]}
+        yDomain={[Math.min(...timesS) - CHART_MARGIN_S, Math.max(...timesS) + CHART_MARGIN_S]}
         isYInverted
         xTicks={[0, counted.length - 1]}
         formatX={(index) => formatDate(counted[index]?.startedAt ?? new Date())}

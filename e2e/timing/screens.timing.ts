@@ -34,9 +34,9 @@ async function timeScreenInPage({ path, apiUrl }: { path: string; apiUrl: string
   return { durationMs: Math.round(performance.now() - startMs), hasShownSkeleton, requestCount };
 }
 
-/** Times the path from the Settings screen, once the page is idle. */
+/** Times the path from the Feed, once the page is idle. */
 async function timeScreen(page: Page, path: string): Promise<ScreenTiming> {
-  await openLink(page, '/settings');
+  await openLink(page, '/feed');
   await page.waitForTimeout(IDLE_DELAY_MS);
   return page.evaluate(timeScreenInPage, { path, apiUrl: API_URL });
 }
@@ -45,9 +45,12 @@ test('the main screens draw from the cache on a second visit', async ({ openApp 
   const maya = await signInAthlete('maya@outdo.test');
   const challenges = await maya.api.get('/challenges', { query: { scope: 'mine' } });
   const activities = await maya.api.get('/users/{id}/activities', { path: { id: maya.id } });
+  const [largestChallenge] = challenges.items.sort(
+    (left, right) => right.participantCount - left.participantCount,
+  );
   const paths = {
     Challenges: '/compete/challenges',
-    'Challenge leaderboard': `/challenges/${challenges.items.find(({ state }) => state === 'active')?.id}`,
+    'Challenge leaderboard': `/challenges/${largestChallenge?.id}`,
     Opponents: '/compete/opponents',
     Matches: '/compete/matches',
     Rankings: '/compete/rankings',
@@ -74,7 +77,6 @@ test('the main screens draw from the cache on a second visit', async ({ openApp 
 
     const firstVisit = await timeScreen(page, path);
     await page.waitForTimeout(IDLE_DELAY_MS);
-    await openLink(page, '/feed');
     const secondVisit = await timeScreen(page, path);
 
     console.log(

@@ -15,6 +15,7 @@ import { selectComparison } from './activity-comparison';
 import {
   findStoredTrack,
   findVisibleAnalysis,
+  findVisibleTrack,
   listComparisonCandidates,
   type StoredTrack,
 } from './activity-tracks.repository';
@@ -60,9 +61,9 @@ export class ActivityReadsService {
   }
 
   async getTrack(viewerId: string, activityId: string): Promise<ActivityTrackDto> {
-    const { database } = this.context;
-    const { userId } = await this.getVisibleActivityHeader(database, viewerId, activityId);
-    const { points, pauses, hiddenZones } = await this.getStoredTrack(database, activityId);
+    const track = await findVisibleTrack(this.context.database, viewerId, activityId);
+    if (!track) throw new NotFoundError('activity', activityId);
+    const { userId, points, pauses, hiddenZones } = track;
     if (userId === viewerId) return { points, pauses };
     const samples = trimRouteEnds(processTrack(points, pauses).samples, hiddenZones);
     return { points: samples.map(({ lat, lon, t, altM }) => ({ lat, lon, t, altM })), pauses: [] };

@@ -16,6 +16,8 @@ const COMPARISON_CANDIDATE_COUNT = 15;
 
 export type StoredTrack = RawTrack & { hiddenZones: Coordinate[] };
 
+type TrackRow = Pick<ActivityTrack, 'points' | 'heartRates' | 'pauses' | 'hiddenZones'>;
+
 interface AnalysisRow {
   userId: string;
   distanceM: number;
@@ -45,17 +47,25 @@ export async function findStoredTrack(
   executor: Executor,
   activityId: string,
 ): Promise<StoredTrack | undefined> {
-  const row = await executor.queryFirst<
-    Pick<ActivityTrack, 'points' | 'heartRates' | 'pauses' | 'hiddenZones'>
-  >(sql`
+  const row = await executor.queryFirst<TrackRow>(sql`
     SELECT points, heart_rates, pauses, hidden_zones FROM activity_tracks WHERE activity_id = ${activityId}`);
-  return (
-    row && {
-      points: decodePoints(row.points, row.heartRates),
-      pauses: row.pauses,
-      hiddenZones: row.hiddenZones,
-    }
-  );
+  return row && toStoredTrack(row);
+}
+
+export async function findVisibleTrack(
+  executor: Executor,
+  viewerId: string,
+  activityId: string,
+): Promise<(StoredTrack & { userId: string }) | undefined> {
+  const row = await executor.queryFirst<TrackRow & { userId: string }>(sql`
+    SELECT a.user_id, t.points, t.heart_rates, t.pauses, t.hidden_zones
+    FROM activities a JOIN users u ON u.id = a.user_id JOIN activity_tracks t ON t.activity_id = a.id
+    WHERE a.id = ${activityId} AND ${isRecordVisibleTo(viewerId, 'u', 'a.visibility')}`);
+  return row && { ...toStoredTrack(row), userId: row.userId };
+}
+
+function toStoredTrack({ points, heartRates, pauses, hiddenZones }: TrackRow): StoredTrack {
+  return { points: decodePoints(points, heartRates), pauses, hiddenZones };
 }
 
 /** Returns the input of `findFastestEffort` and of segment matching. The caller checks access. */

@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { LIMITS } from '@outdo/domain';
 import express, { type Request, type RequestHandler, Router } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { UnauthorizedError, ValidationError } from './errors';
 import type { RateLimiter } from './rate-limiter';
 import { type Authenticate, getSuccessStatuses, type Route } from './route';
@@ -21,6 +21,8 @@ export function createRouter(routes: Route[], authenticate: Authenticate, rateLi
 
 function createHandler(route: Route, authenticate: Authenticate, rateLimiter: RateLimiter): RequestHandler {
   const readJsonBody = promisify(express.json({ limit: route.maxBodyBytes ?? LIMITS.jsonBodyBytes }));
+  const bodySchema = route.body && z.compile(route.body);
+  const responseSchema = route.response && z.compile(route.response);
 
   return async (request, response) => {
     const session = route.access === 'user' ? await authenticate(getBearerToken(request)) : undefined;
@@ -33,12 +35,12 @@ function createHandler(route: Route, authenticate: Authenticate, rateLimiter: Ra
       ...session,
       params: parseInput(route.params, request.params, 'path'),
       query: parseInput(route.query, request.query, 'query'),
-      body: parseInput(route.body, request.body ?? {}, 'body'),
+      body: parseInput(bodySchema, request.body ?? {}, 'body'),
       request,
       response,
     });
 
-    if (route.response) response.json(route.response.parse(result));
+    if (responseSchema) response.json(responseSchema.parse(result));
     else if (!route.rawContentType) response.end();
   };
 }

@@ -17,16 +17,16 @@ export function listMatchRecords(
   viewerId: string,
   opponentIds: string[],
 ): Promise<MatchRecordRow[]> {
-  // OFFSET 0 makes the plan start from the viewer's matches, not from those of every opponent.
+  // OFFSET 0 fixes the join order: the viewer's matches, their opponents, then only the matches that are left.
   return executor.queryRows(sql`
     SELECT opponent.user_id AS opponent_id, m.sport,
       count(*) FILTER (WHERE own.result = 'win') AS win_count,
       count(*) FILTER (WHERE own.result = 'draw' AND opponent.result = 'draw') AS draw_count,
       count(*) FILTER (WHERE opponent.result = 'win') AS loss_count
     FROM match_participants own
-    CROSS JOIN LATERAL (SELECT user_id, result FROM match_participants
+    CROSS JOIN LATERAL (SELECT match_id, user_id, result FROM match_participants
       WHERE match_id = own.match_id AND team_index <> own.team_index OFFSET 0) opponent
-    JOIN matches m ON m.id = own.match_id
-    WHERE own.user_id = ${viewerId} AND opponent.user_id = ${matchAnyOf(opponentIds)} AND m.is_counted
+    CROSS JOIN LATERAL (SELECT sport FROM matches WHERE id = opponent.match_id AND is_counted OFFSET 0) m
+    WHERE own.user_id = ${viewerId} AND opponent.user_id = ${matchAnyOf(opponentIds)}
     GROUP BY opponent.user_id, m.sport`);
 }

@@ -1,5 +1,5 @@
-import type { BestEffort, Sport } from '@outdo/domain';
-import sql, { type Sql } from 'sql-template-tag';
+import { BEST_EFFORT_DISTANCES_M, type BestEffort, type Sport } from '@outdo/domain';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Executor, Transaction } from '../common/database';
 import { isRecordVisibleTo, isUserVisibleTo } from '../common/visibility.sql';
 import { isResultVisibleTo } from '../matches/match.sql';
@@ -48,7 +48,9 @@ export function listTotals(
   userId: string,
   filter: TotalsFilter,
 ): Promise<TotalsRow[]> {
+  const periodsStart = sql`(SELECT least(${filter.firstWeek}::date, ${filter.firstMonth}::date)::timestamp AT TIME ZONE ${filter.timeZone})`;
   const isRecent = sql`occurred_at >= ${filter.recentPaceSince}`;
+  // Time zone arithmetic is the largest cost, so older records get no period and count only in the total.
   return executor.queryRows(sql`
     WITH records AS (
       SELECT sport, started_at AS occurred_at, distance_m, moving_s, elev_gain_m, NULL AS result
@@ -58,9 +60,9 @@ export function listTotals(
       FROM match_participants participant JOIN matches m ON m.id = participant.match_id
       WHERE participant.user_id = ${userId} AND participant.result IS NOT NULL AND ${isResultVisibleTo(viewerId, 'm')}
     ), dated_records AS (
-      SELECT *, to_char(date_trunc('week', occurred_at AT TIME ZONE ${filter.timeZone}), 'YYYY-MM-DD') AS week,
-        to_char(occurred_at AT TIME ZONE ${filter.timeZone}, 'YYYY-MM-01') AS month
-      FROM records)
+      SELECT *, date_trunc('week', local_time)::date AS week, date_trunc('month', local_time)::date AS month
+      FROM (SELECT *, CASE WHEN occurred_at >= ${periodsStart} THEN occurred_at AT TIME ZONE ${filter.timeZone} END AS local_time
+        FROM records OFFSET 0) local_records)
     SELECT sport, week, month,
       json_build_object('activityCount', count(distance_m), 'distanceM', round(coalesce(sum(distance_m), 0)),
         'movingS', coalesce(sum(moving_s), 0), 'elevGainM', round(coalesce(sum(elev_gain_m), 0)),
@@ -68,7 +70,7 @@ export function listTotals(
         'lossCount', count(*) FILTER (WHERE result = 'loss')) AS totals,
       1000 * sum(moving_s) FILTER (WHERE ${isRecent}) / nullif(sum(distance_m) FILTER (WHERE ${isRecent}), 0) AS recent_pace_s_per_km
     FROM dated_records GROUP BY sport, GROUPING SETS ((), week, month)
-    HAVING coalesce(week >= ${filter.firstWeek}, month >= ${filter.firstMonth}, true)`);
+    HAVING grouping(week, month) = 3 OR week >= ${filter.firstWeek} OR month >= ${filter.firstMonth}`);
 }
 
 /** Of equal values, the earliest holds the record. */
@@ -77,15 +79,26 @@ export function listPersonalBests(
   viewerId: string,
   userId: string,
 ): Promise<(PersonalBest & { sport: Sport })[]> {
+  const activities = selectCountedActivities(viewerId, userId);
+  const standardDistances = Object.entries(BEST_EFFORT_DISTANCES_M).flatMap(([sport, distancesM]) =>
+    distancesM.map((distanceM) => ({ sport, distanceM })),
+  );
+  const selectHighest = (kind: PersonalBest['kind'], column: string) => sql`
+    SELECT DISTINCT ON (sport) ${kind}::text, sport, NULL::float8, ${raw(column)}, id, started_at FROM counted
+    WHERE ${raw(column)} > 0 AND (sport, ${raw(column)}) IN (SELECT sport, max(${raw(column)}) FROM counted GROUP BY sport)
+    ORDER BY sport, started_at`;
   return executor.queryRows(sql`
-    SELECT DISTINCT ON (best.kind, a.sport, best.distance_m) a.sport, best.*, a.id AS activity_id, a.started_at
-    FROM (${selectCountedActivities(viewerId, userId)}) a CROSS JOIN LATERAL (
-      SELECT 'time' AS kind, distance_m, elapsed_s AS value FROM best_efforts WHERE activity_id = a.id
-      UNION ALL SELECT 'distance', NULL, a.distance_m
-      UNION ALL SELECT 'elevGain', NULL, a.elev_gain_m) best
-    WHERE best.value > 0
-    ORDER BY best.kind DESC, a.sport, best.distance_m,
-      CASE WHEN best.kind = 'time' THEN best.value ELSE -best.value END, a.started_at`);
+    WITH counted AS (${activities})
+    SELECT 'time' AS kind, standard.sport, standard."distanceM" AS distance_m, fastest.*
+    FROM json_to_recordset(${JSON.stringify(standardDistances)}) AS standard (sport text, "distanceM" float8)
+    CROSS JOIN LATERAL (
+      SELECT e.elapsed_s AS value, a.id AS activity_id, a.started_at
+      FROM best_efforts e CROSS JOIN LATERAL (${activities} AND a.id = e.activity_id OFFSET 0) a
+      WHERE e.user_id = ${userId} AND e.sport = standard.sport AND e.distance_m = standard."distanceM" AND e.elapsed_s > 0
+      ORDER BY e.elapsed_s, a.started_at LIMIT 1) fastest
+    UNION ALL (${selectHighest('elevGain', 'elev_gain_m')})
+    UNION ALL (${selectHighest('distance', 'distance_m')})
+    ORDER BY kind DESC, sport, distance_m`);
 }
 
 export async function replaceBestEfforts(
@@ -95,6 +108,8 @@ export async function replaceBestEfforts(
 ): Promise<void> {
   await transaction.execute(sql`DELETE FROM best_efforts WHERE activity_id = ${activityId}`);
   await transaction.execute(sql`
-    INSERT INTO best_efforts (activity_id, distance_m, elapsed_s)
-    SELECT ${activityId}, * FROM unnest(${efforts.map(({ distanceM }) => distanceM)}::float8[], ${efforts.map(({ elapsedS }) => elapsedS)}::integer[])`);
+    INSERT INTO best_efforts (activity_id, user_id, sport, distance_m, elapsed_s)
+    SELECT a.id, a.user_id, a.sport, effort.* FROM activities a,
+      unnest(${efforts.map(({ distanceM }) => distanceM)}::float8[], ${efforts.map(({ elapsedS }) => elapsedS)}::integer[]) effort
+    WHERE a.id = ${activityId}`);
 }

@@ -32,6 +32,17 @@ describe('periods', () => {
     },
   );
 
+  it('counts a run from three years ago in the total and in no month', async () => {
+    server.setDate('2025-01-15T12:00:00Z');
+    const runner = await createUser(server);
+
+    await uploadActivity(server, runner, { startedAt: '2022-01-10T08:00:00Z' });
+
+    const statistics = await findSport('run', runner);
+    expect(statistics?.totals.activityCount).toBe(1);
+    expect(statistics?.months.filter(({ activityCount }) => activityCount > 0)).toEqual([]);
+  });
+
   it('starts a week at local midnight on Monday', async () => {
     const runner = await createUser(server, { cityId: CITY_IDS.newYork });
 
@@ -69,6 +80,31 @@ describe('personal bests', () => {
       { kind: 'elevGain', activityId: longRun.id },
       { kind: 'distance', activityId: longRun.id },
     ]);
+  });
+
+  it('gives an outsider the fastest public time, not a faster private one', async () => {
+    const runner = await createUser(server);
+    await uploadActivity(server, runner, { distanceM: 2000, durationS: 480, visibility: 'private' });
+    const publicRun = await uploadActivity(server, runner, { distanceM: 2000, durationS: 600 });
+
+    const statistics = await findSport('run', runner, await createUser(server));
+
+    expect(statistics?.personalBests[0]).toMatchObject({
+      kind: 'time',
+      value: 300,
+      activityId: publicRun.id,
+    });
+  });
+
+  it('leaves a record with the earlier of two equal runs', async () => {
+    server.setDate('2025-01-15T12:00:00Z');
+    const runner = await createUser(server);
+    await uploadActivity(server, runner, { startedAt: '2025-01-10T08:00:00Z' });
+    const earlierRun = await uploadActivity(server, runner, { startedAt: '2025-01-03T08:00:00Z' });
+
+    const personalBests = (await findSport('run', runner))?.personalBests ?? [];
+
+    expect(new Set(personalBests.map(({ activityId }) => activityId))).toEqual(new Set([earlierRun.id]));
   });
 
   it('moves an activity and its bests when its sport changes', async () => {

@@ -5,7 +5,7 @@ import { ReferencesUser } from '../../users/entities/user-reference';
 
 /** One row per participant of a rated match. */
 @Entity('rating_changes')
-@Index(['userId', 'sport', 'id'])
+@Index('rating_changes_recent', { synchronize: false })
 @Index(['matchId', 'userId'], { unique: true })
 export class RatingChange {
   /** Increases in the order in which the changes were applied. */

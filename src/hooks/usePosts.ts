@@ -83,7 +83,7 @@ export function useCreateComment(postId: string) {
   const posts = useService(createPostsService);
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: (text: string) => posts.createComment(postId, text),
+    mutationFn: (comment: { id: string; text: string }) => posts.createComment(postId, comment),
     onSuccess: (comment) => prependCachedItem(queryClient, postKeys.getComments(postId), comment),
     hasInlineError: true,
   });

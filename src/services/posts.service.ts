@@ -13,8 +13,8 @@ export function createPostsService(http: HttpClient) {
     unlikePost: (id: string) => http.delete('/posts/{id}/like', { path: { id } }),
     listComments: (id: string, cursor?: string) =>
       http.get('/posts/{id}/comments', { path: { id }, query: { cursor } }),
-    createComment: (id: string, text: string) =>
-      http.post('/posts/{id}/comments', { path: { id }, body: { text } }),
+    createComment: (id: string, body: { id: string; text: string }) =>
+      http.post('/posts/{id}/comments', { path: { id }, body }),
     deleteComment: (id: string) => http.delete('/comments/{id}', { path: { id } }),
   };
 }

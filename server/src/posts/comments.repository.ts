@@ -10,12 +10,15 @@ export type CommentRow = Comment & { author: UserSummaryRow };
 
 // Each write changes `posts.comment_count` by the rows that it inserted or deleted.
 
-export async function insertComment(executor: Executor, comment: Comment): Promise<void> {
-  await executor.execute(sql`
+/** Returns false if the id is taken. */
+export async function insertComment(executor: Executor, comment: Comment): Promise<boolean> {
+  const rowCount = await executor.execute(sql`
     WITH inserted AS (
       INSERT INTO comments (id, post_id, author_id, text, created_at)
-      VALUES (${comment.id}, ${comment.postId}, ${comment.authorId}, ${comment.text}, ${comment.createdAt}))
-    UPDATE posts SET comment_count = comment_count + 1 WHERE id = ${comment.postId}`);
+      VALUES (${comment.id}, ${comment.postId}, ${comment.authorId}, ${comment.text}, ${comment.createdAt})
+      ON CONFLICT (id) DO NOTHING RETURNING post_id)
+    UPDATE posts SET comment_count = comment_count + 1 FROM inserted WHERE id = inserted.post_id`);
+  return rowCount > 0;
 }
 
 export function deleteCommentRow(

@@ -45,7 +45,7 @@ export function createReactionRoutes(reactions: ReactionsService): Route[] {
       body: newCommentSchema,
       response: commentSchema,
       successStatuses: [201],
-      handle: ({ userId, params, body }) => reactions.createComment(userId, params.id, body.text),
+      handle: ({ userId, params, body }) => reactions.createComment(userId, params.id, body.text, body.id),
     }),
     defineRoute({
       ...recordAction,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../common/context';
 import type { Transaction } from '../common/database';
-import { ForbiddenError, NotFoundError } from '../common/errors';
+import { ConflictError, ForbiddenError, NotFoundError } from '../common/errors';
 import { createPage, type InstantCursor, type Page } from '../common/pagination';
 import type { NotificationsService } from '../notifications/notifications.service';
 import { toUserSummary } from '../users/user.mapper';
@@ -52,17 +52,22 @@ export class ReactionsService {
     });
   }
 
-  createComment(authorId: string, postId: string, text: string): Promise<CommentDto> {
-    const comment = {
-      id: randomUUID(),
-      postId,
-      authorId,
-      text,
-      createdAt: this.context.clock.getCurrentDate(),
-    };
+  /** A repeated `id` returns the stored comment. */
+  createComment(
+    authorId: string,
+    postId: string,
+    text: string,
+    id: string = randomUUID(),
+  ): Promise<CommentDto> {
+    const comment = { id, postId, authorId, text, createdAt: this.context.clock.getCurrentDate() };
     return this.context.database.runTransaction(async (transaction) => {
       const { user, post } = await lockUserAndPost(transaction, authorId, postId);
-      await insertComment(transaction, comment);
+      if (!(await insertComment(transaction, comment))) {
+        const storedComment = await findVisibleComment(transaction, authorId, id);
+        if (storedComment?.authorId !== authorId || storedComment.postId !== postId)
+          throw new ConflictError('comment_id_taken', `id ${id} belongs to another comment`);
+        return this.toDto({ ...storedComment, author: user });
+      }
       await this.notifications.sendNotification(transaction, {
         userIds: [post.authorId],
         actorId: authorId,

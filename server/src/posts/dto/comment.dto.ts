@@ -1,9 +1,12 @@
 import { LIMITS } from '@outdo/domain';
 import { z } from 'zod';
-import { createTextSchema, instantSchema } from '../../common/schemas';
+import { createTextSchema, idSchema, instantSchema } from '../../common/schemas';
 import { userSummarySchema } from '../../users/dto/user.dto';
 
-export const newCommentSchema = z.object({ text: createTextSchema(LIMITS.commentLength).min(1) });
+export const newCommentSchema = z.object({
+  id: idSchema.optional().describe('Chosen by the client, it makes the request safe to repeat'),
+  text: createTextSchema(LIMITS.commentLength).min(1),
+});
 
 export const commentSchema = z
   .object({

@@ -2,6 +2,7 @@ import { LIMITS } from '@outdo/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Column, FormError, IconButton, Row, TextField } from '../../../components/ui';
+import { useGateways } from '../../../hooks/useAppContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useCreateComment } from '../../../hooks/usePosts';
 import { colors, heights, spacing } from '../../../theme';
@@ -10,6 +11,7 @@ const MAX_FIELD_HEIGHT = 120;
 const HINT_THRESHOLD = 50;
 
 export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?: boolean }) {
+  const { createUuid } = useGateways();
   const createComment = useCreateComment(postId);
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
@@ -17,13 +19,17 @@ export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?:
   const remainingLength = LIMITS.commentLength - text.length;
   useDiscardGuard(hasText);
 
-  const sendComment = () =>
-    createComment.mutate(text, {
+  const sendComment = () => {
+    // A failed request may have been stored, so sending the same text again keeps its id.
+    const isRetry = createComment.isError && createComment.variables.text === text;
+    const comment = isRetry ? createComment.variables : { id: createUuid(), text };
+    createComment.mutate(comment, {
       onSuccess: () => {
         setText((currentText) => (currentText === text ? '' : currentText));
         Keyboard.dismiss();
       },
     });
+  };
 
   return (
     <Column flex={1} gap={spacing.sm}>

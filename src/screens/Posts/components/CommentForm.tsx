@@ -11,7 +11,7 @@ const MAX_FIELD_HEIGHT = 120;
 const HINT_THRESHOLD = 50;
 
 export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?: boolean }) {
-  const { createUuid } = useGateways();
+  const gateways = useGateways();
   const createComment = useCreateComment(postId);
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
@@ -22,7 +22,7 @@ export function CommentForm({ postId, autoFocus }: { postId: string; autoFocus?:
   const sendComment = () => {
     // A failed request may have been stored, so sending the same text again keeps its id.
     const isRetry = createComment.isError && createComment.variables.text === text;
-    const comment = isRetry ? createComment.variables : { id: createUuid(), text };
+    const comment = isRetry ? createComment.variables : { id: gateways.createUuid(), text };
     createComment.mutate(comment, {
       onSuccess: () => {
         setText((currentText) => (currentText === text ? '' : currentText));

@@ -140,3 +140,17 @@ test('a challenge sent from a profile counts a confirmed win', async ({ openApp 
   await expect(findText(anaPage, 'You lead by 1 win')).toBeVisible();
   await expect(findText(anaPage, 'vs Tom Berg')).toBeVisible();
 });
+
+test("a decline reaches the challenger's open screen", async ({ openApp }) => {
+  const [ana, tom] = await Promise.all([createAthlete('Ana Reis'), createAthlete('Tom Berg')]);
+  const { id } = await createChallenge(ana, { access: 'invite', inviteeIds: [tom.id] });
+
+  const anaPage = await openApp(ana, `/challenges/${id}`);
+  await expect(findText(anaPage, 'Waiting for Tom to accept')).toBeVisible();
+  const tomPage = await openApp(tom, '/compete/challenges');
+
+  await pressControl(tomPage, 'Decline');
+  await pressControl(tomPage, 'Yes, decline');
+
+  await expect(findText(anaPage, "It's just you so far")).toBeVisible();
+});

@@ -57,3 +57,20 @@ test('an athlete in an empty city widens the search and finds a neighbour', asyn
 
   await expect(page.getByTestId('suggestion-card')).toContainText(/Based in Olhão, \d+ km away/);
 });
+
+test('a restored suggestion disappears once its athlete is blocked', async ({ openApp }) => {
+  const cityName = 'Portalegre';
+  const viewer = await createPlayer('Nora Quint', { cityName, availabilityMask: 0 });
+  await createPlayer('Rui Costa', { cityName });
+  await createPlayer('Sara Melo', { cityName, level: 'advanced' });
+  const page = await openApp(viewer, '/compete/opponents');
+  await pressControl(page, 'Skip Rui Costa');
+  await pressControl(page, 'Undo');
+
+  await pressControl(page, 'Open the profile of Rui Costa');
+  await pressControl(page, /^More/);
+  await pressControl(page, /^Block/);
+  await pressControl(page, /^Block/);
+
+  await expect(page.getByTestId('suggestion-card').filter({ visible: true })).toContainText('Sara Melo');
+});

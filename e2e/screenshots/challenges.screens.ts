@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { ApiSchemas } from '../../src/services/api.types';
+import { DEMO_PASSWORD } from '../../dev/demoAccounts';
 import { uploadRun } from '../support/activities';
 import { CITY_IDS, createAthlete, signInAthlete, type TestAthlete } from '../support/api';
 import { createChallenge } from '../support/challenges';
@@ -182,44 +182,32 @@ test('leaderboards of 0, 1 and 2 entries, with ties and long names', async ({ op
   await captureChallengeScreen(page, 'invite-page');
 });
 
-// The pages are generated here, because 200 more accounts would appear on every other screenshot.
 test('a leaderboard of 200 entries', async ({ openApp }) => {
-  const maya = await signInAthlete('maya@outdo.test');
-  const challengeId = await findChallengeId(maya, 'Lisbon 100K');
-  const { items: athletes } = await maya.api.get('/users');
-  const entries = Array.from({ length: 200 }, (_, index) => ({
-    rank: index + 1,
-    value: 310_000 - index * 1500,
-    user: {
-      id: `athlete-${index}`,
-      displayName: athletes[index % athletes.length]?.displayName ?? '',
-      avatarUrl: null,
-    },
-    sourceCount: 22 - Math.floor(index / 10),
-    winCount: 0,
-    rankChange: (index % 5) - 2,
-  }));
-  const page = await openApp(maya);
-  await page.route(`${API_URL}/challenges/${challengeId}/leaderboard*`, async (route) => {
-    const offset = Number(new URL(route.request().url()).searchParams.get('cursor'));
-    const [rival, own] = entries.slice(197);
-    const json: ApiSchemas['LeaderboardPage'] = {
-      items: entries.slice(offset, offset + 20),
-      nextCursor: offset < 180 ? String(offset + 20) : null,
-      viewerEntry:
-        own && rival ? { ...own, user: maya.session.user, nextRank: { ...rival, gap: 1500 } } : null,
-      entryCount: entries.length,
-      topic: `challenge:${challengeId}`,
-    };
-    await route.fulfill({ json, headers: { 'access-control-allow-origin': '*' } });
-  });
-  await openLink(page, `/challenges/${challengeId}`);
-  await page.getByTestId('podium').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(page.getByRole('button', { name: /^200th/ })).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [100], timeout: 60_000 });
-  await captureChallengeScreen(page, 'leaderboard-200');
+  const { items: demoAthletes } = await (await signInAthlete('maya@outdo.test')).api.get('/users');
+  const nameParts = demoAthletes.map(({ displayName }) => displayName.split(' '));
+  const getName = (index: number) => {
+    const lastNameIndex = (index + Math.floor(index / nameParts.length) + 1) % nameParts.length;
+    return `${nameParts[index % nameParts.length]?.[0]} ${nameParts[lastNameIndex]?.[1]}`;
+  };
+  const viewer = await createVisitor('Kari Jónsson');
+  const rivals = await Promise.all(Array.from({ length: 199 }, (_, index) => createVisitor(getName(index))));
+  try {
+    await uploadRun(viewer, { distanceM: 2150, intervalS: 60 });
+    await Promise.all(
+      rivals.map((rival, index) => uploadRun(rival, { distanceM: 2000 + index * 100, intervalS: 60 })),
+    );
+    const { id } = await createChallenge(viewer, { title: 'City week', access: 'invite' }, rivals);
+    const page = await openApp(viewer, `/challenges/${id}`);
+    await page.getByTestId('podium').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 3000);
+      await expect(page.getByRole('button', { name: /^200th/ })).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [100], timeout: 60_000 });
+    await captureChallengeScreen(page, 'leaderboard-200');
+  } finally {
+    // The accounts would otherwise appear in the searches of later screenshots.
+    await Promise.all(rivals.map(({ api }) => api.delete('/me', { body: { password: DEMO_PASSWORD } })));
+  }
 });
 
 test('a challenge while loading and without a connection', async ({ openApp }) => {

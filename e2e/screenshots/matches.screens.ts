@@ -105,7 +105,7 @@ test('score entry in each format', async ({ openApp }) => {
     [6, 4],
     [5, 7],
   ]);
-  await captureAfterText(page, 'Enter the next set', 'score-sets-undecided');
+  await captureAfterText(page, 'Enter set 3', 'score-sets-undecided');
   await fillSets(page, 'Daniel Okafor', [
     [6, 4],
     [5, 7],

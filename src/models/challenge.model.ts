@@ -36,6 +36,11 @@ export class ChallengeDetail
   invitationCount!: number;
   topic!: string;
 
+  /** True for an invite-only challenge in which the viewer has neither an opponent nor an unanswered invitation. */
+  get needsInvitees(): boolean {
+    return this.access === 'invite' && this.isJoined && this.participantCount + this.invitationCount === 1;
+  }
+
   /** True for an invite-only challenge between the viewer and one athlete, who may not have answered yet. */
   get isHeadToHead(): boolean {
     const invitationCount = this.hasEnded ? 0 : this.invitationCount;

@@ -20,7 +20,7 @@ export type MatchRoutes = {
         opponent?: UserSummary;
         access?: 'invite' | 'public';
         scheduledAt?: string;
-        venue?: { id: string; name: string };
+        venue?: { id: string; name: string; sports?: Sport[] };
         locationName?: string;
         rematch?: RematchSettings;
       }

@@ -3,6 +3,7 @@ import {
   type ChallengeExclusionReason,
   type ChallengeState,
   type ChallengeType,
+  countChallengeDays,
   formatChallengeValue,
   formatCount,
   formatDistance,
@@ -13,6 +14,9 @@ import {
   SPORT_CATALOGUE,
 } from '@outdo/domain';
 import { DateTime } from 'luxon';
+
+/** From this length, a range without years, such as "5 Jan – 4 Jan", is ambiguous. */
+const MIN_DAY_COUNT_FOR_YEARS = 330;
 
 export const TYPE_LABELS: Record<ChallengeType, string> = {
   distanceTotal: 'Total distance',
@@ -85,11 +89,21 @@ export function formatCalendarDate(date: string, format = 'd LLL'): string {
   return DateTime.fromISO(date, { locale: 'en-US' }).toFormat(format);
 }
 
-/** "1–31 Jan" or "25 Jan – 7 Feb", followed by the year of the end if that is not the current one. */
+/** Like `formatCalendarDate`, and appends the year unless it is the current one. */
+export function formatDateWithYear(date: string, format = 'd LLL'): string {
+  const isThisYear = DateTime.fromISO(date).hasSame(DateTime.now(), 'year');
+  return formatCalendarDate(date, isThisYear ? format : `${format} yyyy`);
+}
+
+/** "1–31 Jan" or "25 Jan – 7 Feb", with the year of the end if that is not the current one. */
 export function formatDateRange({ startDate, endDate }: ChallengeDates): string {
-  const endsThisYear = DateTime.fromISO(endDate).hasSame(DateTime.now(), 'year');
-  const endText = formatCalendarDate(endDate, endsThisYear ? 'd LLL' : 'd LLL yyyy');
+  const endText = formatDateWithYear(endDate);
   if (startDate === endDate) return endText;
+  if (
+    countChallengeDays({ startDate, endDate }) >= MIN_DAY_COUNT_FOR_YEARS &&
+    startDate.slice(0, 4) !== endDate.slice(0, 4)
+  )
+    return `${formatCalendarDate(startDate, 'd LLL yyyy')} – ${formatCalendarDate(endDate, 'd LLL yyyy')}`;
   const isOneMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   return isOneMonth
     ? `${formatCalendarDate(startDate, 'd')}–${endText}`

@@ -33,7 +33,7 @@ interface LeaderboardProps {
   describeEntry?: (entry: LeaderboardEntry) => string | undefined;
   /** The pinned row's subtitle, such as "1.3 km to pass Inês". `rivalName` is a first name or an ordinal. */
   describeGap: (nextRank: NonNullable<ViewerEntry['nextRank']>, rivalName: string) => string;
-  /** The pinned row's subtitle at rank 1. */
+  /** The pinned row's subtitle at rank 1, unless that rank is shared. */
   leaderText?: string;
   /** False for a filtered list, which does not start at the top. */
   hasPodium?: boolean;
@@ -64,7 +64,7 @@ export function Leaderboard({
 
   const describeViewerEntry = ({ rank, nextRank }: ViewerEntry) => {
     if (rank === null) return 'Nothing counted yet';
-    if (!nextRank) return leaderText;
+    if (!nextRank) return entries.filter((entry) => entry.rank === 1).length > 1 ? 'Joint first' : leaderText;
     return describeGap(
       nextRank,
       nextRank.user ? getFirstName(nextRank.user.displayName) : formatOrdinal(nextRank.rank),

@@ -13,11 +13,12 @@ import {
 import type { UserSport } from '../../models/user.model';
 import type { MatchRoutes, RematchSettings } from '../../routes/match.routes';
 import type { NewMatch } from '../../services/matches.service';
+import type { VenueChoice } from '../venues/VenuePicker';
 
 const DEFAULT_RACE_TEAM_COUNT = 4;
 
 export interface LocationDraft {
-  venue: { id: string; name: string } | null;
+  venue: VenueChoice | null;
   locationName: string;
   note: string;
 }
@@ -84,11 +85,13 @@ export function getMaxOpponentCount({ format, access, teamSize, raceTeamCount }:
   return (access === 'public' ? raceTeamCount : MATCH_LIMITS.raceTeamCount) - 1;
 }
 
-/** Applies the changes, and drops the athletes for whom the teams no longer have room. */
+/** Applies the changes, and drops the athletes who no longer fit and a venue that lacks the new sport. */
 export function applyDraftChanges(previous: MatchDraft, changes: Partial<MatchDraft>): MatchDraft {
   const draft = { ...previous, ...changes };
+  const isVenueKept = draft.sport === previous.sport || draft.venue?.sports?.includes(draft.sport);
   return {
     ...draft,
+    venue: isVenueKept ? draft.venue : null,
     teammates: draft.teammates.slice(0, draft.teamSize - 1),
     opponents: draft.opponents.slice(0, getMaxOpponentCount(draft)),
   };

@@ -43,6 +43,8 @@ export function EmptyState({
 }: EmptyStateProps) {
   const { height } = useWindowDimensions();
   const hasRings = !isCompact && height >= MIN_HEIGHT_FOR_RINGS;
+  // Inside a section, a short window has room only for the text and the action.
+  const isTextOnly = isCompact && height < MIN_HEIGHT_FOR_RINGS;
   const createRing = (size: number, borderOpacity: number, fillOpacity: number) => ({
     width: size,
     height: size,
@@ -56,7 +58,12 @@ export function EmptyState({
     </Ring>
   );
   return (
-    <Column align="center" justify="center" gap={spacing.lg} style={{ flexGrow: 1, padding: spacing.xl }}>
+    <Column
+      align="center"
+      justify="center"
+      gap={spacing.lg}
+      style={{ flexGrow: 1, padding: isTextOnly ? spacing.sm : spacing.xl }}
+    >
       {hasRings ? (
         <Ring style={createRing(168, 0.14, 0.02)}>
           <Ring style={createRing(124, 0.28, 0.04)}>{core}</Ring>
@@ -67,7 +74,7 @@ export function EmptyState({
           ))}
         </Ring>
       ) : (
-        core
+        !isTextOnly && core
       )}
       <Column gap={spacing.xs}>
         <Text variant={isCompact ? 'cardTitleSmall' : 'cardTitle'} align="center" role="heading">

@@ -15,9 +15,11 @@ import {
   Sheet,
 } from '../ui';
 
-interface VenueChoice {
+export interface VenueChoice {
   id: string;
   name: string;
+  /** Absent for the venue of an existing match. */
+  sports?: Sport[];
 }
 
 interface VenuePickerProps {
@@ -31,8 +33,8 @@ interface VenuePickerProps {
 export function VenuePicker({ sport, value, onChange }: VenuePickerProps) {
   const [isOpen, setIsOpen] = useState(false);
   const venues = useNearbyVenues({ sport });
-  const selectVenue = ({ id, name }: VenueChoice) => {
-    onChange({ id, name });
+  const selectVenue = ({ id, name, sports }: VenueChoice) => {
+    onChange({ id, name, sports });
     setIsOpen(false);
   };
   return (

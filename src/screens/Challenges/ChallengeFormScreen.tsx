@@ -1,10 +1,20 @@
 import { countChallengeDays, formatCount, getCalendarDate, getFirstName, LIMITS } from '@outdo/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Avatar, AvatarStack, ListCard, ListRow } from '../../components/ui';
+import {
+  Avatar,
+  AvatarStack,
+  CardsSkeleton,
+  Header,
+  ListCard,
+  ListRow,
+  Screen,
+  ScrollContent,
+} from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useToast } from '../../hooks/useAppContext';
 import { useCreateChallenge } from '../../hooks/useChallengeActions';
 import { useChallenge } from '../../hooks/useChallenges';
+import { useAthleteProfile } from '../../hooks/useUsers';
 import type { CurrentUser } from '../../models/user.model';
 import type { RootRoutes, ScreenProps } from '../../routes';
 import type { ApiSchemas } from '../../services/api.types';
@@ -23,17 +33,30 @@ const HEAD_TO_HEAD_DAY_COUNT = 7;
 type Invitations = Pick<ApiSchemas['NewChallenge'], 'inviteeIds' | 'previousChallengeId'>;
 
 export function ChallengeFormScreen({ route }: ScreenProps<'ChallengeForm'>) {
-  const opponent = route.params?.opponent;
+  const { opponent, sport } = route.params ?? {};
   const currentUser = useCurrentUser();
+  const opponentProfile = useAthleteProfile(opponent?.id ?? currentUser.id);
   const submission = useCreationForm(opponent && { inviteeIds: [opponent.id] });
   const getSubmitLabel = ({ access }: ChallengeDraft) => {
     if (opponent) return 'Send challenge';
     return access === 'invite' ? 'Create and invite' : 'Create challenge';
   };
+  if (opponent && !sport && opponentProfile.isLoading) {
+    return (
+      <Screen header={<Header title="New challenge" isModal />}>
+        <ScrollContent>
+          <CardsSkeleton heights={[116, 64, 160]} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  const sharedSport = currentUser.sports.find((own) =>
+    opponentProfile.data?.sports.some((other) => other.sport === own.sport),
+  )?.sport;
   return (
     <ChallengeForm
       heading="New challenge"
-      initialDraft={createInitialDraft(currentUser, route.params)}
+      initialDraft={createInitialDraft(currentUser, { ...route.params, sport: sport ?? sharedSport })}
       getSubmitLabel={getSubmitLabel}
       invitees={
         opponent && (

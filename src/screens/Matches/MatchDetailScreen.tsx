@@ -37,7 +37,7 @@ function MatchDetail({ match, onRefresh }: { match: Match; onRefresh: () => Prom
           <Row isWrapping gap={spacing.sm} style={{ marginBottom: 6 }}>
             <Pill label={SPORT_CATALOGUE[match.sport].label} sport={match.sport} />
             <ModePill mode={match.mode} />
-            {match.state === 'scheduled' && match.vacancyCount > 0 && (
+            {match.state === 'scheduled' && match.vacancyCount > 0 && !match.hasStarted() && (
               <VacancyPill vacancyCount={match.vacancyCount} />
             )}
           </Row>

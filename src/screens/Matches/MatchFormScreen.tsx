@@ -127,7 +127,9 @@ function MatchForm({ route, navigation, defaultSport }: ScreenProps<'MatchForm'>
                 label={SPORT_CATALOGUE[sport].label}
                 sport={sport}
                 isSelected={sport === draft.sport}
-                onPress={() => changeDraft(createSportSettings(sport, hasSingleOpponent))}
+                onPress={() =>
+                  sport !== draft.sport && changeDraft(createSportSettings(sport, hasSingleOpponent))
+                }
               />
             ))}
           </ChipRow>

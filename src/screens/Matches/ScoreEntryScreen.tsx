@@ -89,12 +89,12 @@ function ScoreForm({ match }: { match: Match }) {
       footer={
         <Column flex={1} gap={spacing.sm}>
           <FormError error={submit.error} />
-          <Row gap={10}>
+          <Row gap={spacing.sm}>
             {isStoppedAtLevelSets && (
               <Button
                 label={OUTCOME_LABELS.unfinished}
                 variant="secondary"
-                flex={1}
+                flex={1.6}
                 onPress={() => changeDraft({ outcome: 'unfinished' })}
               />
             )}

@@ -1,4 +1,4 @@
-import { formatCount, LEVEL_LABELS, type Sport, SPORT_CATALOGUE } from '@outdo/domain';
+import { LEVEL_LABELS, type Sport, SPORT_CATALOGUE } from '@outdo/domain';
 import {
   Card,
   CardsSkeleton,
@@ -103,21 +103,18 @@ function RatingHeadline({ history, isOwn }: { history: RatingHistory; isOwn: boo
 
 function RatingProgress({ history }: { history: RatingHistory }) {
   const { ratingSeries, rating, changes, matchCount } = history;
+  const isPartial = changes.length < matchCount;
   const totalDifference = rating - (ratingSeries[0] ?? rating);
   return (
     <Card gap={spacing.lg}>
       <RatingChart history={history} />
       <Row justify="space-between">
         <Stat value={matchCount} label={matchCount === 1 ? 'Match' : 'Matches'} />
-        <Stat value={Math.max(...ratingSeries)} label="Peak" align="center" />
+        <Stat value={Math.max(...ratingSeries)} label={isPartial ? 'Recent peak' : 'Peak'} align="center" />
         <Stat
           value={formatDifference(totalDifference)}
           color={getDifferenceColor(totalDifference)}
-          label={
-            changes.length < matchCount
-              ? `Last ${formatCount(changes.length, 'match', 'matches')}`
-              : 'Since start'
-          }
+          label={isPartial ? `Last ${changes.length}` : 'Since start'}
           align="right"
         />
       </Row>

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { getVisibleData, loadNextPage } from '../../components/ui';
 import { useSkipOpponent, useSuggestions, useUndoSkip, useUndoSportSkips } from '../../hooks/useOpponents';
 import type { OpponentSuggestion } from '../../models/opponent.model';
@@ -22,6 +23,8 @@ export function useSuggestionQueue(search: OpponentSearch) {
   // Restored suggestions go first, latest on top, and show before the server lists them again.
   const [restoredSuggestions, setRestoredSuggestions] = useState<OpponentSuggestion[]>([]);
 
+  // On another screen the athlete can block or play a restored one, so only the server's list is current then.
+  useFocusEffect(useCallback(() => () => setRestoredSuggestions([]), []));
   const removeDismissal = (userId: string) =>
     setDismissals((current) => current.filter(({ suggestion }) => suggestion.user.id !== userId));
   const skipMutation = useSkipOpponent(removeDismissal);

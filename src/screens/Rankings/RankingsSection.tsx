@@ -9,6 +9,7 @@ import { Chip, ChipRow, EmptyState, Gutter, IconButton, SegmentedControl } from 
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useOpponentSearch } from '../../hooks/useOpponentSearch';
 import { useRanking } from '../../hooks/useRanking';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import type { City, UserSummary } from '../../models/user.model';
 import { spacing } from '../../theme';
 import { toDateTime } from '../../utils/dates';
@@ -37,6 +38,7 @@ export function RankingsSection() {
   const season = pickedSeason ?? currentSeason;
   const metric = isActivitySport(sport) ? pickedMetric : 'points';
   const query = useRanking({ sport, metric, cityId: city?.id, season });
+  const isShortScreen = useScreenSize().isShort;
   const canEnter = season === currentSeason && city?.id === currentUser.cityId;
 
   return (
@@ -57,7 +59,7 @@ export function RankingsSection() {
       <Leaderboard
         key={`${metric}:${sport}:${city?.id}:${season}`}
         query={query}
-        {...getRankingText(metric, sport)}
+        {...getRankingText(metric, sport, season < currentSeason)}
         leaderText={season === currentSeason ? `Top of ${cityName}` : `You won the ${season} season`}
         header={
           isActivitySport(sport) ? (
@@ -71,9 +73,10 @@ export function RankingsSection() {
             isCompact
             icon="podium-outline"
             title={season === currentSeason ? 'The top spot is free' : 'Nobody was ranked'}
-            message={`${SPORT_CATALOGUE[sport].label} in ${cityName} has no ${metric === 'points' ? 'confirmed competitive match' : `public ${sport}`} in ${season}.`}
+            message={`${cityName} has no ${metric === 'points' ? `confirmed competitive ${SPORT_CATALOGUE[sport].label.toLowerCase()} result` : `public ${sport}`} in ${season}.`}
           />
         }
+        hasPodium={!isShortScreen || query.data?.items.length !== 0}
         onSelectUser={setSelectedUser}
       />
       {canEnter && query.data?.firstPage.viewerEntry === null && (

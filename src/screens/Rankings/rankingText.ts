@@ -24,11 +24,18 @@ const POINTS_TEXT: RankingText = {
   },
 };
 
-export function getRankingText(metric: RankingMetric, sport: Sport): RankingText {
+function getCurrentSeasonText(metric: RankingMetric, sport: Sport): RankingText {
   if (metric === 'points') return POINTS_TEXT;
   return {
     formatValue: (distanceM) => ({ value: formatKilometres(distanceM), unit: 'km' }),
     describeEntry: ({ sourceCount }) => formatCount(sourceCount, sport),
     describeGap: ({ gap }, rivalName) => `${formatDistance(gap)} to pass ${rivalName}`,
   };
+}
+
+export function getRankingText(metric: RankingMetric, sport: Sport, isSeasonOver: boolean): RankingText {
+  const text = getCurrentSeasonText(metric, sport);
+  if (!isSeasonOver) return text;
+  const formatGap = (gap: number) => (metric === 'points' ? formatCount(gap, 'point') : formatDistance(gap));
+  return { ...text, describeGap: ({ gap, rank }) => `${formatGap(gap)} behind ${formatOrdinal(rank)}` };
 }

@@ -30,7 +30,7 @@ export function VenuesSection() {
   const venues = useNearbyVenues(filters);
   const filterSummary = describeFilters(filters);
   const items = venues.data?.items ?? [];
-  const isUnavailable = venues.isError && items.length === 0;
+  const hasHeading = items.length > 0 || venues.isPending;
   return (
     <>
       <Gutter style={{ paddingBottom: spacing.sm }}>
@@ -59,7 +59,7 @@ export function VenuesSection() {
           header={
             <Column gap={spacing.lg} style={{ paddingBottom: spacing.md }}>
               <VenueShortcuts />
-              {!isUnavailable && <SectionHeader title={`Near ${centerLabel}`} />}
+              {hasHeading && <SectionHeader title={`Near ${centerLabel}`} />}
             </Column>
           }
           skeleton={<CardsSkeleton heights={[160, 160, 160]} />}

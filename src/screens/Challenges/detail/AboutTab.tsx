@@ -27,9 +27,9 @@ function InitialValueNotice({ challenge }: { challenge: ChallengeDetail }) {
   const progress = useChallengeProgress(challenge.id).data;
   if (!progress?.value) return null;
   const sources =
-    challenge.type === 'matchWins'
-      ? ''
-      : ` from ${formatCount(progress.sourceCount, getSourceNoun(challenge))}`;
+    challenge.type === 'distanceTotal'
+      ? ` from ${formatCount(progress.sourceCount, getSourceNoun(challenge))}`
+      : '';
   return (
     <Notice
       icon="flash"

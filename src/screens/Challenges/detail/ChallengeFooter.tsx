@@ -1,9 +1,10 @@
 import { isActivitySport } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/ui';
-import { useDeclineChallenge, useJoinChallenge } from '../../../hooks/useChallengeActions';
+import { useJoinChallenge } from '../../../hooks/useChallengeActions';
 import type { ChallengeDetail } from '../../../models/challenge.model';
 import type { UserSummary } from '../../../models/user.model';
+import { useDeclineInvitation } from '../useDeclineInvitation';
 
 export function hasFooter({ isJoined, hasEnded, membership }: ChallengeDetail): boolean {
   return isJoined || (!hasEnded && membership !== 'removed');
@@ -63,17 +64,16 @@ export function ChallengeFooter({ challenge, opponent }: ChallengeFooterProps) {
 function JoinButtons({ challenge }: { challenge: ChallengeDetail }) {
   const navigation = useNavigation();
   const join = useJoinChallenge(challenge.id);
-  const decline = useDeclineChallenge(challenge.id);
+  const declineInvitation = useDeclineInvitation(challenge);
   if (challenge.membership !== 'invited')
     return <Button label="Join challenge" flex={1} onPress={() => join.mutate()} />;
 
-  const declineInvitation = () => {
-    decline.mutate();
-    navigation.goBack();
+  const declineAndGoBack = async () => {
+    if (await declineInvitation()) navigation.goBack();
   };
   return (
     <>
-      <Button label="Decline" variant="secondary" flex={1} onPress={declineInvitation} />
+      <Button label="Decline" variant="secondary" flex={1} onPress={declineAndGoBack} />
       <Button label="Accept" flex={2} onPress={() => join.mutate()} />
     </>
   );

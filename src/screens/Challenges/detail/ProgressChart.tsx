@@ -72,7 +72,7 @@ export function ProgressChart({
         <Text variant="bodyStrong">{scrubbedX === null ? comparison : describeDay(scrubbedX)}</Text>
         <Row gap={spacing.sm} style={{ flexShrink: 1 }}>
           <LegendItem label="You" color={colors.accent} />
-          {rival?.user && <LegendItem label={rivalName} color={colors.opponent} />}
+          {rival?.user && <LegendItem label={rivalName} color={colors.opponent} isShrinkable />}
           {goal !== null && <LegendItem label="Goal" color={colors.textSecondary} />}
         </Row>
       </Row>
@@ -91,9 +91,17 @@ export function ProgressChart({
   );
 }
 
-function LegendItem({ label, color }: { label: string; color: string }) {
+function LegendItem({
+  label,
+  color,
+  isShrinkable,
+}: {
+  label: string;
+  color: string;
+  isShrinkable?: boolean;
+}) {
   return (
-    <Row gap={3} style={{ flexShrink: 1 }}>
+    <Row gap={3} style={{ flexShrink: isShrinkable ? 1 : 0 }}>
       <Icon name="ellipse" size={7} color={color} />
       <Text variant="secondary" color={color} numberOfLines={1}>
         {label}
@@ -107,8 +115,9 @@ function toAxisValue(type: ChallengeType, value: number): number {
 }
 
 function formatAxisValue(type: ChallengeType, y: number): string {
-  if (type === 'bestTime') return formatDuration(y);
-  return type === 'matchWins' && !Number.isInteger(y) ? '' : String(y);
+  if (type === 'distanceTotal') return String(y);
+  if (!Number.isInteger(y)) return '';
+  return type === 'bestTime' ? formatDuration(y) : String(y);
 }
 
 /** A total starts from zero; a best time starts on the day of the first effort. */

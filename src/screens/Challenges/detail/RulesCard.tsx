@@ -6,18 +6,16 @@ import {
   SPORT_CATALOGUE,
 } from '@outdo/domain';
 import {
-  formatCalendarDate,
+  formatDateWithYear,
   formatTimeZone,
   getSourceNoun,
 } from '../../../components/challenges/challengeText';
 import { ListCard, ListRow, Section } from '../../../components/ui';
 import type { Challenge } from '../../../models/challenge.model';
 
-const DAY_FORMAT = 'ccc d LLL';
-
 export function RulesCard({ challenge }: { challenge: Challenge }) {
   const { type, goal, startDate, endDate, timeZone } = challenge;
-  const dates = `${formatCalendarDate(startDate, DAY_FORMAT)} to the end of ${formatCalendarDate(endDate, DAY_FORMAT)}`;
+  const dates = `${formatDateWithYear(startDate, 'ccc d LLL')} to the end of ${formatDateWithYear(endDate, 'ccc d LLL')}`;
   const sourceLabel = type === 'matchWins' ? 'Results' : 'Uploads';
   return (
     <Section title="The rules">

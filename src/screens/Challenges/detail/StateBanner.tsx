@@ -42,6 +42,16 @@ export function StateBanner({ challenge }: { challenge: ChallengeDetail }) {
           <Text variant="bodyStrong">{describeInvitation(challenge)}</Text>
         </Row>
       )}
+      {challenge.needsInvitees && (
+        <ListCard>
+          <ListRow
+            icon="person-add-outline"
+            title="It's just you so far"
+            subtitle="Invite someone, or share the code"
+            onPress={() => navigation.navigate('ChallengeInvite', { challengeId: challenge.id })}
+          />
+        </ListCard>
+      )}
       {challenge.state === 'upcoming' && <Countdown startsAt={challenge.startsAt} />}
     </>
   );

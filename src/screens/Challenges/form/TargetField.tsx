@@ -18,6 +18,7 @@ export function TargetField({
   const { targetValue, error, candidatesM } = parseTarget(draft);
   const isRequired = type === 'bestTime';
   const distanceStep = sport === 'ride' ? 50 : 10;
+  const winUnit = targetValue === 1 ? 'win' : 'wins';
   const placeholder = isRequired ? '0' : PLACEHOLDER;
 
   return (
@@ -57,7 +58,7 @@ export function TargetField({
                 },
               ]}
             />
-            {targetText ? <Text variant="unit">{type === 'matchWins' ? 'wins' : 'km'}</Text> : null}
+            {targetText ? <Text variant="unit">{type === 'matchWins' ? winUnit : 'km'}</Text> : null}
           </Row>
         </Stepper>
       </Field>

@@ -5,7 +5,7 @@ import {
   type ChallengeDates,
   type ChallengeRules,
   type ChallengeType,
-  formatChallengeValue,
+  formatDistance,
   formatTypedDistance,
   isTargetInRange,
   listChallengeRuleViolations,
@@ -134,8 +134,7 @@ export function findDateError(draft: ChallengeDraft, today: string): string | un
 function checkTargetRange(type: ChallengeType, targetValue: number): ParsedTarget {
   if (isTargetInRange({ type, targetValue })) return { targetValue };
   const { min, max } = CHALLENGE_TARGET_RANGES[type];
-  return {
-    targetValue: null,
-    error: `Choose from ${formatChallengeValue(type, min)} to ${formatChallengeValue(type, max)}.`,
-  };
+  const rangeText =
+    type === 'matchWins' ? `${min} to ${max} wins` : `${formatDistance(min)} to ${formatDistance(max)}`;
+  return { targetValue: null, error: `Choose from ${rangeText}.` };
 }

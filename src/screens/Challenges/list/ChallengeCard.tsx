@@ -49,7 +49,7 @@ function describeStanding(challenge: Challenge): string {
   const { nextRank, value } = viewerEntry;
   const goalText = isChallengeGoalReached(challenge, value) ? 'Goal reached · ' : '';
   if (isFinal) return `${goalText}${formatDateRange(challenge)}`;
-  if (!nextRank) return `${goalText}You're in the lead`;
+  if (!nextRank) return `${goalText}Nobody is ahead of you`;
   const rivalText = nextRank.user ? `${getFirstName(nextRank.user.displayName)} in ` : '';
   return `${goalText}${formatGap(type, nextRank.gap)} behind ${rivalText}${formatOrdinal(nextRank.rank)}`;
 }

@@ -3,9 +3,10 @@ import { useWindowDimensions } from 'react-native';
 import { useOpenChallenge } from '../../../components/challenges/useOpenChallenge';
 import { Avatar, Button, Card, Column, IconButton, ListRow, Row } from '../../../components/ui';
 import { useToast } from '../../../hooks/useAppContext';
-import { useDeclineChallenge, useJoinChallenge } from '../../../hooks/useChallengeActions';
+import { useJoinChallenge } from '../../../hooks/useChallengeActions';
 import type { Challenge } from '../../../models/challenge.model';
 import { colors, spacing, withOpacity } from '../../../theme';
+import { useDeclineInvitation } from '../useDeclineInvitation';
 
 /** Below this width, the answers move under the text. */
 const MIN_TEXT_WIDTH = 195;
@@ -15,7 +16,7 @@ export function InvitationCard({ challenge }: { challenge: Challenge }) {
   const { fontScale } = useWindowDimensions();
   const showToast = useToast();
   const join = useJoinChallenge(challenge.id);
-  const decline = useDeclineChallenge(challenge.id);
+  const declineInvitation = useDeclineInvitation(challenge);
 
   const acceptInvitation = () => {
     join.mutate();
@@ -39,7 +40,7 @@ export function InvitationCard({ challenge }: { challenge: Challenge }) {
           />
         </Column>
         <Row gap={6} style={{ paddingVertical: spacing.md }}>
-          <IconButton icon="close" label="Decline" onPress={() => decline.mutate()} />
+          <IconButton icon="close" label="Decline" onPress={declineInvitation} />
           <Button
             label="Accept"
             isSmall

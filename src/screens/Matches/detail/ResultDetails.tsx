@@ -50,7 +50,7 @@ function DisputeCard({ match }: { match: Match }) {
 
 /** What the result changes for the viewer, or why it changes nothing. */
 function ResultEffects({ match }: { match: Match }) {
-  const cityName = useCurrentUser().city?.name ?? 'City';
+  const { city } = useCurrentUser();
   const hasRatingChange = Boolean(useMatchRating(match.id).data?.change);
   const result = match.viewerResult;
   if (!result)
@@ -74,7 +74,7 @@ function ResultEffects({ match }: { match: Match }) {
         <ListCard>
           <ListRow
             icon="podium-outline"
-            title={`${cityName} ranking`}
+            title={city?.id === match.viewerCityId ? `${city.name} ranking` : 'Ranking in your previous city'}
             trailing={
               <Text variant="section" color={points > 0 ? colors.success : colors.textSecondary}>
                 {points > 0 ? `+${formatCount(points, 'point')}` : 'No points'}

@@ -14,6 +14,9 @@ import {
   toScoreSubmission,
 } from './scoreDraft';
 
+/** In a longer set an athlete may type 10, which one digit would cut to 1. */
+const MAX_SINGLE_DIGIT_TARGET = 6;
+
 function findLeaderIndex([firstValue, secondValue]: PeriodDraft): number | null {
   if ((firstValue ?? 0) === (secondValue ?? 0)) return null;
   return (firstValue ?? 0) > (secondValue ?? 0) ? 0 : 1;
@@ -37,7 +40,7 @@ function SetsEditor({ match, draft, error, onChange }: ScoreEditorProps) {
         match={match}
         title={`Set ${setIndex + 1}`}
         period={set}
-        digitCount={rule.unit === 'game' ? 1 : 2}
+        digitCount={rule.targetScore <= MAX_SINGLE_DIGIT_TARGET ? 1 : 2}
         winnerTeamIndex={winnerTeamIndex}
         // Stepping passes through unfinished scores, so those get a hint instead of an error.
         hint={winnerTeamIndex === null ? (setError?.message ?? describeSetRule(rule)) : undefined}

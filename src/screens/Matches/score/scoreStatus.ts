@@ -6,7 +6,7 @@ import {
 } from '@outdo/domain';
 import type { Match } from '../../../models/match.model';
 import { describeTeam } from '../../../utils/matchText';
-import { parseRaceText, type ScoreDraft } from './scoreDraft';
+import { isBlankPeriod, parseRaceText, type ScoreDraft } from './scoreDraft';
 
 /** Returns the label of the disabled submit button, or undefined when the draft can be sent. */
 export function describeMissingStep(
@@ -28,7 +28,7 @@ export function describeMissingStep(
     impossibleSet: `Check set ${setNumber}`,
     unfinishedSet: `Finish set ${setNumber}`,
     extraSet: `Remove set ${setNumber}`,
-    undecided: 'Enter the next set',
+    undecided: `Enter set ${draft.periods.filter((period) => !isBlankPeriod(period)).length + 1}`,
     alreadyDecided: 'Choose “Played to the end”',
     draw: 'Enter a winning score',
   };

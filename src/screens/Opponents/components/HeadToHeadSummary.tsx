@@ -8,10 +8,15 @@ import { countRecordMatches, type MatchRecord, type SportHeadToHead } from '../.
 import type { UserSummary } from '../../../models/user.model';
 import { colors, spacing } from '../../../theme';
 
+/** A longer record in the largest type leaves no room for the avatars on a narrow phone. */
+const MAX_SHORT_RECORD_LENGTH = 3;
+
 export function RecordComparison({ opponent, record }: { opponent: UserSummary; record: MatchRecord }) {
   const currentUser = useCurrentUser();
   const opponentName = getFirstName(opponent.displayName);
   const matchCount = countRecordMatches(record);
+  const recordText = `${record.winCount}–${record.lossCount}`;
+  const isLongRecord = recordText.length > MAX_SHORT_RECORD_LENGTH;
   const details = [
     matchCount > 0
       ? formatCount(matchCount, 'competitive match', 'competitive matches')
@@ -22,8 +27,12 @@ export function RecordComparison({ opponent, record }: { opponent: UserSummary; 
     <Column gap={spacing.sm} align="center">
       <Row gap={spacing.sm} align="flex-start" style={{ alignSelf: 'stretch' }}>
         <PlayerBadge user={currentUser} name="You" color={colors.accent} />
-        <Text variant="liveMetric" maxFontSizeMultiplier={1} style={{ flexShrink: 0 }}>
-          {`${record.winCount}–${record.lossCount}`}
+        <Text
+          variant={isLongRecord ? 'hero' : 'liveMetric'}
+          maxFontSizeMultiplier={1}
+          style={{ flexShrink: 0, marginTop: isLongRecord ? spacing.lg : 0 }}
+        >
+          {recordText}
         </Text>
         <PlayerBadge user={opponent} name={opponentName} color={colors.opponent} />
       </Row>

@@ -4,10 +4,10 @@ import { EmptyState, ListCard, ListRow } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useAccount';
 import { useInviteFriend } from '../../../hooks/useInviteFriend';
 import { useOpponentSearch } from '../../../hooks/useOpponentSearch';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import { DEFAULT_FILTERS } from '../../../store/opponentSearch.store';
 import { sportThemes } from '../../../theme';
 import { hasNarrowingFilter } from '../opponentFilters';
-import { useScreenSize } from '../useScreenSize';
 import type { SuggestionQueue } from '../useSuggestionQueue';
 
 /** Says why no suggestion is left, and offers the other ways to get a game. */

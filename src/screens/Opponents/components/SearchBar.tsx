@@ -5,10 +5,10 @@ import { SportChip } from '../../../components/opponents';
 import { Button, Chip, Column, Icon, Row, Text } from '../../../components/ui';
 import { usePublicMatches } from '../../../hooks/useMatches';
 import { useOpponentSearch } from '../../../hooks/useOpponentSearch';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import { DEFAULT_FILTERS } from '../../../store/opponentSearch.store';
 import { colors, spacing } from '../../../theme';
 import { describeFilters } from '../opponentFilters';
-import { useScreenSize } from '../useScreenSize';
 
 /** The chip offers the layout that is not shown. */
 const LAYOUT_TOGGLES = {

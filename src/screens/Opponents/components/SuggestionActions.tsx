@@ -2,9 +2,9 @@ import type { Sport } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, IconButton, Row } from '../../../components/ui';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import type { OpponentSuggestion } from '../../../models/opponent.model';
 import { heights, spacing } from '../../../theme';
-import { useScreenSize } from '../useScreenSize';
 
 export interface SuggestionProps {
   sport: Sport;

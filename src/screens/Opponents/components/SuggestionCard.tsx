@@ -12,9 +12,9 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { useOpenAthlete } from '../../../hooks/useOpenAthlete';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import { heights, radii, spacing, sportThemes } from '../../../theme';
 import { describeSuggestion } from '../suggestionText';
-import { useScreenSize } from '../useScreenSize';
 import type { SuggestionProps } from './SuggestionActions';
 import { EvennessPill, SuggestionReasons, SuggestionStats } from './SuggestionFacts';
 

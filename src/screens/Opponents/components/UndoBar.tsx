@@ -1,8 +1,8 @@
 import { getFirstName, SKIP_DURATION_DAYS } from '@outdo/domain';
 import { StyleSheet, View } from 'react-native';
 import { Button, Row, Text } from '../../../components/ui';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import { heights, spacing } from '../../../theme';
-import { useScreenSize } from '../useScreenSize';
 import type { Dismissal } from '../useSuggestionQueue';
 
 interface UndoBarProps {

@@ -13,6 +13,6 @@ export function useFindOpponent(): (matchDefaults: { venue: Booking['venue']; st
       sport:
         venue.sports.find((sport) => ownSports.some((own) => own.sport === sport)) ?? getMainSport(venue),
       scheduledAt: startsAt?.toISOString(),
-      venue: { id: venue.id, name: venue.name },
+      venue: { id: venue.id, name: venue.name, sports: venue.sports },
     });
 }

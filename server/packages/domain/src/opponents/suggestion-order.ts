@@ -45,8 +45,12 @@ export function calculateStrength(
   return training ? convertSpeedToRating(sport, training.speedMps) : LEVEL_RATINGS[level];
 }
 
+/** For run and ride, it compares the levels unless both athletes have a pace, as the card's first reason does. */
 export function classifyEvenness(sport: Sport, viewer: Competitor, candidate: Competitor): Evenness {
-  const gap = calculateStrength(sport, candidate) - calculateStrength(sport, viewer);
+  const hasBothPaces = viewer.training !== null && candidate.training !== null;
+  const getStrength = (competitor: Competitor) =>
+    calculateStrength(sport, hasBothPaces ? competitor : { ...competitor, training: null });
+  const gap = getStrength(candidate) - getStrength(viewer);
   if (Math.abs(gap) <= MAX_EVEN_GAP) return 'even';
   return gap > 0 ? 'stronger' : 'weaker';
 }

@@ -3,6 +3,7 @@ import { Column, EmptyState, IconButton, PagedList, SectionHeader } from '../../
 import { MatchRow } from '../../components/matches';
 import { useAccount } from '../../hooks/useAccount';
 import { useActiveMatches, useMatchHistory, usePublicMatches } from '../../hooks/useMatches';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme';
 import { ActiveMatchGroup } from './list/ActiveMatchGroup';
 import { PublicMatchesBanner } from './list/PublicMatchesBanner';
@@ -15,6 +16,7 @@ export function MatchesSection() {
   const publicMatches = usePublicMatches({ isOwnSport: 'true', isOwnLevel: 'true' });
   const history = useMatchHistory(useAccount().userId);
 
+  const isNarrowScreen = useScreenSize().isNarrow;
   const activeQueries = [actionRequired, upcoming, awaitingOpponent];
   const hasActiveMatches = activeQueries.some(({ data }) => data?.items.length);
   const refetchAll = () =>
@@ -39,7 +41,7 @@ export function MatchesSection() {
       }
       empty={
         <EmptyState
-          isCompact={hasActiveMatches}
+          isCompact={hasActiveMatches || isNarrowScreen}
           icon="flash"
           sports={['tennis', 'padel', 'football']}
           title={hasActiveMatches ? 'No results yet' : 'No matches yet'}

@@ -30,7 +30,7 @@ export function VenuesSection() {
   const venues = useNearbyVenues(filters);
   const filterSummary = describeFilters(filters);
   const items = venues.data?.items ?? [];
-  const hasHeading = items.length > 0 || venues.isPending;
+  const hasHeading = items.length > 0 || (!venues.data && !venues.error);
   return (
     <>
       <Gutter style={{ paddingBottom: spacing.sm }}>

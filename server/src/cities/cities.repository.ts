@@ -3,6 +3,7 @@ import sql, { empty } from 'sql-template-tag';
 import type { Executor } from '../common/database';
 import { startsWith } from '../common/search.sql';
 import type { City } from './entities/city.entity';
+import { findListedSearchNames } from './local-city-names';
 
 const NEARBY_CITY_RADIUS_M = NEARBY_CITY_RADIUS_KM * 1000;
 
@@ -16,8 +17,9 @@ export function findCity(executor: Executor, cityId: number): Promise<City | und
 }
 
 export function listCities(executor: Executor, prefix: string): Promise<City[]> {
+  const isMatch = sql`${startsWith('search_name', prefix)} OR search_name = ANY (${findListedSearchNames(prefix)})`;
   return executor.queryRows(sql`
-    SELECT * FROM cities ${prefix ? sql`WHERE ${startsWith('search_name', prefix)}` : empty}
+    SELECT * FROM cities ${prefix ? sql`WHERE ${isMatch}` : empty}
     ORDER BY population DESC LIMIT ${PAGE_SIZE}`);
 }
 

@@ -1,0 +1,77 @@
+import { normalizeSearchText } from '@outdo/domain';
+
+/** What residents call the large cities that the bundled list has under another name. */
+export const LOCAL_CITY_NAMES: Record<string, string[]> = {
+  Alexandria: ['الإسكندرية'],
+  Algiers: ['Alger', 'الجزائر'],
+  Antwerpen: ['Antwerp', 'Anvers'],
+  Athens: ['Athina', 'Αθήνα'],
+  Bangkok: ['Krung Thep', 'กรุงเทพมหานคร'],
+  Beijing: ['北京'],
+  Beirut: ['Beyrouth', 'بيروت'],
+  Belgrade: ['Beograd', 'Београд'],
+  Bengaluru: ['Bangalore'],
+  Brussels: ['Bruxelles', 'Brussel'],
+  Bucharest: ['București'],
+  Busan: ['부산'],
+  Cairo: ['القاهرة'],
+  'Cape Town': ['Kaapstad'],
+  Copenhagen: ['København'],
+  Dubai: ['دبي'],
+  Florence: ['Firenze'],
+  Genève: ['Geneva', 'Genf'],
+  Genoa: ['Genova'],
+  Gent: ['Ghent'],
+  Göteborg: ['Gothenburg'],
+  Guangzhou: ['广州'],
+  Hanoi: ['Hà Nội'],
+  Havana: ['La Habana'],
+  'Ho Chi Minh City': ['Sài Gòn', 'Saigon'],
+  'Hong Kong': ['香港'],
+  Jerusalem: ['ירושלים', 'القدس'],
+  Köln: ['Cologne', 'Koeln'],
+  Kyiv: ['Київ', 'Kiev'],
+  Kyoto: ['京都'],
+  Lisbon: ['Lisboa'],
+  'Mexico City': ['Ciudad de México', 'CDMX'],
+  Milan: ['Milano'],
+  Moscow: ['Moskva', 'Москва'],
+  Munich: ['München', 'Muenchen'],
+  Naples: ['Napoli'],
+  'New York City': ['NYC'],
+  Nürnberg: ['Nuremberg', 'Nuernberg'],
+  Osaka: ['大阪'],
+  Porto: ['Oporto'],
+  Prague: ['Praha'],
+  Riyadh: ['الرياض'],
+  Rome: ['Roma'],
+  'Saint Petersburg': ['Sankt-Peterburg', 'St Petersburg', 'Санкт-Петербург'],
+  Seoul: ['서울'],
+  Sevilla: ['Seville'],
+  Shanghai: ['上海'],
+  Shenzhen: ['深圳'],
+  Sofia: ['София'],
+  Taipei: ['台北', '臺北'],
+  Tehran: ['تهران'],
+  'Tel Aviv': ['תל אביב'],
+  'The Hague': ['Den Haag', "'s-Gravenhage"],
+  Tokyo: ['東京'],
+  Turin: ['Torino'],
+  Venice: ['Venezia'],
+  Vienna: ['Wien'],
+  Warsaw: ['Warszawa'],
+  Yokohama: ['横浜'],
+  Zürich: ['Zuerich'],
+};
+
+const SEARCH_NAME_PAIRS = Object.entries(LOCAL_CITY_NAMES).flatMap(([listedName, localNames]) =>
+  localNames.map((localName) => ({
+    listed: normalizeSearchText(listedName),
+    local: normalizeSearchText(localName),
+  })),
+);
+
+/** Returns the search names of the cities that have a local name starting with the normalised `prefix`. */
+export function findListedSearchNames(prefix: string): string[] {
+  return SEARCH_NAME_PAIRS.filter(({ local }) => local.startsWith(prefix)).map(({ listed }) => listed);
+}

@@ -37,6 +37,18 @@ test('acceptance 6: an approved 6-4 6-3 confirms the match and gives the winner 
   expect(await getRankingPoints(ana)).toBe(3);
 });
 
+test('an invitation is accepted in two taps from the Feed', async ({ openApp }) => {
+  const [ana, rui] = await Promise.all([createAthlete('Ana Reis'), createAthlete('Rui Costa')]);
+  await createMatch([[ana], [rui]]);
+  const page = await openApp(rui);
+
+  await pressControl(page, /^Notifications/);
+  await pressControl(page, 'Accept');
+
+  await expect(findText(page, /You're on/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeHidden();
+});
+
 test('acceptance 7: a rejected score is disputed, and the organiser can edit it', async ({ openApp }) => {
   const [ana, rui] = await Promise.all([createAthlete('Ana Reis'), createAthlete('Rui Costa')]);
   const { id } = await submitResult(ana, await createMatch([[ana], [rui]]));

@@ -1,3 +1,4 @@
+export * from './AcceptInvitationButton';
 export * from './Lineup';
 export * from './MatchPills';
 export * from './MatchRow';

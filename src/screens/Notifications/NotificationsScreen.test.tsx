@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildMatch, buildMatchTeam, MATCH_ID } from '../../../test/builders/matches';
 import { buildNotification } from '../../../test/builders/notifications';
 import { buildPage } from '../../../test/builders/users';
 import { createSignedInDevice, pressControl, renderApp, renderScreen } from '../../../test/renderApp';
@@ -25,6 +26,39 @@ it('marks an opened notification as read', async () => {
   await waitFor(() =>
     expect(server.listRequests('post', '/notifications/read')[0]?.body).toEqual({ ids: ['notification-1'] }),
   );
+});
+
+async function renderInvitation({ hasAccepted }: { hasAccepted: boolean }) {
+  const device = await createSignedInDevice();
+  const match = buildMatch({
+    teams: [buildMatchTeam(['Rui Costa']), buildMatchTeam(['Maya Lopes'], { hasAccepted })],
+  });
+  const notification = buildNotification({
+    category: 'match',
+    type: 'matchInvited',
+    path: `/matches/${MATCH_ID}`,
+  });
+  device.server
+    .handle('get', '/notifications', () => buildPage([notification]))
+    .handle('get', '/matches', () => buildPage([match]))
+    .handle('post', '/matches/{id}/accept', () => match);
+  await renderScreen(device, 'Notifications');
+  await screen.findByText(notification.title);
+  return device;
+}
+
+it('accepts a match invitation from its row', async () => {
+  const { server } = await renderInvitation({ hasAccepted: false });
+
+  await pressControl('Accept');
+
+  await waitFor(() => expect(server.listRequests('post', '/matches/{id}/accept')).toHaveLength(1));
+});
+
+it('offers no button for an invitation that was accepted', async () => {
+  await renderInvitation({ hasAccepted: true });
+
+  expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
 });
 
 it('updates the unread count when the socket delivers a notification', async () => {

@@ -1,5 +1,8 @@
+import { AcceptInvitationButton } from '../../components/matches';
 import { Header, EmptyState, IconButton, PagedList, Screen } from '../../components/ui';
+import { useAccount } from '../../hooks/useAccount';
 import { useOpenPath } from '../../hooks/useAppContext';
+import { useActiveMatches } from '../../hooks/useMatches';
 import {
   useMarkNotificationsRead,
   useNotifications,
@@ -14,6 +17,14 @@ export function NotificationsScreen() {
   const unreadCount = useUnreadNotificationCount();
   const markRead = useMarkNotificationsRead();
   const openPath = useOpenPath();
+  const { userId } = useAccount();
+  const pendingMatches = useActiveMatches('actionRequired').data?.items;
+
+  const renderAction = ({ type, path }: InboxNotification) => {
+    if (type !== 'matchInvited') return null;
+    const match = pendingMatches?.find(({ id }) => path === `/matches/${id}`);
+    return match?.hasInvitationFor(userId) && <AcceptInvitationButton key={match.id} match={match} />;
+  };
 
   const openNotification = ({ id, isRead, path }: InboxNotification) => {
     if (!isRead) markRead.mutate([id]);
@@ -39,7 +50,11 @@ export function NotificationsScreen() {
         gap={spacing.xs}
         getKey={({ id }) => id}
         renderItem={(notification) => (
-          <NotificationRow notification={notification} onPress={() => openNotification(notification)} />
+          <NotificationRow
+            notification={notification}
+            action={renderAction(notification)}
+            onPress={() => openNotification(notification)}
+          />
         )}
         empty={
           <EmptyState

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { MatchRow, VacancyPill } from '../../../components/matches';
+import { AcceptInvitationButton, MatchRow, VacancyPill } from '../../../components/matches';
 import { ShowMoreButton } from '../../../components/queries/ShowMoreButton';
 import { Button, ListCard, type PagedQueryState, Pill, Section } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
-import { useToast } from '../../../hooks/useAppContext';
-import { useMatchMutation } from '../../../hooks/useMatches';
 import { useOpenMatch } from '../../../hooks/useOpenMatch';
 import type { Match } from '../../../models/match.model';
 import { colors } from '../../../theme';
-import { formatMatchDate } from '../../../utils/matchText';
 
 interface ActiveMatchGroupProps {
   title: string;
@@ -59,15 +56,9 @@ function renderStatus(match: Match) {
 function AnswerButton({ match }: { match: Match }) {
   const navigation = useNavigation();
   const openMatch = useOpenMatch();
-  const showToast = useToast();
-  const hasInvitation = match.hasInvitationFor(useAccount().userId);
-  const accept = useMatchMutation((matches) => matches.acceptInvitation(match.id), {
-    onSuccess: () =>
-      showToast({ message: `You're on: ${formatMatchDate(match.scheduledAt)}`, tone: 'success' }),
-  });
+  const { userId } = useAccount();
 
-  if (hasInvitation)
-    return <Button label="Accept" isSmall isLoading={accept.isPending} onPress={() => accept.mutate()} />;
+  if (match.hasInvitationFor(userId)) return <AcceptInvitationButton match={match} />;
   if (match.state === 'scheduled' && !match.proposedScheduledAt) {
     return (
       <Button

@@ -62,6 +62,10 @@ test('challenge form', async ({ openApp }) => {
   await captureChallengeScreen(page, 'form-ambiguous-distance');
   await pressControl(page, 'Tennis', 'checkbox');
   await captureChallengeScreen(page, 'form-wins');
+  await pressControl(page, /^Time zone/);
+  await fillField(page, 'Search cities', 'new y');
+  await findText(page, 'New York City').waitFor();
+  await captureChallengeScreen(page, 'form-time-zone');
 });
 
 test('an active challenge', async ({ openApp }) => {

@@ -34,8 +34,8 @@ export function CityPicker({ value, onChange }: CityPickerProps) {
           <EmptyState
             isCompact
             icon="location-outline"
-            title="Type your city"
-            message="Or the nearest town where you train and play."
+            title="Type a city"
+            message="Any town with 5,000 people or more."
           />
         )
       ) : (
@@ -59,15 +59,16 @@ export function CityPicker({ value, onChange }: CityPickerProps) {
 }
 
 interface CitySheetProps extends CityPickerProps {
+  title?: string;
   isOpen: boolean;
   onClose: () => void;
   /** Adds the choice "Everywhere". */
   onClear?: () => void;
 }
 
-export function CitySheet({ isOpen, onClose, value, onChange, onClear }: CitySheetProps) {
+export function CitySheet({ title = 'City', isOpen, onClose, value, onChange, onClear }: CitySheetProps) {
   return (
-    <Sheet title="City" isTall isOpen={isOpen} onClose={onClose}>
+    <Sheet title={title} isTall isOpen={isOpen} onClose={onClose}>
       {onClear && (
         <OptionRow
           icon="earth"

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildChallenge, CHALLENGE_ID, addChallengeHandlers } from '../../../test/builders/challenges';
-import { buildUserSummary } from '../../../test/builders/users';
+import { buildPage, buildUserSummary, LISBON } from '../../../test/builders/users';
 import {
   createSignedInDevice,
   fillField,
@@ -33,6 +33,20 @@ it('creates a challenge from the defaults with one tap', async () => {
     targetValue: 50_000,
     access: 'invite',
   });
+});
+
+it('sends the time zone of the picked city', async () => {
+  device.server.handle('get', '/cities', () =>
+    buildPage([{ ...LISBON, name: 'Tokyo', timeZone: 'Asia/Tokyo' }]),
+  );
+  await renderScreen(device, 'ChallengeForm');
+  await pressControl('Dates', 'checkbox');
+
+  await pressControl(/Time zone/);
+  await fillField('Search cities', 'tok');
+  await pressControl(/Tokyo/, 'radio');
+
+  expect(await submitForm()).toMatchObject({ timeZone: 'Asia/Tokyo' });
 });
 
 it('sends a challenge to the prefilled opponent with one tap', async () => {

@@ -178,7 +178,7 @@ function RuleFields({ draft, firstSport, onChange }: RuleFieldsProps) {
         onChange={(type) => onChange({ ...draft, type, targetText: getDefaultTargetText(draft.sport, type) })}
       />
       <TargetField draft={draft} onChangeText={(targetText) => onChange({ ...draft, targetText })} />
-      <DatesField draft={draft} onChange={(dates) => onChange({ ...draft, ...dates })} />
+      <DatesField draft={draft} onChange={(changes) => onChange({ ...draft, ...changes })} />
     </>
   );
 }

@@ -7,6 +7,8 @@ import {
 } from '@outdo/domain';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
+import { formatTimeZone } from '../../../components/challenges/challengeText';
+import { CitySheet } from '../../../components/profile/CityPicker';
 import { Chip, ChipGroup, Field, ListCard, ListRow } from '../../../components/ui';
 import { useGateways } from '../../../hooks/useAppContext';
 import { type ChallengeDraft, createDates, findDateError } from './challengeDraft';
@@ -26,13 +28,14 @@ export function DatesField({
   onChange,
 }: {
   draft: ChallengeDraft;
-  onChange: (dates: ChallengeDates) => void;
+  onChange: (changes: ChallengeDates & { timeZone?: string }) => void;
 }) {
   const { DateTimePicker } = useGateways();
   const { startDate, endDate } = draft;
   const today = getCalendarDate(new Date(), draft.timeZone);
   const dayCount = countChallengeDays(draft);
   const [isCalendarRequested, setIsCalendarRequested] = useState(false);
+  const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
   const isCustom =
     isCalendarRequested || startDate !== today || !PRESETS.some((preset) => preset.dayCount === dayCount);
 
@@ -43,6 +46,14 @@ export function DatesField({
   const pickDates = (dates: ChallengeDates) => {
     setIsCalendarRequested(true);
     onChange(dates);
+  };
+  const selectTimeZone = (timeZone: string) => {
+    // A first day that has already passed in the new time zone moves to its today.
+    const localToday = getCalendarDate(new Date(), timeZone);
+    const dates =
+      startDate < localToday ? createDates(localToday, Math.max(1, dayCount)) : { startDate, endDate };
+    setIsCalendarRequested(true);
+    onChange({ ...dates, timeZone });
   };
 
   return (
@@ -90,8 +101,20 @@ export function DatesField({
               />
             }
           />
+          <ListRow
+            title="Time zone"
+            subtitle={`Days start and end in ${formatTimeZone(draft.timeZone)}`}
+            onPress={() => setIsCitySheetOpen(true)}
+          />
         </ListCard>
       )}
+      <CitySheet
+        title="Use the time of"
+        isOpen={isCitySheetOpen}
+        onClose={() => setIsCitySheetOpen(false)}
+        value={null}
+        onChange={(city) => selectTimeZone(city.timeZone)}
+      />
     </Field>
   );
 }

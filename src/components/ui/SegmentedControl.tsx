@@ -1,7 +1,11 @@
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { colors, heights, radii } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Below this share of the window, the labels take a smaller size. */
+const MIN_SEGMENT_WIDTH = 90;
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -14,6 +18,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isCrowded = useWindowDimensions().width / options.length < MIN_SEGMENT_WIDTH;
   return (
     <Track role="tablist">
       {options.map((option) => {
@@ -28,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
           >
             <Segment $isSelected={isSelected}>
               <Text
-                variant="secondaryStrong"
+                variant={isCrowded ? 'caption' : 'secondaryStrong'}
                 color={isSelected ? colors.text : colors.textSecondary}
                 numberOfLines={1}
                 adjustsFontSizeToFit

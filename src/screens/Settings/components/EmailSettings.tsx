@@ -26,12 +26,15 @@ export function EmailSettings() {
   return (
     <Field label="Email">
       <ListCard>
-        <ListRow
-          icon="mail-outline"
-          title={email}
-          subtitle={isEmailConfirmed ? 'Confirmed' : 'Open the link we sent to get reminders'}
-          trailing={isEmailConfirmed ? null : resendButton}
-        />
+        <ListRow icon="mail-outline" title={email} subtitle={isEmailConfirmed ? 'Confirmed' : undefined} />
+        {!isEmailConfirmed && (
+          <ListRow
+            icon="alert-circle-outline"
+            title="Not confirmed"
+            subtitle="Open the link we sent to get reminders"
+            trailing={resendButton}
+          />
+        )}
         <ToggleRow
           icon="alarm-outline"
           title="Email reminders"

@@ -4,7 +4,8 @@ import { Activity, ActivitySummary } from '../models/activity.model';
 import { createActivitiesService } from '../services/activities.service';
 import type { ApiSchemas } from '../services/api.types';
 import { useService } from './useAccount';
-import { useApiMutation, useModelQuery, usePagedQuery, useScreenQuery } from './useApi';
+import { useApiMutation, useModelQuery, useScreenQuery } from './useApi';
+import { usePagedQuery } from './usePagedQuery';
 
 const getActivityKey = (activityId: string) => ['activities', 'detail', activityId];
 const selectProcessedTrack = ({ points, pauses }: RawTrack) => processTrack(points, pauses);

@@ -1,7 +1,7 @@
 import { Badge } from '../models/badge.model';
 import { createProfileService } from '../services/profile.service';
 import { useService } from './useAccount';
-import { usePagedQuery } from './useApi';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useBadges(userId: string) {
   const service = useService(createProfileService);

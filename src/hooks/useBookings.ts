@@ -4,7 +4,8 @@ import { Booking } from '../models/venue.model';
 import type { ApiSchemas, Page } from '../services/api.types';
 import { type BookingScope, createBookingsService } from '../services/bookings.service';
 import { useService } from './useAccount';
-import { useApiMutation, usePagedQuery } from './useApi';
+import { useApiMutation } from './useApi';
+import { usePagedQuery } from './usePagedQuery';
 
 const selectBookings = ({ items }: Page<ApiSchemas['Booking']>) => plainToInstance(Booking, items);
 

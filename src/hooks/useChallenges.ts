@@ -13,8 +13,9 @@ import {
   type MemberStatus,
 } from '../services/challenges.service';
 import { useService } from './useAccount';
-import { useModelQuery, usePagedQuery, useScreenQuery } from './useApi';
+import { useModelQuery, useScreenQuery } from './useApi';
 import { useLeaderboard, useLeaderboardUpdates } from './useLeaderboard';
+import { usePagedQuery } from './usePagedQuery';
 
 export const CHALLENGE_LISTS_KEY = ['challenges', 'list'];
 /** The key of a challenge, and the prefix of the keys of its progress, sources and members. */

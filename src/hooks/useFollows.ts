@@ -2,8 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Athlete, type UserSummary } from '../models/user.model';
 import { createFollowsService } from '../services/follows.service';
 import { useService } from './useAccount';
-import { useApiMutation, usePagedQuery } from './useApi';
+import { useApiMutation } from './useApi';
 import { useConfirmation, useToast } from './useAppContext';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useFollowList(userId: string, relation: 'followers' | 'following') {
   const follows = useService(createFollowsService);

@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import { asyncScheduler, EMPTY, Observable, takeUntil, throttleTime } from 'rxjs';
 import { LeaderboardEntry, type LeaderboardPage } from '../models/leaderboard.model';
 import { useAccount } from './useAccount';
-import { usePagedQuery } from './useApi';
 import { useFocusCheck } from './useFocusCheck';
+import { usePagedQuery } from './usePagedQuery';
 import { useSubscription } from './useSubscription';
 
 /** A busy leaderboard changes many times a second; each viewer refetches it at most this often. */

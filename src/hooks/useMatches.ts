@@ -9,7 +9,8 @@ import {
   type PublicMatchFilter,
 } from '../services/matches.service';
 import { useService } from './useAccount';
-import { useApiMutation, useModelQuery, usePagedQuery } from './useApi';
+import { useApiMutation, useModelQuery } from './useApi';
+import { usePagedQuery } from './usePagedQuery';
 
 const getMatchKey = (matchId: string) => ['matches', 'detail', matchId];
 

@@ -17,8 +17,9 @@ import { createMessagesService } from '../services/messages.service';
 import type { MessageOutbox, OutboxEntry } from '../store/messageOutbox.store';
 import { createRequiredContext } from './createRequiredContext';
 import { useService } from './useAccount';
-import { useApiMutation, useModelQuery, usePagedQuery, useScreenQuery } from './useApi';
+import { useApiMutation, useModelQuery, useScreenQuery } from './useApi';
 import { useIsOnline } from './useIsOnline';
+import { usePagedQuery } from './usePagedQuery';
 
 export const [MessageOutboxContext, useMessageOutbox] =
   createRequiredContext<MessageOutbox>('MessageOutboxContext');

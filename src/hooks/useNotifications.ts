@@ -1,7 +1,8 @@
 import { InboxNotification } from '../models/notification.model';
 import { createNotificationsService } from '../services/notifications.service';
 import { useService } from './useAccount';
-import { useApiMutation, usePagedQuery, useScreenQuery } from './useApi';
+import { useApiMutation, useScreenQuery } from './useApi';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useNotifications() {
   return usePagedQuery(InboxNotification, {

@@ -1,7 +1,9 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { HeadToHead, OpponentSuggestion } from '../models/opponent.model';
 import { createOpponentsService, type OpponentSearch } from '../services/opponents.service';
 import { useService } from './useAccount';
-import { useApiMutation, useModelQuery, usePagedQuery } from './useApi';
+import { useApiMutation, useModelQuery } from './useApi';
+import { usePagedQuery } from './usePagedQuery';
 
 const SUGGESTIONS_KEY = ['opponents'];
 
@@ -10,10 +12,12 @@ const SKIP_OPTIONS = { scope: { id: 'opponentSkips' }, invalidatedKeys: [SUGGEST
 
 export function useSuggestions(search: OpponentSearch) {
   const opponents = useService(createOpponentsService);
-  return usePagedQuery(OpponentSuggestion, {
-    queryKey: [...SUGGESTIONS_KEY, search],
+  const queryKey = [...SUGGESTIONS_KEY, search];
+  const query = usePagedQuery(OpponentSuggestion, {
+    queryKey,
     fetchPage: (cursor) => opponents.listSuggestions(search, cursor),
   });
+  return { ...query, isFetching: useIsFetching({ queryKey, exact: true }) > 0 };
 }
 
 export function useSkipOpponent(onError: (userId: string) => void) {

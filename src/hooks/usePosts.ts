@@ -9,8 +9,9 @@ import {
 } from '../services/postCache';
 import { createPostsService } from '../services/posts.service';
 import { useService } from './useAccount';
-import { useApiMutation, useModelQuery, usePagedQuery } from './useApi';
+import { useApiMutation, useModelQuery } from './useApi';
 import { useToast } from './useAppContext';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useFeed() {
   return usePagedQuery(Post, { queryKey: postKeys.feed, fetchPage: useService(createPostsService).listFeed });

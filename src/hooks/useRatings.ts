@@ -2,7 +2,8 @@ import type { Sport } from '@outdo/domain';
 import { Rating, RatingHistory } from '../models/rating.model';
 import { createRatingsService } from '../services/ratings.service';
 import { useService } from './useAccount';
-import { useModelQuery, usePagedQuery, useScreenQuery } from './useApi';
+import { useModelQuery, useScreenQuery } from './useApi';
+import { usePagedQuery } from './usePagedQuery';
 
 /** `data.items` holds one rating per sport, and none when the athlete's records are hidden from the viewer. */
 export function useRatings(userId: string) {

@@ -2,8 +2,9 @@ import type { ActivitySport, Coordinate } from '@outdo/domain';
 import { NearbySegment, OwnEffort, Segment } from '../models/segment.model';
 import { createSegmentsService, type SegmentLeaderboardScope } from '../services/segments.service';
 import { useService } from './useAccount';
-import { useApiMutation, useModelQuery, usePagedQuery, useScreenQuery } from './useApi';
+import { useApiMutation, useModelQuery, useScreenQuery } from './useApi';
 import { useLeaderboard } from './useLeaderboard';
+import { usePagedQuery } from './usePagedQuery';
 
 /** Waits while `center` is null. */
 export function useNearbySegments(center: Coordinate | null, sport?: ActivitySport) {

@@ -1,8 +1,9 @@
 import { Athlete, AthleteProfile, City } from '../models/user.model';
 import { type AthleteSearch, createUsersService } from '../services/users.service';
 import { useService } from './useAccount';
-import { useApiMutation, useModelQuery, usePagedQuery } from './useApi';
+import { useApiMutation, useModelQuery } from './useApi';
 import { useAppContext } from './useAppContext';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useUpdateProfile({ hasInlineError = false } = {}) {
   const { session } = useAppContext();

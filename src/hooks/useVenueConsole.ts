@@ -5,8 +5,9 @@ import type { ApiSchemas } from '../services/api.types';
 import { createBookingsService } from '../services/bookings.service';
 import { createVenuesService } from '../services/venues.service';
 import { useService } from './useAccount';
-import { useApiMutation, usePagedQuery } from './useApi';
+import { useApiMutation } from './useApi';
 import { useMediaService } from './useMedia';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useManagedVenues() {
   const venues = useService(createVenuesService);

@@ -1,8 +1,9 @@
 import { CalendarSlot, NearbyVenue, Venue } from '../models/venue.model';
 import { createVenuesService, type VenueFilters } from '../services/venues.service';
 import { useService } from './useAccount';
-import { useModelQuery, usePagedQuery } from './useApi';
+import { useModelQuery } from './useApi';
 import { useNearbyCenter } from './useNearbyCenter';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useNearbyVenues(filters: VenueFilters) {
   const { center } = useNearbyCenter();

@@ -5,10 +5,10 @@ import {
   formatSpeed,
   type TrackMetrics,
 } from '@outdo/domain';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme';
 import { describeSpeed } from '../../utils/activityFormat';
 import { Card, Row, Stat } from '../ui';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 type MainMetrics = Pick<TrackMetrics, 'distanceM' | 'movingS' | 'avgSpeedMps' | 'elevGainM'>;
 

@@ -7,13 +7,13 @@ import {
   type Visibility,
 } from '@outdo/domain';
 import { type ReactNode, useMemo } from 'react';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors, spacing } from '../../theme';
 import { describeSpeed } from '../../utils/activityFormat';
 import { formatDayAndTime } from '../../utils/dates';
 import { VISIBILITY_OPTIONS } from '../profile/VisibilityPicker';
 import { Card, Column, Pill, Row, SportIcon, Stat, Text } from '../ui';
 import { RouteThumbnail } from './RouteThumbnail';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const EXCLUSION_LABELS: Record<ActivityExclusionReason, string> = {
   tooFast: 'Too fast to count',

@@ -1,9 +1,9 @@
 import type { ActivitySport, Coordinate } from '@outdo/domain';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors, radii, sportThemes } from '../../theme';
 import { RouteDrawing } from '../map';
 import { Icon } from '../ui';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const REGULAR_SIZE = 72;
 const NARROW_SIZE = 52;

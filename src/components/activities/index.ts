@@ -7,4 +7,3 @@ export * from './CardHeading';
 export * from './RouteThumbnail';
 export * from './SplitsCard';
 export * from './SportFilter';
-export * from './useIsNarrowWindow';

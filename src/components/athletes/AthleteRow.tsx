@@ -1,7 +1,7 @@
 import { SPORT_CATALOGUE } from '@outdo/domain';
 import type { ReactNode } from 'react';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Athlete } from '../../models/user.model';
-import { useIsNarrowWindow } from '../activities/useIsNarrowWindow';
 import { Avatar, ListRow } from '../ui';
 
 /** "Lisbon · Run, Tennis +2" */

@@ -1,14 +1,12 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Badge } from '../../models/badge.model';
 import { colors, spacing } from '../../theme';
 import { ProgressBar, Row, Text, Touchable } from '../ui';
 import { BadgeArt, getBadgeColor } from './BadgeArt';
 
-const NARROW_SCREEN_WIDTH = 360;
-
 export function useBadgeColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_SCREEN_WIDTH ? 3 : 4;
+  return useIsNarrowWindow() ? 3 : 4;
 }
 
 export function BadgeGrid({ badges, onSelect }: { badges: Badge[]; onSelect: (badge: Badge) => void }) {

@@ -1,10 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@outdo/domain';
-import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect } from 'react';
 import type { Reminder } from '../../gateways/device.gateways';
 import { useGateways } from '../../hooks/useAppContext';
 import { useUpcomingBookings } from '../../hooks/useBookings';
-import { usePushMessage } from '../../hooks/usePushMessage';
 import type { Booking } from '../../models/venue.model';
 import { formatTime } from '../../utils/dates';
 
@@ -13,10 +11,9 @@ const EARLY_REMINDER_LEAD_MS = 3 * HOUR_MS;
 /** For a booking that was made after the early reminder's time. */
 const LATE_REMINDER_LEAD_MS = 30 * MINUTE_MS;
 
-/** Keeps a device reminder for each confirmed booking, and refreshes bookings when a venue acts on one. */
+/** Keeps a device reminder for each confirmed booking. */
 export function BookingsProvider({ children }: PropsWithChildren) {
   const { localNotifications } = useGateways();
-  const queryClient = useQueryClient();
   const { data: bookings } = useUpcomingBookings();
 
   useEffect(() => {
@@ -24,12 +21,6 @@ export function BookingsProvider({ children }: PropsWithChildren) {
     const reminders = bookings.filter(({ state }) => state === 'confirmed').map(createReminder);
     void localNotifications.replaceReminders('bookings', reminders);
   }, [bookings, localNotifications]);
-
-  usePushMessage(({ category }) => {
-    if (category !== 'booking') return;
-    void queryClient.invalidateQueries({ queryKey: ['bookings'] });
-    void queryClient.invalidateQueries({ queryKey: ['venues'] });
-  });
 
   return children;
 }

@@ -1,7 +1,7 @@
-import { useIsNarrowWindow } from '../../components/activities/useIsNarrowWindow';
 import { AthleteRow } from '../../components/athletes';
 import { Button, EmptyState, Header, IconButton, PagedList, Row, Screen } from '../../components/ui';
 import { useApproveFollower, useDeclineFollower, useFollowRequests } from '../../hooks/useFollows';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useOpenAthlete } from '../../hooks/useOpenAthlete';
 import type { Athlete } from '../../models/user.model';
 import { colors, spacing } from '../../theme';

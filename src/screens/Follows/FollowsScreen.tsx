@@ -1,4 +1,3 @@
-import { useIsNarrowWindow } from '../../components/activities/useIsNarrowWindow';
 import { AthleteRow, FollowButton } from '../../components/athletes';
 import {
   EmptyState,
@@ -13,6 +12,7 @@ import {
 import { useAccount } from '../../hooks/useAccount';
 import { useOpenPath } from '../../hooks/useAppContext';
 import { useFollowList, useRemoveFollower } from '../../hooks/useFollows';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useOpenAthlete } from '../../hooks/useOpenAthlete';
 import { useAthleteProfile } from '../../hooks/useUsers';
 import type { Athlete } from '../../models/user.model';

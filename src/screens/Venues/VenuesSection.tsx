@@ -1,7 +1,6 @@
 import { SPORT_CATALOGUE } from '@outdo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useIsNarrowWindow } from '../../components/activities';
 import { MapToggleButton } from '../../components/map';
 import {
   CardsSkeleton,
@@ -13,6 +12,7 @@ import {
   Row,
   SectionHeader,
 } from '../../components/ui';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNearbyCenter } from '../../hooks/useNearbyCenter';
 import { useNearbyVenues } from '../../hooks/useVenues';
 import type { VenueFilters } from '../../services/venues.service';

@@ -1,5 +1,5 @@
-import { useIsNarrowWindow } from '../../../components/activities';
 import { Button } from '../../../components/ui';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { ClipAction } from '../hooks/useClipActions';
 
 export function ClipActionButtons({ onPress }: { onPress: (action: ClipAction) => void }) {

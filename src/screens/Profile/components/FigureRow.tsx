@@ -1,5 +1,5 @@
-import { useIsNarrowWindow } from '../../../components/activities/useIsNarrowWindow';
 import { Row, Stat } from '../../../components/ui';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { spacing } from '../../../theme';
 import type { Figure } from '../statisticsFormat';
 

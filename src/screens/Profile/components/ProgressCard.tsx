@@ -1,8 +1,8 @@
 import { SPORT_CATALOGUE, type Sport } from '@outdo/domain';
 import { useState } from 'react';
-import { useIsNarrowWindow } from '../../../components/activities/useIsNarrowWindow';
 import { BarChart } from '../../../components/charts';
 import { Card, Chip, Column, MenuSheet, Row } from '../../../components/ui';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { countMatches, type SportStatistics, type StatisticsPeriod } from '../../../models/statistics.model';
 import { spacing, sportThemes } from '../../../theme';
 import {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsNarrowWindow } from '../../../components/activities';
 import { Button, Column, Notice } from '../../../components/ui';
 import { useConfirmation, useToast } from '../../../hooks/useAppContext';
 import { useCancelBooking } from '../../../hooks/useBookings';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { Booking } from '../../../models/venue.model';
 import { spacing } from '../../../theme';
 import { formatSlotStart } from '../../../utils/venueTimes';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { useIsNarrowWindow } from '../../../components/activities';
 import { Card, Column, CoverArt, Icon, Row, Text, Touchable } from '../../../components/ui';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { Booking } from '../../../models/venue.model';
 import { colors, spacing } from '../../../theme';
 import { formatDay } from '../../../utils/dates';

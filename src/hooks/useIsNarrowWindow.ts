@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** True when a row of metrics needs smaller numerals: on a small phone, or with large text. */
+/** True on a small phone, or with large text, where a row needs smaller or shorter content. */
 export function useIsNarrowWindow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, render, waitFor } from '@testing-library/react-native';
 import { createQueryClient } from '../services/queryClient';
-import { usePagedQuery } from './useApi';
+import { usePagedQuery } from './usePagedQuery';
 
 const Stack = createNativeStackNavigator();
 const QUERY_KEY = ['items'];

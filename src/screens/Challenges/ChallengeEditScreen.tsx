@@ -20,9 +20,9 @@ export function ChallengeEditScreen({ route, navigation }: ScreenProps<'Challeng
             getSubmitLabel={() => 'Save changes'}
             isSaving={update.isPending}
             error={update.error}
-            onSubmit={({ title, description, rules }, allowClosing) =>
+            onSubmit={({ title, description, timeZone, rules }, allowClosing) =>
               update.mutate(
-                { title, description, ...(hasEditableRules && rules) },
+                { title, description, ...(hasEditableRules && { ...rules, timeZone }) },
                 {
                   onSuccess: () => {
                     allowClosing();

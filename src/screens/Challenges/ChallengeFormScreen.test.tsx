@@ -17,6 +17,16 @@ async function submitForm(label = 'Create and invite') {
   return device.server.listRequests('post', '/challenges')[0]?.body;
 }
 
+async function pickTokyoTime() {
+  device.server.handle('get', '/cities', () =>
+    buildPage([{ ...LISBON, name: 'Tokyo', timeZone: 'Asia/Tokyo' }]),
+  );
+  await pressControl('Dates', 'checkbox');
+  await pressControl(/Time zone/);
+  await fillField('Search cities', 'tok');
+  await pressControl(/Tokyo/, 'radio');
+}
+
 beforeEach(async () => {
   device = await createSignedInDevice();
   addChallengeHandlers(device.server, buildChallenge());
@@ -36,15 +46,9 @@ it('creates a challenge from the defaults with one tap', async () => {
 });
 
 it('sends the time zone of the picked city', async () => {
-  device.server.handle('get', '/cities', () =>
-    buildPage([{ ...LISBON, name: 'Tokyo', timeZone: 'Asia/Tokyo' }]),
-  );
   await renderScreen(device, 'ChallengeForm');
-  await pressControl('Dates', 'checkbox');
 
-  await pressControl(/Time zone/);
-  await fillField('Search cities', 'tok');
-  await pressControl(/Tokyo/, 'radio');
+  await pickTokyoTime();
 
   expect(await submitForm()).toMatchObject({ timeZone: 'Asia/Tokyo' });
 });
@@ -104,6 +108,20 @@ it('keeps the input after a failed request', async () => {
 
   await screen.findByText(/Can't connect/);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Coffee run');
+});
+
+it('sends a changed time zone when editing an upcoming challenge', async () => {
+  addChallengeHandlers(device.server, buildChallenge({ state: 'upcoming' }));
+  device.server.handle('patch', '/challenges/{id}', () => buildChallenge());
+  await renderScreen(device, 'ChallengeEdit', { challengeId: CHALLENGE_ID });
+
+  await pickTokyoTime();
+  await pressControl('Save changes');
+
+  await screen.findByRole('tab', { name: 'Feed' });
+  expect(device.server.listRequests('patch', '/challenges/{id}')[0]?.body).toMatchObject({
+    timeZone: 'Asia/Tokyo',
+  });
 });
 
 it('sends only the text when editing a challenge that has started', async () => {

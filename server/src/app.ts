@@ -22,6 +22,8 @@ import { createSocketPool } from './common/socket-pool';
 import { createDataSource } from './data-source';
 import { createModules, type Modules } from './modules';
 
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+
 /** The wired server. Constructing it opens no connection. */
 export class App {
   readonly context: Context;
@@ -96,5 +98,10 @@ export async function serveUntilSignal(app: App): Promise<void> {
   await app.context.jobs.startWorkers();
   app.context.logger.info({ port }, 'server is listening');
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // A stalled upload, or the Socket.IO adapter if it is closed while it connects, would keep the process alive.
+  setTimeout(() => {
+    app.context.logger.error(`shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   await app.close();
 }

@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: colors.accentSurface,
   },
-  rank: { minWidth: 30, flexShrink: 0 },
+  rank: { minWidth: 30, paddingLeft: spacing.xs, flexShrink: 0 },
 });

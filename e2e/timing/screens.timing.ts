@@ -6,12 +6,15 @@ import { expect, openLink, test } from '../support/fixtures';
 const CPU_SLOWDOWN = 4;
 const NETWORK_LATENCY_MS = 50;
 const IDLE_DELAY_MS = 1500;
+const SAMPLE_COUNT = 3;
 
 interface ScreenTiming {
   durationMs: number;
   hasShownSkeleton: boolean;
   requestCount: number;
 }
+
+type VisitTimings = Record<'first' | 'second', ScreenTiming>;
 
 /** Runs in the page. Opens the path, and waits for the first frame of its screen without a skeleton. */
 async function timeScreenInPage({ path, apiUrl }: { path: string; apiUrl: string }): Promise<ScreenTiming> {
@@ -41,6 +44,29 @@ async function timeScreen(page: Page, path: string): Promise<ScreenTiming> {
   return page.evaluate(timeScreenInPage, { path, apiUrl: API_URL });
 }
 
+/** Visits the path twice in a newly opened app, and closes the page. */
+async function timeVisits(page: Page, path: string): Promise<VisitTimings> {
+  await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: NETWORK_LATENCY_MS,
+    downloadThroughput: -1,
+    uploadThroughput: -1,
+  });
+
+  const first = await timeScreen(page, path);
+  await page.waitForTimeout(IDLE_DELAY_MS);
+  const second = await timeScreen(page, path);
+  await page.close();
+  return { first, second };
+}
+
+function calculateMedian(values: number[]): number | undefined {
+  return values.sort((left, right) => left - right)[Math.floor(values.length / 2)];
+}
+
 test('the main screens draw from the cache on a second visit', async ({ openApp }) => {
   const maya = await signInAthlete('maya@outdo.test');
   const challenges = await maya.api.get('/challenges', { query: { scope: 'mine' } });
@@ -64,25 +90,17 @@ test('the main screens draw from the cache on a second visit', async ({ openApp 
 
   console.log('| Screen | First visit ms | Requests | Second visit ms |\n|---|---|---|---|');
   for (const [name, path] of Object.entries(paths)) {
-    const page = await openApp(maya);
-    await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
-    await session.send('Network.emulateNetworkConditions', {
-      offline: false,
-      latency: NETWORK_LATENCY_MS,
-      downloadThroughput: -1,
-      uploadThroughput: -1,
-    });
+    const samples: VisitTimings[] = [];
+    for (let index = 0; index < SAMPLE_COUNT; index++)
+      samples.push(await timeVisits(await openApp(maya), path));
 
-    const firstVisit = await timeScreen(page, path);
-    await page.waitForTimeout(IDLE_DELAY_MS);
-    const secondVisit = await timeScreen(page, path);
-
-    console.log(
-      `| ${name} | ${firstVisit.durationMs} | ${firstVisit.requestCount} | ${secondVisit.durationMs} |`,
-    );
-    expect.soft(secondVisit.hasShownSkeleton, `skeleton on the second visit to ${name}`).toBe(false);
-    await page.close();
+    const columns = [
+      samples.map(({ first }) => first.durationMs),
+      samples.map(({ first }) => first.requestCount),
+      samples.map(({ second }) => second.durationMs),
+    ];
+    console.log(`| ${[name, ...columns.map(calculateMedian)].join(' | ')} |`);
+    const hasShownSkeleton = samples.some(({ second }) => second.hasShownSkeleton);
+    expect.soft(hasShownSkeleton, `skeleton on the second visit to ${name}`).toBe(false);
   }
 });

@@ -3,6 +3,7 @@ import type { ChallengeSource } from '../src/challenges/dto/progress.dto';
 import type { Page } from '../src/common/pagination';
 import type { LeaderboardPage } from '../src/leaderboards/dto/leaderboard.dto';
 import type { Json, TestServer } from './test-server';
+import { createUser } from './users';
 
 export type TestChallenge = Json<ChallengeDetail>;
 type Identified = { id: string };
@@ -81,4 +82,15 @@ export async function listExclusionReasons(server: TestServer, user: Identified,
 /** Moves the clock to this many hours after the end of the default challenge, and runs the due jobs. */
 export function advancePastEnd(server: TestServer, hours: number): Promise<void> {
   return server.advanceClock(CHALLENGE_END_DATE.getTime() + hours * 3_600_000 - server.getDate().getTime());
+}
+
+/** Creates an invite-only challenge of Rui Costa, with one invited user and one who knows nothing of it. */
+export async function createInviteOnlyFixture(server: TestServer) {
+  const [owner, invitee, outsider] = await Promise.all([
+    createUser(server, { displayName: 'Rui Costa' }),
+    createUser(server),
+    createUser(server),
+  ]);
+  const challenge = await createChallenge(server, [owner], { access: 'invite', inviteeIds: [invitee.id] });
+  return { owner, invitee, outsider, challenge };
 }

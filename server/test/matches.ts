@@ -10,6 +10,7 @@ import type { Page } from '../src/common/pagination';
 import type { NewMatchInput } from '../src/matches/dto/match-input.dto';
 import type { MatchDto } from '../src/matches/dto/match.dto';
 import type { Json, TestServer } from './test-server';
+import { createUser } from './users';
 
 export type TestMatch = Json<MatchDto>;
 type Member = { id: string };
@@ -147,4 +148,13 @@ export async function submitAcceptedMatch(
 
 export function listAcceptances(match: TestMatch): boolean[] {
   return match.teams.flatMap(({ members }) => members.map(({ hasAccepted }) => hasAccepted));
+}
+
+/** Creates three users. The first is named Ana Reis, for the tests of notification texts. */
+export function createPlayers(server: TestServer) {
+  return Promise.all([
+    createUser(server, { displayName: 'Ana Reis' }),
+    createUser(server),
+    createUser(server),
+  ]);
 }

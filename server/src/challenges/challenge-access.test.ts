@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { uploadActivity } from '../../test/activities';
-import { createChallenge, joinChallenge, type TestChallenge } from '../../test/challenges';
+import { createInviteOnlyFixture, joinChallenge, type TestChallenge } from '../../test/challenges';
 import { connectSocket, subscribeToTopic, waitForEvent } from '../../test/sockets';
 import { useTestServer } from '../../test/test-server';
-import { createUser, type TestUser } from '../../test/users';
+import { type TestUser } from '../../test/users';
 
 const server = useTestServer();
 let owner: TestUser;
@@ -15,12 +15,7 @@ const sendRequest = (user: TestUser, method: 'get' | 'post' | 'delete', suffix =
   server.sendRequest(user, method, `/challenges/${challenge.id}${suffix}`, body);
 
 beforeEach(async () => {
-  [owner, invitee, outsider] = await Promise.all([
-    createUser(server, { displayName: 'Rui Costa' }),
-    createUser(server),
-    createUser(server),
-  ]);
-  challenge = await createChallenge(server, [owner], { access: 'invite', inviteeIds: [invitee.id] });
+  ({ owner, invitee, outsider, challenge } = await createInviteOnlyFixture(server));
 });
 
 describe('an outsider to an invite-only challenge', () => {

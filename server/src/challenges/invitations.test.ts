@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   advancePastEnd,
-  createChallenge,
+  createInviteOnlyFixture,
   getChallenge,
   joinChallenge,
   listChallengeIds,
@@ -9,7 +9,7 @@ import {
 } from '../../test/challenges';
 import { listNotifications, listSentMessages } from '../../test/notifications';
 import { useTestServer } from '../../test/test-server';
-import { blockUser, createUser, type TestUser } from '../../test/users';
+import { blockUser, type TestUser } from '../../test/users';
 import { HOUR_MS } from '../common/clock';
 import type { Page } from '../common/pagination';
 import type { ChallengeMemberDto } from './dto/challenge.dto';
@@ -34,12 +34,7 @@ async function listMemberIds(viewer: TestUser, status: string): Promise<string[]
 }
 
 beforeEach(async () => {
-  [owner, invitee, outsider] = await Promise.all([
-    createUser(server, { displayName: 'Rui Costa' }),
-    createUser(server),
-    createUser(server),
-  ]);
-  challenge = await createChallenge(server, [owner], { access: 'invite', inviteeIds: [invitee.id] });
+  ({ owner, invitee, outsider, challenge } = await createInviteOnlyFixture(server));
 });
 
 describe('an invitation', () => {

@@ -1,7 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createChallenge, getChallenge, type TestChallenge } from '../../test/challenges';
+import {
+  createChallenge,
+  createInviteOnlyFixture,
+  getChallenge,
+  type TestChallenge,
+} from '../../test/challenges';
 import { useTestServer } from '../../test/test-server';
-import { blockUser, createUser, type TestUser } from '../../test/users';
+import { blockUser, type TestUser } from '../../test/users';
 
 const server = useTestServer();
 let owner: TestUser;
@@ -16,12 +21,7 @@ const redeemCode = (user: TestUser, inviteCode: string | null) =>
   server.sendRequest(user, 'post', '/challenges/redeem-code', { inviteCode });
 
 beforeEach(async () => {
-  [owner, invitee, outsider] = await Promise.all([
-    createUser(server, { displayName: 'Rui Costa' }),
-    createUser(server),
-    createUser(server),
-  ]);
-  challenge = await createChallenge(server, [owner], { access: 'invite', inviteeIds: [invitee.id] });
+  ({ owner, invitee, outsider, challenge } = await createInviteOnlyFixture(server));
 });
 
 describe('an invite code', () => {

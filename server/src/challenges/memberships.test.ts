@@ -1,13 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
-  createChallenge,
+  createInviteOnlyFixture,
   getChallenge,
   getChallengeLeaderboard,
   joinChallenge,
   type TestChallenge,
 } from '../../test/challenges';
 import { useTestServer } from '../../test/test-server';
-import { createUser, type TestUser } from '../../test/users';
+import { type TestUser } from '../../test/users';
 
 const server = useTestServer();
 let owner: TestUser;
@@ -19,12 +19,7 @@ const sendRequest = (user: TestUser, method: 'get' | 'post' | 'delete', suffix =
   server.sendRequest(user, method, `/challenges/${challenge.id}${suffix}`, body);
 
 beforeEach(async () => {
-  [owner, invitee, outsider] = await Promise.all([
-    createUser(server, { displayName: 'Rui Costa' }),
-    createUser(server),
-    createUser(server),
-  ]);
-  challenge = await createChallenge(server, [owner], { access: 'invite', inviteeIds: [invitee.id] });
+  ({ owner, invitee, outsider, challenge } = await createInviteOnlyFixture(server));
 });
 
 describe('leaving and removal', () => {

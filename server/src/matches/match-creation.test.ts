@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildNewMatch, createMatch, listAcceptances } from '../../test/matches';
+import { buildNewMatch, createMatch, createPlayers, listAcceptances } from '../../test/matches';
 import { listNotifications } from '../../test/notifications';
 import { useTestServer } from '../../test/test-server';
-import { blockUser, createUser, type TestUser } from '../../test/users';
+import { blockUser, type TestUser } from '../../test/users';
 import type { NewMatchInput } from './dto/match-input.dto';
 
 const server = useTestServer();
@@ -12,11 +12,7 @@ let rui: TestUser;
 let eva: TestUser;
 
 beforeEach(async () => {
-  [ana, rui, eva] = await Promise.all([
-    createUser(server, { displayName: 'Ana Reis' }),
-    createUser(server),
-    createUser(server),
-  ]);
+  [ana, rui, eva] = await createPlayers(server);
 });
 
 describe('creating', () => {

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   buildResult,
   createMatch,
+  createPlayers,
   getMatch,
   listMatchIds,
   playMatch,
@@ -19,11 +20,7 @@ let rui: TestUser;
 let eva: TestUser;
 
 beforeEach(async () => {
-  [ana, rui, eva] = await Promise.all([
-    createUser(server, { displayName: 'Ana Reis' }),
-    createUser(server),
-    createUser(server),
-  ]);
+  [ana, rui, eva] = await createPlayers(server);
 });
 
 describe('the history', () => {

@@ -3,6 +3,7 @@ import {
   attemptMatchAction,
   buildResult,
   createMatch,
+  createPlayers,
   getMatch,
   listMatchIds,
   runMatchAction,
@@ -19,11 +20,7 @@ let rui: TestUser;
 let eva: TestUser;
 
 beforeEach(async () => {
-  [ana, rui, eva] = await Promise.all([
-    createUser(server, { displayName: 'Ana Reis' }),
-    createUser(server),
-    createUser(server),
-  ]);
+  [ana, rui, eva] = await createPlayers(server);
 });
 
 describe('an invitation', () => {

@@ -2,13 +2,14 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   attemptMatchAction,
   createMatch,
+  createPlayers,
   listAcceptances,
   listMatchIds,
   runMatchAction,
   type TestMatch,
 } from '../../test/matches';
 import { useTestServer } from '../../test/test-server';
-import { createUser, type TestUser } from '../../test/users';
+import { type TestUser } from '../../test/users';
 import type { MatchDto } from './dto/match.dto';
 
 const LATER_DATE = '2027-01-20T18:00:00.000Z';
@@ -19,11 +20,7 @@ let rui: TestUser;
 let eva: TestUser;
 
 beforeEach(async () => {
-  [ana, rui, eva] = await Promise.all([
-    createUser(server, { displayName: 'Ana Reis' }),
-    createUser(server),
-    createUser(server),
-  ]);
+  [ana, rui, eva] = await createPlayers(server);
 });
 
 describe('a time proposal', () => {

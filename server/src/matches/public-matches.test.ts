@@ -3,6 +3,7 @@ import {
   attemptMatchAction,
   buildResult,
   createMatch,
+  createPlayers,
   getMatch,
   listMatchIds,
   runMatchAction,
@@ -21,11 +22,7 @@ let eva: TestUser;
 
 beforeEach(async () => {
   await server.app.context.database.manager.query('DELETE FROM matches');
-  [ana, rui, eva] = await Promise.all([
-    createUser(server, { displayName: 'Ana Reis' }),
-    createUser(server),
-    createUser(server),
-  ]);
+  [ana, rui, eva] = await createPlayers(server);
 });
 
 function createPublicMatch(fields: Partial<NewMatchInput> = {}): Promise<TestMatch> {
